@@ -1,0 +1,2 @@
+def seed_intake_forms() -> None:
+    pass

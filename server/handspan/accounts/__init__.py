@@ -1,0 +1,1 @@
+"""Therapists, sessions, authentication and the per-practice scope."""

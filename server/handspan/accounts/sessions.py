@@ -1,0 +1,95 @@
+"""Session tokens: issuing, checking and revoking."""
+
+import uuid
+from datetime import timedelta
+
+from blinker import Signal
+from flask_jwt_extended import create_access_token, decode_token
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
+from sqlalchemy import ColumnElement, delete, select
+
+from handspan.accounts.models import AuthSession, SubscriptionStatus, Therapist
+from handspan.accounts.passwords import hash_password, verify_password
+from handspan.accounts.practice_scope import add_therapist_lock, enter_practice
+from handspan.core.clock import get_now
+from handspan.core.database import db, run_after_commit
+from handspan.core.errors import ApiError
+
+SESSION_LIFETIME = timedelta(days=30)
+_LAST_USE_RESOLUTION = timedelta(minutes=10)
+
+# Sent after the commit with `session_ids`, so that their sockets can be disconnected.
+sessions_revoked = Signal()
+
+
+class SessionRefusedError(ApiError):
+    def __init__(self) -> None:
+        super().__init__(401, "session_refused", "Your session has ended. Please sign in again.")
+
+
+def create_session(email: str, password: str) -> str:
+    """Check the credentials and return a new session's token."""
+    therapist = db.session.scalar(
+        select(Therapist).where(Therapist.email == email, Therapist.deleted_at.is_(None))
+    )
+    if therapist is None:
+        # Hashing takes as long as verifying, so the response time does not reveal the account.
+        hash_password(password)
+    if therapist is None or not verify_password(password, therapist.password_hash):
+        raise ApiError(401, "invalid_credentials", "Email or password incorrect")
+    require_subscription(therapist)
+    session = AuthSession(therapist_id=therapist.id)
+    db.session.add(session)
+    return str(create_access_token(identity=str(session.id), expires_delta=False))
+
+
+def decode_session_id(token: str) -> uuid.UUID:
+    try:
+        return uuid.UUID(decode_token(token)["sub"])
+    except (PyJWTError, JWTExtendedException) as error:
+        raise SessionRefusedError from error
+
+
+def enter_session(session_id: uuid.UUID, *, lock: bool) -> Therapist:
+    """Enter the practice of a live session, and extend that session's lifetime."""
+    now = get_now()
+    query = (
+        select(Therapist)
+        .join(AuthSession)
+        .where(
+            AuthSession.id == session_id,
+            AuthSession.last_used_at > now - SESSION_LIFETIME,
+            Therapist.deleted_at.is_(None),
+        )
+    )
+    if lock:
+        query = add_therapist_lock(query)
+    row = db.session.execute(query.add_columns(AuthSession)).one_or_none()
+    if row is None:
+        raise SessionRefusedError
+    therapist: Therapist = row.Therapist
+    session: AuthSession = row.AuthSession
+    if now - session.last_used_at > _LAST_USE_RESOLUTION:
+        session.last_used_at = now
+    enter_practice(therapist, is_locked=lock)
+    return therapist
+
+
+def require_subscription(therapist: Therapist) -> None:
+    if therapist.subscription_status is SubscriptionStatus.INACTIVE:
+        raise ApiError(
+            403, "subscription_inactive", "Your subscription is inactive; manage it on the web"
+        )
+
+
+def revoke_sessions(*conditions: ColumnElement[bool]) -> None:
+    """Delete the AuthSession rows that match `conditions`."""
+    session_ids = db.session.scalars(
+        delete(AuthSession).where(*conditions).returning(AuthSession.id)
+    ).all()
+
+    def send_signal() -> None:
+        sessions_revoked.send(session_ids=session_ids)
+
+    run_after_commit(send_signal)

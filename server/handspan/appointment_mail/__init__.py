@@ -1,0 +1,1 @@
+"""Confirmation, reminder, move and cancellation e-mails."""

@@ -1,0 +1,1 @@
+"""Booking, moving and running appointments, and the Today and calendar queries."""

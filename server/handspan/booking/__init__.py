@@ -1,0 +1,1 @@
+"""The public booking page and the client's manage-appointment link."""

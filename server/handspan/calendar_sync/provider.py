@@ -1,0 +1,7 @@
+"""The interface to an external calendar."""
+
+from typing import Protocol
+
+
+class CalendarProvider(Protocol):
+    pass

@@ -1,0 +1,1 @@
+"""Import of a client list from CSV or XLSX."""

@@ -1,0 +1,1 @@
+"""Clients, their alerts and change tracking."""

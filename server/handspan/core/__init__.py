@@ -1,0 +1,1 @@
+"""Configuration, database access, encryption, errors and the clock."""

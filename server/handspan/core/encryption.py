@@ -1,0 +1,57 @@
+"""AES-GCM encryption with per-therapist data keys, wrapped by the master key.
+
+Ciphertext format 1: the version byte, a 12-byte nonce, then the AES-256-GCM output. The
+associated data names what is encrypted, so a ciphertext copied elsewhere fails to decrypt.
+"""
+
+import hmac
+import os
+import uuid
+
+from cryptography.exceptions import InvalidTag
+from cryptography.hazmat.primitives.ciphers.aead import AESGCM
+
+from handspan.core.config import get_config
+
+FORMAT_VERSION = b"\x01"
+_NONCE_BYTE_COUNT = 12
+_HEADER_BYTE_COUNT = len(FORMAT_VERSION) + _NONCE_BYTE_COUNT
+
+
+class Cipher:
+    def __init__(self, key: bytes) -> None:
+        self._aes = AESGCM(key)
+        self._hash_key = hmac.digest(key, b"keyed-hash", "sha256")
+
+    def encrypt(self, plaintext: bytes, associated_data: bytes) -> bytes:
+        nonce = os.urandom(_NONCE_BYTE_COUNT)
+        return FORMAT_VERSION + nonce + self._aes.encrypt(nonce, plaintext, associated_data)
+
+    def decrypt(self, ciphertext: bytes, associated_data: bytes) -> bytes:
+        if not ciphertext.startswith(FORMAT_VERSION):
+            raise ValueError(f"unsupported ciphertext format version {ciphertext[:1]!r}")
+        nonce = ciphertext[len(FORMAT_VERSION) : _HEADER_BYTE_COUNT]
+        return self._aes.decrypt(nonce, ciphertext[_HEADER_BYTE_COUNT:], associated_data)
+
+    def compute_hash(self, text: str) -> bytes:
+        """Return a keyed hash, for equality lookups on a value that is stored encrypted."""
+        return hmac.digest(self._hash_key, text.encode(), "sha256")
+
+
+def generate_data_key() -> bytes:
+    return AESGCM.generate_key(bit_length=256)
+
+
+def wrap_data_key(data_key: bytes, therapist_id: uuid.UUID) -> bytes:
+    return Cipher(get_config().master_key).encrypt(data_key, therapist_id.bytes)
+
+
+def unwrap_data_key(wrapped_key: bytes, therapist_id: uuid.UUID) -> bytes:
+    """Unwrap with the master key or, while a rotation is under way, with the previous one."""
+    config = get_config()
+    try:
+        return Cipher(config.master_key).decrypt(wrapped_key, therapist_id.bytes)
+    except InvalidTag:
+        if config.previous_master_key is None:
+            raise
+        return Cipher(config.previous_master_key).decrypt(wrapped_key, therapist_id.bytes)

@@ -1,0 +1,44 @@
+"""UK formats for pages, e-mails and documents. Pass datetimes in the therapist's time zone."""
+
+from datetime import date, datetime
+
+
+def format_money(amount_pence: int) -> str:
+    """Return "£55" or "£64.35"."""
+    return format_exact_money(amount_pence).removesuffix(".00")
+
+
+def format_exact_money(amount_pence: int) -> str:
+    """Return "£55.00"."""
+    pounds, pence = divmod(abs(amount_pence), 100)
+    return f"{'-' if amount_pence < 0 else ''}£{pounds:,}.{pence:02}"
+
+
+def format_time(local_datetime: datetime) -> str:
+    """Return "14:00"."""
+    return f"{local_datetime:%H:%M}"
+
+
+def format_short_day(local_date: date) -> str:
+    """Return "Tue 12 Jan"."""
+    return f"{local_date:%a} {local_date.day} {local_date:%b}"
+
+
+def format_long_day(local_date: date) -> str:
+    """Return "Tuesday 12 January"."""
+    return f"{local_date:%A} {local_date.day} {local_date:%B}"
+
+
+def format_date(local_date: date) -> str:
+    """Return "12 January 2027"."""
+    return f"{local_date.day} {local_date:%B %Y}"
+
+
+TEMPLATE_FILTERS = {
+    "money": format_money,
+    "exact_money": format_exact_money,
+    "time": format_time,
+    "short_day": format_short_day,
+    "long_day": format_long_day,
+    "date": format_date,
+}

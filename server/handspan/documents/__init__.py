@@ -1,0 +1,1 @@
+"""PDF documents: notes, client records and receipts."""

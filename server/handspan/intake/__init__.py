@@ -1,0 +1,1 @@
+"""Intake forms: sending, the client's web form and review."""

@@ -1,0 +1,25 @@
+import uuid
+from datetime import datetime
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from handspan.clients.models import ClientOwned
+from handspan.core.clock import get_now
+from handspan.core.database import Entity
+from handspan.core.encrypted_fields import Encrypted
+
+
+class MediaFile(ClientOwned, Entity):
+    __tablename__ = "media_files"
+
+    # Set when the file is attached to that appointment's note, which may not be saved yet.
+    appointment_id: Mapped[uuid.UUID | None] = mapped_column(
+        ForeignKey("appointments.id", ondelete="SET NULL"), index=True
+    )
+    filename_enc: Mapped[bytes]
+    content_type: Mapped[str]
+    byte_count: Mapped[int]
+    created_at: Mapped[datetime] = mapped_column(default=get_now)
+
+    filename = Encrypted(str)

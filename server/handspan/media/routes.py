@@ -1,0 +1,3 @@
+from apiflask import APIBlueprint
+
+BLUEPRINTS: list[APIBlueprint] = []

@@ -1,0 +1,1 @@
+"""Stored events for the phone and their Socket.IO delivery."""

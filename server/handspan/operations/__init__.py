@@ -1,0 +1,1 @@
+"""Health checks, logging and operator commands."""

@@ -1,0 +1,1 @@
+"""The practice profile and the settings that the phone keeps offline."""

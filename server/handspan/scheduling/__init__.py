@@ -1,0 +1,1 @@
+"""Locations, services, limits, busy blocks and the availability rules."""

@@ -1,0 +1,49 @@
+import uuid
+from datetime import datetime, time
+from typing import Annotated
+
+from pydantic import PlainSerializer
+
+from handspan.core.schemas import Schema
+from handspan.scheduling.models import BusyBlockSource, LocationType
+
+WallClockTime = Annotated[time, PlainSerializer(lambda value: f"{value:%H:%M}", when_used="json")]
+
+
+class OpeningInterval(Schema):
+    weekday: int
+    start: WallClockTime
+    end: WallClockTime
+
+
+class LocationResponse(Schema):
+    id: uuid.UUID
+    name: str
+    type: LocationType
+    address: str | None
+    travel_buffer_min: int
+    active: bool
+    opening_hours: list[OpeningInterval]
+
+
+class ServiceResponse(Schema):
+    id: uuid.UUID
+    name: str
+    duration_min: int
+    price_pence: int
+    active: bool
+
+
+class LimitsResponse(Schema):
+    max_appointments_per_day: int | None
+    max_minutes_per_day: int | None
+    min_break_min: int
+    max_days_per_week: int | None
+
+
+class BusyBlockResponse(Schema):
+    id: uuid.UUID
+    start: datetime
+    end: datetime
+    source: BusyBlockSource
+    label: str | None

@@ -1,0 +1,1 @@
+"""SOAP notes, signing, addenda and phrases."""

@@ -1,0 +1,10 @@
+"""Alembic's entry point. Migrations only go forward; a rollback restores a backup."""
+
+from alembic import context
+
+from handspan.core.database import Base, db
+
+with db.engine.connect() as connection:
+    context.configure(connection=connection, target_metadata=Base.metadata)
+    with context.begin_transaction():
+        context.run_migrations()

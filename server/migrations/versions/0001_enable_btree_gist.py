@@ -1,0 +1,10 @@
+"""Enable btree_gist, which the constraint against overlapping appointments needs."""
+
+from alembic import op
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.execute("CREATE EXTENSION IF NOT EXISTS btree_gist")
