@@ -12,6 +12,8 @@ from handspan.core.database import Base, Entity
 from handspan.core.encrypted_fields import OptionalEncrypted
 from handspan.core.scope import TherapistOwned
 
+MAX_DURATION_MIN = 240
+
 
 class LocationType(enum.StrEnum):
     CLINIC = "clinic"

@@ -1,3 +1,4 @@
+import enum
 import uuid
 from datetime import datetime, time
 from typing import Annotated
@@ -47,3 +48,22 @@ class BusyBlockResponse(Schema):
     end: datetime
     source: BusyBlockSource
     label: str | None
+
+
+class ConflictCode(enum.StrEnum):
+    APPOINTMENT_OVERLAP = "appointment_overlap"
+    BUSY_BLOCK_OVERLAP = "busy_block_overlap"
+    BREAK = "break"
+    TRAVEL_TIME = "travel_time"
+    OUTSIDE_OPENING_HOURS = "outside_opening_hours"
+    DAILY_APPOINTMENTS = "daily_appointments"
+    DAILY_MINUTES = "daily_minutes"
+    WEEKLY_DAYS = "weekly_days"
+    # Outside the booking window or not aligned to a slot. It applies to public requests only.
+    NOT_OFFERED = "not_offered"
+
+
+class Conflict(Schema):
+    code: ConflictCode
+    message: str
+    can_override: bool
