@@ -1,7 +1,7 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import BigInteger, ForeignKey, Identity
 from sqlalchemy.orm import Mapped, mapped_column
 
 from handspan.core.clock import get_now
@@ -16,6 +16,7 @@ class OutboxMessage(TherapistOwned, Entity):
 
     __tablename__ = "outbox_messages"
 
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     client_id: Mapped[uuid.UUID | None] = mapped_column(
         ForeignKey("clients.id", ondelete="CASCADE"), index=True
     )

@@ -373,6 +373,7 @@ def upgrade() -> None:
         "outbox_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("therapist_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence_number", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("client_id", sa.Uuid(), nullable=True),
         sa.Column("topic", sa.Text(), nullable=True),
         sa.Column("message_enc", sa.LargeBinary(), nullable=False),
