@@ -1,5 +1,10 @@
 import { baseApi as api } from "./baseApi";
-export const addTagTypes = ["Auth", "Clients", "Practice"] as const;
+export const addTagTypes = [
+  "Auth",
+  "Clients",
+  "Soap_Notes",
+  "Practice",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -28,10 +33,78 @@ const injectedRtkApi = api
           invalidatesTags: ["Clients"],
         },
       ),
+      replacePhrases: build.mutation<
+        ReplacePhrasesApiResponse,
+        ReplacePhrasesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/phrases`,
+          method: "PUT",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Soap_Notes"],
+      }),
       getPractice: build.query<GetPracticeApiResponse, GetPracticeApiArg>({
         query: () => ({ url: `/practice` }),
         providesTags: ["Practice"],
       }),
+      listSoapNotes: build.query<ListSoapNotesApiResponse, ListSoapNotesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/soap-notes`,
+            params: {
+              clientId: queryArg.clientId,
+              appointmentId: queryArg.appointmentId,
+              cursor: queryArg.cursor,
+            },
+          }),
+          providesTags: ["Soap_Notes"],
+        },
+      ),
+      createSoapNote: build.mutation<
+        CreateSoapNoteApiResponse,
+        CreateSoapNoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/soap-notes`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Soap_Notes"],
+      }),
+      getSoapNote: build.query<GetSoapNoteApiResponse, GetSoapNoteApiArg>({
+        query: (queryArg) => ({ url: `/soap-notes/${queryArg}` }),
+        providesTags: ["Soap_Notes"],
+      }),
+      updateSoapNote: build.mutation<
+        UpdateSoapNoteApiResponse,
+        UpdateSoapNoteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/soap-notes/${queryArg.noteId}`,
+          method: "PATCH",
+          body: queryArg.soapNoteUpdate,
+        }),
+        invalidatesTags: ["Soap_Notes"],
+      }),
+      addAddendum: build.mutation<AddAddendumApiResponse, AddAddendumApiArg>({
+        query: (queryArg) => ({
+          url: `/soap-notes/${queryArg.noteId}/addenda`,
+          method: "POST",
+          body: queryArg.newAddendum,
+        }),
+        invalidatesTags: ["Soap_Notes"],
+      }),
+      signSoapNote: build.mutation<SignSoapNoteApiResponse, SignSoapNoteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/soap-notes/${queryArg.noteId}/sign`,
+            method: "POST",
+            body: queryArg.soapNoteSignature,
+          }),
+          invalidatesTags: ["Soap_Notes"],
+        },
+      ),
     }),
     overrideExisting: false,
   });
@@ -44,9 +117,43 @@ export type SignOutApiArg = void;
 export type CreateClientApiResponse =
   /** status 201 Successful response */ ClientResponse;
 export type CreateClientApiArg = NewClient;
+export type ReplacePhrasesApiResponse =
+  /** status 200 Successful response */ Phrases;
+export type ReplacePhrasesApiArg = Phrases;
 export type GetPracticeApiResponse =
   /** status 200 Successful response */ Practice;
 export type GetPracticeApiArg = void;
+export type ListSoapNotesApiResponse =
+  /** status 200 Successful response */ SoapNotePage;
+export type ListSoapNotesApiArg = {
+  clientId?: string | null;
+  appointmentId?: string | null;
+  cursor?: string | null;
+};
+export type CreateSoapNoteApiResponse =
+  /** status 201 Successful response */ SoapNoteResponse;
+export type CreateSoapNoteApiArg = NewSoapNote;
+export type GetSoapNoteApiResponse =
+  /** status 200 Successful response */ SoapNoteResponse;
+export type GetSoapNoteApiArg = string;
+export type UpdateSoapNoteApiResponse =
+  /** status 200 Successful response */ SoapNoteResponse;
+export type UpdateSoapNoteApiArg = {
+  noteId: string;
+  soapNoteUpdate: SoapNoteUpdate;
+};
+export type AddAddendumApiResponse =
+  /** status 201 Successful response */ SoapNoteResponse;
+export type AddAddendumApiArg = {
+  noteId: string;
+  newAddendum: NewAddendum;
+};
+export type SignSoapNoteApiResponse =
+  /** status 200 Successful response */ SoapNoteResponse;
+export type SignSoapNoteApiArg = {
+  noteId: string;
+  soapNoteSignature: SoapNoteSignature;
+};
 export type SessionToken = {
   token: string;
 };
@@ -87,6 +194,12 @@ export type NewClient = {
   notes?: string | null;
   phone?: string | null;
   preferences?: string | null;
+};
+export type Phrases = {
+  assessment: string[];
+  objective: string[];
+  plan: string[];
+  subjective: string[];
 };
 export type SubscriptionStatus = "active" | "past_due" | "inactive";
 export type Account = {
@@ -139,12 +252,121 @@ export type Practice = {
   cardPaymentsEnabled: boolean;
   limits: LimitsResponse;
   locations: LocationResponse[];
+  phrases: Phrases;
   services: ServiceResponse[];
+};
+export type Addendum = {
+  at: string;
+  text: string;
+};
+export type BodyArea =
+  | "left_jaw"
+  | "right_jaw"
+  | "left_neck"
+  | "right_neck"
+  | "left_upper_trapezius"
+  | "right_upper_trapezius"
+  | "left_shoulder"
+  | "right_shoulder"
+  | "left_chest"
+  | "right_chest"
+  | "left_upper_arm"
+  | "right_upper_arm"
+  | "left_elbow"
+  | "right_elbow"
+  | "left_forearm"
+  | "right_forearm"
+  | "left_wrist_and_hand"
+  | "right_wrist_and_hand"
+  | "left_upper_back"
+  | "right_upper_back"
+  | "left_lower_back"
+  | "right_lower_back"
+  | "left_glutes"
+  | "right_glutes"
+  | "left_hip"
+  | "right_hip"
+  | "left_hamstrings"
+  | "right_hamstrings"
+  | "left_quadriceps"
+  | "right_quadriceps"
+  | "left_inner_thigh"
+  | "right_inner_thigh"
+  | "left_knee"
+  | "right_knee"
+  | "left_calf"
+  | "right_calf"
+  | "left_shin"
+  | "right_shin"
+  | "left_ankle"
+  | "right_ankle"
+  | "left_foot"
+  | "right_foot"
+  | "scalp"
+  | "face"
+  | "abdomen"
+  | "sacrum"
+  | "full_body";
+export type SoapNoteResponse = {
+  addenda: Addendum[];
+  appointmentId: string;
+  assessment: string;
+  bodyAreas: BodyArea[];
+  clientId: string;
+  id: string;
+  objective: string;
+  painScore: number | null;
+  painScoreAfter: number | null;
+  plan: string;
+  signedAt: string | null;
+  signedBy: string | null;
+  subjective: string;
+  updatedAt: string;
+  version: number;
+};
+export type SoapNotePage = {
+  items: SoapNoteResponse[];
+  nextCursor: string | null;
+};
+export type NewSoapNote = {
+  appointmentId: string;
+  assessment?: string;
+  bodyAreas?: BodyArea[];
+  objective?: string;
+  painScore?: number | null;
+  painScoreAfter?: number | null;
+  plan?: string;
+  subjective?: string;
+};
+export type SoapNoteUpdate = {
+  assessment?: string;
+  bodyAreas?: BodyArea[];
+  objective?: string;
+  painScore?: number | null;
+  painScoreAfter?: number | null;
+  plan?: string;
+  subjective?: string;
+  version: number;
+};
+export type NewAddendum = {
+  text: string;
+};
+export type SoapNoteSignature = {
+  version: number;
 };
 export const {
   useSignInMutation,
   useSignOutMutation,
   useCreateClientMutation,
+  useReplacePhrasesMutation,
   useGetPracticeQuery,
   useLazyGetPracticeQuery,
+  useListSoapNotesQuery,
+  useLazyListSoapNotesQuery,
+  useCreateSoapNoteMutation,
+  useGetSoapNoteQuery,
+  useLazyGetSoapNoteQuery,
+  useUpdateSoapNoteMutation,
+  useAddAddendumMutation,
+  useSignSoapNoteMutation,
 } = injectedRtkApi;

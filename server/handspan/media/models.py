@@ -6,7 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from handspan.clients.models import ClientOwned
 from handspan.core.clock import get_now
-from handspan.core.database import Entity
+from handspan.core.database import Base, Entity
 from handspan.core.encrypted_fields import Encrypted
 
 
@@ -23,3 +23,12 @@ class MediaFile(ClientOwned, Entity):
     created_at: Mapped[datetime] = mapped_column(default=get_now)
 
     filename = Encrypted(str)
+
+
+class PendingFileDeletion(Base):
+    """Objects to remove from the file store. It has no foreign key, so it outlives its owner."""
+
+    __tablename__ = "pending_file_deletions"
+
+    key_prefix: Mapped[str] = mapped_column(primary_key=True)
+    due_at: Mapped[datetime] = mapped_column(index=True)

@@ -7,6 +7,7 @@ from handspan.payments.processor import get_card_processor
 from handspan.practice.schemas import Practice
 from handspan.scheduling.limits import load_limits
 from handspan.scheduling.models import Location, Service
+from handspan.soap_notes.phrases import load_phrases
 
 blueprint = AuthenticatedBlueprint("practice", __name__)
 BLUEPRINTS = [blueprint]
@@ -22,5 +23,6 @@ def get_practice() -> dict[str, object]:
         "locations": locations.unique().all(),
         "services": services.all(),
         "limits": load_limits(),
+        "phrases": load_phrases(),
         "card_payments_enabled": get_card_processor() is not None,
     }

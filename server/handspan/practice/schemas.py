@@ -3,6 +3,7 @@ import uuid
 from handspan.accounts.models import SubscriptionStatus
 from handspan.core.schemas import Schema
 from handspan.scheduling.schemas import LimitsResponse, LocationResponse, ServiceResponse
+from handspan.soap_notes.schemas import Phrases
 
 
 class Account(Schema):
@@ -28,4 +29,5 @@ class Practice(Schema):
     locations: list[LocationResponse]
     services: list[ServiceResponse]
     limits: LimitsResponse
+    phrases: Phrases
     card_payments_enabled: bool

@@ -1,7 +1,7 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import ForeignKey
+from sqlalchemy import ForeignKey, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column
 
 from handspan.clients.models import ClientOwned
@@ -9,6 +9,8 @@ from handspan.core.clock import get_now
 from handspan.core.database import Entity
 from handspan.core.encrypted_fields import Encrypted, OptionalEncrypted
 from handspan.core.schemas import Schema
+from handspan.core.scope import TherapistOwned
+from handspan.soap_notes.body_areas import BodyArea
 
 
 class Addendum(Schema):
@@ -41,7 +43,18 @@ class SoapNote(ClientOwned, Entity):
     objective = Encrypted(str)
     assessment = Encrypted(str)
     plan = Encrypted(str)
-    body_areas = Encrypted(list[str])
+    body_areas = Encrypted(list[BodyArea])
     pain_score = OptionalEncrypted(int)
     pain_score_after = OptionalEncrypted(int)
     addenda = Encrypted(list[Addendum])
+
+
+class PhraseSet(TherapistOwned, Entity):
+    """A therapist's one-tap phrases. Without a row, the default phrases apply."""
+
+    __tablename__ = "phrase_sets"
+    __table_args__ = (UniqueConstraint("therapist_id"),)
+
+    phrases_by_field_enc: Mapped[bytes]
+
+    phrases_by_field = Encrypted(dict[str, list[str]])

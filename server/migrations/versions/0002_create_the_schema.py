@@ -10,6 +10,15 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "pending_file_deletions",
+        sa.Column("key_prefix", sa.Text(), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key_prefix", name=op.f("pk_pending_file_deletions")),
+    )
+    op.create_index(
+        op.f("ix_pending_file_deletions_due_at"), "pending_file_deletions", ["due_at"], unique=False
+    )
+    op.create_table(
         "therapists",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=False),
@@ -209,6 +218,20 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_locations")),
     )
     op.create_index(op.f("ix_locations_therapist_id"), "locations", ["therapist_id"], unique=False)
+    op.create_table(
+        "phrase_sets",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("therapist_id", sa.Uuid(), nullable=False),
+        sa.Column("phrases_by_field_enc", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["therapist_id"],
+            ["therapists.id"],
+            name=op.f("fk_phrase_sets_therapist_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_phrase_sets")),
+        sa.UniqueConstraint("therapist_id", name=op.f("uq_phrase_sets_therapist_id")),
+    )
     op.create_table(
         "services",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -1,0 +1,24 @@
+"""Encrypted file content in the file store."""
+
+import uuid
+
+from handspan.core.scope import get_scope
+from handspan.media.models import MediaFile
+from handspan.media.storage import get_file_storage
+
+
+def build_object_key(file_id: uuid.UUID) -> str:
+    """The key omits the client, so that merging two clients moves no object."""
+    return f"{get_scope().therapist_id}/media/{file_id}"
+
+
+def write_file_content(media_file: MediaFile, content: bytes) -> None:
+    """Raise OSError if the store fails."""
+    key = build_object_key(media_file.id)
+    get_file_storage().put_object(key, get_scope().cipher.encrypt(content, key.encode()))
+
+
+def read_file_content(media_file: MediaFile) -> bytes:
+    """Raise OSError if the store fails."""
+    key = build_object_key(media_file.id)
+    return get_scope().cipher.decrypt(get_file_storage().get_object(key), key.encode())
