@@ -1,5 +1,8 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
+  "Account_Lifecycle",
+  "Account_Settings",
+  "Password_Reset",
   "Auth",
   "Clients",
   "Soap_Notes",
@@ -11,6 +14,71 @@ const injectedRtkApi = api
   })
   .injectEndpoints({
     endpoints: (build) => ({
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: () => ({ url: `/account`, method: "DELETE" }),
+        invalidatesTags: ["Account_Lifecycle"],
+      }),
+      getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+        query: () => ({ url: `/account` }),
+        providesTags: ["Account_Settings"],
+      }),
+      updateAccount: build.mutation<
+        UpdateAccountApiResponse,
+        UpdateAccountApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account`,
+          method: "PATCH",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Account_Settings"],
+      }),
+      getPracticeExport: build.query<
+        GetPracticeExportApiResponse,
+        GetPracticeExportApiArg
+      >({
+        query: () => ({ url: `/account/export` }),
+        providesTags: ["Account_Lifecycle"],
+      }),
+      startPracticeExport: build.mutation<
+        StartPracticeExportApiResponse,
+        StartPracticeExportApiArg
+      >({
+        query: () => ({ url: `/account/export`, method: "POST" }),
+        invalidatesTags: ["Account_Lifecycle"],
+      }),
+      downloadPracticeExport: build.query<
+        DownloadPracticeExportApiResponse,
+        DownloadPracticeExportApiArg
+      >({
+        query: () => ({ url: `/account/export/download` }),
+        providesTags: ["Account_Lifecycle"],
+      }),
+      changePassword: build.mutation<
+        ChangePasswordApiResponse,
+        ChangePasswordApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/account/password`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Account_Lifecycle"],
+      }),
+      requestPasswordReset: build.mutation<
+        RequestPasswordResetApiResponse,
+        RequestPasswordResetApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/auth/password-reset`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Password_Reset"],
+      }),
       signIn: build.mutation<SignInApiResponse, SignInApiArg>({
         query: (queryArg) => ({
           url: `/auth/sign-in`,
@@ -109,6 +177,27 @@ const injectedRtkApi = api
     overrideExisting: false,
   });
 export { injectedRtkApi as api };
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
+export type GetAccountApiResponse =
+  /** status 200 Successful response */ Account;
+export type GetAccountApiArg = void;
+export type UpdateAccountApiResponse =
+  /** status 200 Successful response */ Account;
+export type UpdateAccountApiArg = AccountUpdate;
+export type GetPracticeExportApiResponse =
+  /** status 200 Successful response */ CurrentPracticeExport;
+export type GetPracticeExportApiArg = void;
+export type StartPracticeExportApiResponse =
+  /** status 202 Successful response */ PracticeExportResponse;
+export type StartPracticeExportApiArg = void;
+export type DownloadPracticeExportApiResponse =
+  /** status 200 The ZIP archive */ Blob;
+export type DownloadPracticeExportApiArg = void;
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = PasswordChange;
+export type RequestPasswordResetApiResponse = unknown;
+export type RequestPasswordResetApiArg = PasswordResetRequest;
 export type SignInApiResponse =
   /** status 200 Successful response */ SessionToken;
 export type SignInApiArg = Credentials;
@@ -154,15 +243,66 @@ export type SignSoapNoteApiArg = {
   noteId: string;
   soapNoteSignature: SoapNoteSignature;
 };
-export type SessionToken = {
-  token: string;
-};
 export type ErrorBody = {
   code: string;
   fields?: {
     [key: string]: string;
   };
   message: string;
+};
+export type SubscriptionStatus = "active" | "past_due" | "inactive";
+export type Account = {
+  activityEmailsEnabled: boolean;
+  address: string | null;
+  bookingSlug: string;
+  bookingUrl: string;
+  clientRemindersEnabled: boolean;
+  displayName: string;
+  email: string;
+  id: string;
+  lockEnabled: boolean;
+  membershipNumber: string | null;
+  phone: string | null;
+  practiceName: string;
+  qualifications: string | null;
+  subscriptionStatus: SubscriptionStatus;
+  timezone: string;
+};
+export type AccountUpdate = {
+  activityEmailsEnabled?: boolean;
+  address?: string | null;
+  bookingSlug?: string;
+  clientRemindersEnabled?: boolean;
+  displayName?: string;
+  lockEnabled?: boolean;
+  membershipNumber?: string | null;
+  phone?: string | null;
+  practiceName?: string;
+  qualifications?: string | null;
+  timezone?: string;
+};
+export type ExportStatus = "building" | "ready" | "failed";
+export type PracticeExportResponse = {
+  byteCount: number | null;
+  createdAt: string;
+  expiresAt: string;
+  filename: string;
+  id: string;
+  progressPercent: number;
+  status: ExportStatus;
+};
+export type CurrentPracticeExport = {
+  export: PracticeExportResponse | null;
+};
+export type PasswordChange = {
+  currentPassword: string;
+  newPassword: string;
+};
+export type PasswordResetRequest = {
+  email: string;
+};
+export type SessionToken = {
+  token: string;
 };
 export type Credentials = {
   email: string;
@@ -200,24 +340,6 @@ export type Phrases = {
   objective: string[];
   plan: string[];
   subjective: string[];
-};
-export type SubscriptionStatus = "active" | "past_due" | "inactive";
-export type Account = {
-  activityEmailsEnabled: boolean;
-  address: string | null;
-  bookingSlug: string;
-  bookingUrl: string;
-  clientRemindersEnabled: boolean;
-  displayName: string;
-  email: string;
-  id: string;
-  lockEnabled: boolean;
-  membershipNumber: string | null;
-  phone: string | null;
-  practiceName: string;
-  qualifications: string | null;
-  subscriptionStatus: SubscriptionStatus;
-  timezone: string;
 };
 export type LimitsResponse = {
   maxAppointmentsPerDay: number | null;
@@ -355,6 +477,17 @@ export type SoapNoteSignature = {
   version: number;
 };
 export const {
+  useDeleteAccountMutation,
+  useGetAccountQuery,
+  useLazyGetAccountQuery,
+  useUpdateAccountMutation,
+  useGetPracticeExportQuery,
+  useLazyGetPracticeExportQuery,
+  useStartPracticeExportMutation,
+  useDownloadPracticeExportQuery,
+  useLazyDownloadPracticeExportQuery,
+  useChangePasswordMutation,
+  useRequestPasswordResetMutation,
   useSignInMutation,
   useSignOutMutation,
   useCreateClientMutation,

@@ -1,1 +1,1 @@
-"""Export and deletion of a whole practice."""
+"""Password changes, and export and deletion of a whole practice."""

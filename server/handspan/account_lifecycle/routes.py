@@ -1,3 +1,89 @@
-from apiflask import APIBlueprint
+from typing import Any
 
-BLUEPRINTS: list[APIBlueprint] = []
+from flask import Response
+
+from handspan.account_lifecycle.deletion import close_account
+from handspan.account_lifecycle.export_storage import ExportStorage
+from handspan.account_lifecycle.exports import (
+    build_export_filename,
+    build_export_response,
+    find_current_export,
+    start_export,
+)
+from handspan.account_lifecycle.models import ExportStatus
+from handspan.account_lifecycle.passwords import replace_password, send_reset_link
+from handspan.account_lifecycle.reset_page import reset_page_blueprint
+from handspan.account_lifecycle.schemas import (
+    CurrentPracticeExport,
+    PasswordChange,
+    PasswordResetRequest,
+    PracticeExportResponse,
+)
+from handspan.accounts.authentication import AuthenticatedBlueprint, get_session_id
+from handspan.core.blueprints import JsonBlueprint
+from handspan.core.errors import ApiError
+from handspan.core.rate_limits import limiter
+
+blueprint = AuthenticatedBlueprint("account_lifecycle", __name__)
+reset_blueprint = JsonBlueprint("password_reset", __name__)
+BLUEPRINTS = [blueprint, reset_blueprint, reset_page_blueprint]
+
+_ZIP_RESPONSE: dict[str, Any] = {
+    "description": "The ZIP archive",
+    "content": {"application/zip": {"schema": {"type": "string", "format": "binary"}}},
+}
+
+
+@reset_blueprint.post("/auth/password-reset")
+@limiter.limit("5 per 15 minutes")
+@reset_blueprint.input(PasswordResetRequest)
+@reset_blueprint.output({}, status_code=204)
+def request_password_reset(json_data: PasswordResetRequest) -> None:
+    """E-mail a reset link. The response is the same whether or not the account exists."""
+    send_reset_link(json_data.email)
+
+
+@blueprint.post("/account/password")
+@limiter.limit("10 per 5 minutes")
+@blueprint.input(PasswordChange)
+@blueprint.output({}, status_code=204)
+def change_password(json_data: PasswordChange) -> None:
+    """Change the password, and sign out every other phone."""
+    replace_password(json_data.current_password, json_data.new_password, get_session_id())
+
+
+@blueprint.post("/account/export")
+@blueprint.output(PracticeExportResponse, status_code=202)
+def start_practice_export() -> PracticeExportResponse:
+    """Start an export, or return the one that is being built."""
+    return build_export_response(start_export())
+
+
+@blueprint.get("/account/export")
+@blueprint.output(CurrentPracticeExport)
+def get_practice_export() -> CurrentPracticeExport:
+    """Poll while the status is `building`."""
+    export = find_current_export()
+    return CurrentPracticeExport(export=build_export_response(export) if export else None)
+
+
+@blueprint.get("/account/export/download")
+@blueprint.doc(responses={200: _ZIP_RESPONSE})
+def download_practice_export() -> Response:
+    """Stream the archive. Save it straight to a file, because it can exceed a phone's memory."""
+    export = find_current_export()
+    if export is None or export.status is not ExportStatus.READY:
+        raise ApiError(404, "export_not_ready", "There’s no export to download. Start a new one.")
+    parts = ExportStorage(export).read_parts(export.part_count)
+    response = Response(parts, mimetype="application/zip")
+    response.headers.set("Content-Length", export.byte_count)
+    response.headers.set(
+        "Content-Disposition", "attachment", filename=build_export_filename(export)
+    )
+    return response
+
+
+@blueprint.delete("/account")
+@blueprint.output({}, status_code=204)
+def delete_account() -> None:
+    close_account()

@@ -4,13 +4,14 @@ from handspan.accounts.authentication import AuthenticatedBlueprint
 from handspan.accounts.practice_scope import get_therapist
 from handspan.core.database import db
 from handspan.payments.processor import get_card_processor
+from handspan.practice.account_settings import account_blueprint
 from handspan.practice.schemas import Practice
 from handspan.scheduling.limits import load_limits
 from handspan.scheduling.models import Location, Service
 from handspan.soap_notes.phrases import load_phrases
 
 blueprint = AuthenticatedBlueprint("practice", __name__)
-BLUEPRINTS = [blueprint]
+BLUEPRINTS = [blueprint, account_blueprint]
 
 
 @blueprint.get("/practice")

@@ -56,6 +56,19 @@ def upgrade() -> None:
         sa.UniqueConstraint("email", name=op.f("uq_therapists_email")),
     )
     op.create_table(
+        "account_deletions",
+        sa.Column("therapist_id", sa.Uuid(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["therapist_id"],
+            ["therapists.id"],
+            name=op.f("fk_account_deletions_therapist_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("therapist_id", name=op.f("pk_account_deletions")),
+    )
+    op.create_table(
         "auth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("therapist_id", sa.Uuid(), nullable=False),
@@ -219,6 +232,27 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_locations_therapist_id"), "locations", ["therapist_id"], unique=False)
     op.create_table(
+        "password_reset_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("therapist_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["therapist_id"],
+            ["therapists.id"],
+            name=op.f("fk_password_reset_links_therapist_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_password_reset_links")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_password_reset_links_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_password_reset_links_therapist_id"),
+        "password_reset_links",
+        ["therapist_id"],
+        unique=False,
+    )
+    op.create_table(
         "phrase_sets",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("therapist_id", sa.Uuid(), nullable=False),
@@ -231,6 +265,36 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_phrase_sets")),
         sa.UniqueConstraint("therapist_id", name=op.f("uq_phrase_sets_therapist_id")),
+    )
+    op.create_table(
+        "practice_exports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("therapist_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "building", "ready", "failed", name="exportstatus", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("sequence_number", sa.BigInteger(), nullable=False),
+        sa.Column("progress_percent", sa.Integer(), nullable=False),
+        sa.Column("attempt_count", sa.Integer(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("part_count", sa.Integer(), nullable=False),
+        sa.Column("byte_count", sa.BigInteger(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["therapist_id"],
+            ["therapists.id"],
+            name=op.f("fk_practice_exports_therapist_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_practice_exports")),
+    )
+    op.create_index(
+        op.f("ix_practice_exports_therapist_id"), "practice_exports", ["therapist_id"], unique=False
     )
     op.create_table(
         "services",
