@@ -5,6 +5,7 @@ export const addTagTypes = [
   "Password_Reset",
   "Auth",
   "Clients",
+  "Notifications",
   "Soap_Notes",
   "Practice",
 ] as const;
@@ -101,6 +102,38 @@ const injectedRtkApi = api
           invalidatesTags: ["Clients"],
         },
       ),
+      registerDeviceToken: build.mutation<
+        RegisterDeviceTokenApiResponse,
+        RegisterDeviceTokenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/device-tokens`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Notifications"],
+      }),
+      listEvents: build.query<ListEventsApiResponse, ListEventsApiArg>({
+        query: (queryArg) => ({
+          url: `/events`,
+          params: {
+            after: queryArg.after,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Notifications"],
+      }),
+      markEventsRead: build.mutation<
+        MarkEventsReadApiResponse,
+        MarkEventsReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/events/read`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Notifications"],
+      }),
       replacePhrases: build.mutation<
         ReplacePhrasesApiResponse,
         ReplacePhrasesApiArg
@@ -206,6 +239,16 @@ export type SignOutApiArg = void;
 export type CreateClientApiResponse =
   /** status 201 Successful response */ ClientResponse;
 export type CreateClientApiArg = NewClient;
+export type RegisterDeviceTokenApiResponse = unknown;
+export type RegisterDeviceTokenApiArg = DeviceRegistration;
+export type ListEventsApiResponse =
+  /** status 200 Successful response */ EventList;
+export type ListEventsApiArg = {
+  after?: number;
+  cursor?: number;
+};
+export type MarkEventsReadApiResponse = unknown;
+export type MarkEventsReadApiArg = ReadPosition;
 export type ReplacePhrasesApiResponse =
   /** status 200 Successful response */ Phrases;
 export type ReplacePhrasesApiArg = Phrases;
@@ -334,6 +377,38 @@ export type NewClient = {
   notes?: string | null;
   phone?: string | null;
   preferences?: string | null;
+};
+export type DevicePlatform = "ios" | "android";
+export type DeviceRegistration = {
+  platform: DevicePlatform;
+  token: string;
+};
+export type EventType =
+  | "booking_created"
+  | "booking_moved"
+  | "booking_cancelled"
+  | "intake_completed";
+export type EventResponse = {
+  appointmentId: string | null;
+  clientId: string;
+  clientName: string;
+  createdAt: string;
+  id: string;
+  intakeFormId: string | null;
+  previousStart: string | null;
+  readAt: string | null;
+  sequenceNumber: number;
+  serviceName: string | null;
+  start: string | null;
+  type: EventType;
+};
+export type EventList = {
+  items: EventResponse[];
+  nextCursor: number | null;
+  unreadCount: number;
+};
+export type ReadPosition = {
+  throughSequenceNumber: number;
 };
 export type Phrases = {
   assessment: string[];
@@ -491,6 +566,10 @@ export const {
   useSignInMutation,
   useSignOutMutation,
   useCreateClientMutation,
+  useRegisterDeviceTokenMutation,
+  useListEventsQuery,
+  useLazyListEventsQuery,
+  useMarkEventsReadMutation,
   useReplacePhrasesMutation,
   useGetPracticeQuery,
   useLazyGetPracticeQuery,

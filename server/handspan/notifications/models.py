@@ -2,7 +2,7 @@ import enum
 import uuid
 from datetime import datetime
 
-from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from handspan.core.clock import get_now
@@ -21,7 +21,10 @@ class Event(TherapistOwned, Entity):
     """Something a client did. Rows are inserted under the therapist's lock, so are in order."""
 
     __tablename__ = "events"
-    __table_args__ = (Index(None, "therapist_id", "sequence_number"),)
+    __table_args__ = (
+        Index(None, "therapist_id", "sequence_number"),
+        Index("ix_events_unread", "therapist_id", postgresql_where=text("read_at IS NULL")),
+    )
 
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     type: Mapped[EventType]
@@ -34,6 +37,9 @@ class Event(TherapistOwned, Entity):
     intake_form_id: Mapped[uuid.UUID | None] = mapped_column(
         ForeignKey("intake_forms.id", ondelete="CASCADE"), index=True
     )
+    # Copied from the appointment, so that a later move does not rewrite the event.
+    start: Mapped[datetime | None]
+    previous_start: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     read_at: Mapped[datetime | None]
 
@@ -44,8 +50,13 @@ class DevicePlatform(enum.StrEnum):
 
 
 class DeviceToken(TherapistOwned, Entity):
+    """A registered phone. It is deleted with the session that registered it."""
+
     __tablename__ = "device_tokens"
     __table_args__ = (UniqueConstraint("therapist_id", "token"),)
 
+    session_id: Mapped[uuid.UUID] = mapped_column(
+        ForeignKey("auth_sessions.id", ondelete="CASCADE"), index=True
+    )
     token: Mapped[str]
     platform: Mapped[DevicePlatform]

@@ -138,6 +138,10 @@ class Appointment(ClientOwned, Entity):
     reminder_due_at: Mapped[datetime | None] = mapped_column(index=True)
     manage_token_hash: Mapped[bytes | None] = mapped_column(unique=True)
     manage_token_enc: Mapped[bytes | None]
+    # The iCalendar SEQUENCE of the latest invitation sent to the client.
+    invitation_sequence: Mapped[int] = mapped_column(default=0, server_default="0")
+    # Keyed hash of the booking page's request, by which a repeat of it is recognised.
+    booking_request_hash: Mapped[bytes | None]
 
     note_enc: Mapped[bytes | None]
     address_enc: Mapped[bytes | None]

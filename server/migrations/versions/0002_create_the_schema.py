@@ -163,27 +163,6 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
-        "device_tokens",
-        sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("therapist_id", sa.Uuid(), nullable=False),
-        sa.Column("token", sa.Text(), nullable=False),
-        sa.Column(
-            "platform",
-            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=32),
-            nullable=False,
-        ),
-        sa.ForeignKeyConstraint(
-            ["therapist_id"],
-            ["therapists.id"],
-            name=op.f("fk_device_tokens_therapist_id"),
-            ondelete="CASCADE",
-        ),
-        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_tokens")),
-        sa.UniqueConstraint(
-            "therapist_id", "token", name=op.f("uq_device_tokens_therapist_id_token")
-        ),
-    )
-    op.create_table(
         "idempotency_records",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("therapist_id", sa.Uuid(), nullable=False),
@@ -375,6 +354,8 @@ def upgrade() -> None:
         sa.Column("reminder_due_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("manage_token_hash", sa.LargeBinary(), nullable=True),
         sa.Column("manage_token_enc", sa.LargeBinary(), nullable=True),
+        sa.Column("invitation_sequence", sa.Integer(), server_default="0", nullable=False),
+        sa.Column("booking_request_hash", sa.LargeBinary(), nullable=True),
         sa.Column("note_enc", sa.LargeBinary(), nullable=True),
         sa.Column("address_enc", sa.LargeBinary(), nullable=True),
         sa.Column("access_notes_enc", sa.LargeBinary(), nullable=True),
@@ -437,6 +418,37 @@ def upgrade() -> None:
         ["therapist_id"],
         unique=True,
         postgresql_where=sa.text("status = 'in_session'"),
+    )
+    op.create_table(
+        "device_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("therapist_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column(
+            "platform",
+            sa.Enum("ios", "android", name="deviceplatform", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_device_tokens_session_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["therapist_id"],
+            ["therapists.id"],
+            name=op.f("fk_device_tokens_therapist_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_tokens")),
+        sa.UniqueConstraint(
+            "therapist_id", "token", name=op.f("uq_device_tokens_therapist_id_token")
+        ),
+    )
+    op.create_index(
+        op.f("ix_device_tokens_session_id"), "device_tokens", ["session_id"], unique=False
     )
     op.create_table(
         "opening_hours",
@@ -734,6 +746,8 @@ def upgrade() -> None:
         sa.Column("client_id", sa.Uuid(), nullable=False),
         sa.Column("appointment_id", sa.Uuid(), nullable=True),
         sa.Column("intake_form_id", sa.Uuid(), nullable=True),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("previous_start", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
@@ -767,4 +781,11 @@ def upgrade() -> None:
         "events",
         ["therapist_id", "sequence_number"],
         unique=False,
+    )
+    op.create_index(
+        "ix_events_unread",
+        "events",
+        ["therapist_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
     )
