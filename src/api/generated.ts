@@ -2,9 +2,10 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "Account_Lifecycle",
   "Account_Settings",
+  "Clients",
   "Password_Reset",
   "Auth",
-  "Clients",
+  "Records",
   "Notifications",
   "Soap_Notes",
   "Practice",
@@ -69,6 +70,38 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Account_Lifecycle"],
       }),
+      createAlert: build.mutation<CreateAlertApiResponse, CreateAlertApiArg>({
+        query: (queryArg) => ({
+          url: `/alerts`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Clients"],
+      }),
+      updateAlert: build.mutation<UpdateAlertApiResponse, UpdateAlertApiArg>({
+        query: (queryArg) => ({
+          url: `/alerts/${queryArg.alertId}`,
+          method: "PATCH",
+          body: queryArg.alertPatch,
+        }),
+        invalidatesTags: ["Clients"],
+      }),
+      reopenAlert: build.mutation<ReopenAlertApiResponse, ReopenAlertApiArg>({
+        query: (queryArg) => ({
+          url: `/alerts/${queryArg}/reopen`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Clients"],
+      }),
+      resolveAlert: build.mutation<ResolveAlertApiResponse, ResolveAlertApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/alerts/${queryArg}/resolve`,
+            method: "POST",
+          }),
+          invalidatesTags: ["Clients"],
+        },
+      ),
       requestPasswordReset: build.mutation<
         RequestPasswordResetApiResponse,
         RequestPasswordResetApiArg
@@ -92,6 +125,24 @@ const injectedRtkApi = api
         query: () => ({ url: `/auth/sign-out`, method: "POST" }),
         invalidatesTags: ["Auth"],
       }),
+      listChanges: build.query<ListChangesApiResponse, ListChangesApiArg>({
+        query: (queryArg) => ({
+          url: `/changes`,
+          params: {
+            cursor: queryArg,
+          },
+        }),
+        providesTags: ["Records"],
+      }),
+      listClients: build.query<ListClientsApiResponse, ListClientsApiArg>({
+        query: (queryArg) => ({
+          url: `/clients`,
+          params: {
+            cursor: queryArg,
+          },
+        }),
+        providesTags: ["Records"],
+      }),
       createClient: build.mutation<CreateClientApiResponse, CreateClientApiArg>(
         {
           query: (queryArg) => ({
@@ -102,6 +153,53 @@ const injectedRtkApi = api
           invalidatesTags: ["Clients"],
         },
       ),
+      deleteClient: build.mutation<DeleteClientApiResponse, DeleteClientApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/clients/${queryArg}`,
+            method: "DELETE",
+          }),
+          invalidatesTags: ["Records"],
+        },
+      ),
+      getClient: build.query<GetClientApiResponse, GetClientApiArg>({
+        query: (queryArg) => ({ url: `/clients/${queryArg}` }),
+        providesTags: ["Clients"],
+      }),
+      updateClient: build.mutation<UpdateClientApiResponse, UpdateClientApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/clients/${queryArg.clientId}`,
+            method: "PATCH",
+            body: queryArg.clientPatch,
+          }),
+          invalidatesTags: ["Clients"],
+        },
+      ),
+      getClientDeletionSummary: build.query<
+        GetClientDeletionSummaryApiResponse,
+        GetClientDeletionSummaryApiArg
+      >({
+        query: (queryArg) => ({ url: `/clients/${queryArg}/deletion-summary` }),
+        providesTags: ["Records"],
+      }),
+      mergeClients: build.mutation<MergeClientsApiResponse, MergeClientsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/clients/${queryArg.clientId}/merge`,
+            method: "POST",
+            body: queryArg.clientMerge,
+          }),
+          invalidatesTags: ["Records"],
+        },
+      ),
+      getClientRecord: build.query<
+        GetClientRecordApiResponse,
+        GetClientRecordApiArg
+      >({
+        query: (queryArg) => ({ url: `/clients/${queryArg}/record` }),
+        providesTags: ["Records"],
+      }),
       registerDeviceToken: build.mutation<
         RegisterDeviceTokenApiResponse,
         RegisterDeviceTokenApiArg
@@ -229,6 +327,21 @@ export type DownloadPracticeExportApiResponse =
 export type DownloadPracticeExportApiArg = void;
 export type ChangePasswordApiResponse = unknown;
 export type ChangePasswordApiArg = PasswordChange;
+export type CreateAlertApiResponse =
+  /** status 201 Successful response */ AlertResponse;
+export type CreateAlertApiArg = NewAlert;
+export type UpdateAlertApiResponse =
+  /** status 200 Successful response */ AlertResponse;
+export type UpdateAlertApiArg = {
+  alertId: string;
+  alertPatch: AlertPatch;
+};
+export type ReopenAlertApiResponse =
+  /** status 200 Successful response */ AlertResponse;
+export type ReopenAlertApiArg = string;
+export type ResolveAlertApiResponse =
+  /** status 200 Successful response */ AlertResponse;
+export type ResolveAlertApiArg = string;
 export type RequestPasswordResetApiResponse = unknown;
 export type RequestPasswordResetApiArg = PasswordResetRequest;
 export type SignInApiResponse =
@@ -236,9 +349,38 @@ export type SignInApiResponse =
 export type SignInApiArg = Credentials;
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type ListChangesApiResponse =
+  /** status 200 Successful response */ ChangesPage;
+export type ListChangesApiArg = number | undefined;
+export type ListClientsApiResponse =
+  /** status 200 Successful response */ DirectoryPage;
+export type ListClientsApiArg = string | undefined;
 export type CreateClientApiResponse =
   /** status 201 Successful response */ ClientResponse;
 export type CreateClientApiArg = NewClient;
+export type DeleteClientApiResponse = unknown;
+export type DeleteClientApiArg = string;
+export type GetClientApiResponse =
+  /** status 200 Successful response */ ClientResponse;
+export type GetClientApiArg = string;
+export type UpdateClientApiResponse =
+  /** status 200 Successful response */ ClientResponse;
+export type UpdateClientApiArg = {
+  clientId: string;
+  clientPatch: ClientPatch;
+};
+export type GetClientDeletionSummaryApiResponse =
+  /** status 200 Successful response */ ClientDeletionSummary;
+export type GetClientDeletionSummaryApiArg = string;
+export type MergeClientsApiResponse =
+  /** status 200 Successful response */ ClientResponse;
+export type MergeClientsApiArg = {
+  clientId: string;
+  clientMerge: ClientMerge;
+};
+export type GetClientRecordApiResponse =
+  /** status 200 Successful response */ ClientRecord;
+export type GetClientRecordApiArg = string;
 export type RegisterDeviceTokenApiResponse = unknown;
 export type RegisterDeviceTokenApiArg = DeviceRegistration;
 export type ListEventsApiResponse =
@@ -341,6 +483,31 @@ export type PasswordChange = {
   currentPassword: string;
   newPassword: string;
 };
+export type AlertLevel = "postpone" | "allergy" | "check_first" | "adapt";
+export type AlertResponse = {
+  clientId: string;
+  createdAt: string;
+  details: string | null;
+  dueDate: string | null;
+  id: string;
+  intakeFormId: string | null;
+  level: AlertLevel;
+  resolvedAt: string | null;
+  title: string;
+};
+export type NewAlert = {
+  clientId: string;
+  details?: string | null;
+  dueDate?: string | null;
+  level: AlertLevel;
+  title: string;
+};
+export type AlertPatch = {
+  details?: string | null;
+  dueDate?: string | null;
+  level?: AlertLevel;
+  title?: string;
+};
 export type PasswordResetRequest = {
   email: string;
 };
@@ -350,6 +517,57 @@ export type SessionToken = {
 export type Credentials = {
   email: string;
   password: string;
+};
+export type DirectoryEntry = {
+  alertCount: number;
+  archivedAt: string | null;
+  createdAt: string;
+  duePence: number;
+  email: string | null;
+  id: string;
+  lastVisitAt: string | null;
+  name: string;
+  nextVisitAt: string | null;
+  phone: string | null;
+};
+export type IntakeState = "missing" | "sent" | "done";
+export type LocationType = "clinic" | "mobile" | "home";
+export type NoteState = "none" | "draft" | "signed";
+export type PaymentState = "free" | "unpaid" | "paid" | "refunded";
+export type AppointmentSource = "app" | "booking_page";
+export type AppointmentStatus =
+  "booked" | "in_session" | "completed" | "cancelled" | "no_show";
+export type AppointmentResponse = {
+  accessNotes: string | null;
+  address: string | null;
+  alertCount: number;
+  bookingPhone: string | null;
+  clientId: string;
+  clientName: string;
+  durationMin: number;
+  end: string;
+  hasClash: boolean;
+  id: string;
+  intakeState: IntakeState;
+  lateCancellation: boolean;
+  limitOverride: boolean;
+  locationId: string;
+  locationName: string;
+  locationType: LocationType;
+  note: string | null;
+  noteState: NoteState;
+  paidPence: number;
+  paymentState: PaymentState;
+  pricePence: number;
+  serviceId: string;
+  serviceName: string;
+  sessionElapsedSec: number;
+  sessionResumedAt: string | null;
+  sessionStartedAt: string | null;
+  source: AppointmentSource;
+  start: string;
+  status: AppointmentStatus;
+  travelBufferMin: number;
 };
 export type ClientResponse = {
   accessNotes: string | null;
@@ -366,91 +584,52 @@ export type ClientResponse = {
   phone: string | null;
   preferences: string | null;
 };
-export type NewClient = {
-  accessNotes?: string | null;
-  address?: string | null;
-  dob?: string | null;
-  email?: string | null;
-  emergencyContact?: string | null;
-  gp?: string | null;
-  name: string;
-  notes?: string | null;
-  phone?: string | null;
-  preferences?: string | null;
+export type MediaFileResponse = {
+  appointmentId: string | null;
+  byteCount: number;
+  clientId: string;
+  contentType: string;
+  createdAt: string;
+  filename: string;
+  id: string;
 };
-export type DevicePlatform = "ios" | "android";
-export type DeviceRegistration = {
-  platform: DevicePlatform;
-  token: string;
+export type IntakeAnswer = {
+  answer: string;
+  details: string | null;
+  key: string;
+  question: string;
+  section: string;
 };
-export type EventType =
-  | "booking_created"
-  | "booking_moved"
-  | "booking_cancelled"
-  | "intake_completed";
-export type EventResponse = {
+export type IntakeStatus = "sent" | "completed" | "expired";
+export type IntakeFormResponse = {
+  answers: IntakeAnswer[] | null;
   appointmentId: string | null;
   clientId: string;
-  clientName: string;
+  completedAt: string | null;
+  consentName: string | null;
+  expiresAt: string;
+  id: string;
+  reviewedAt: string | null;
+  sentAt: string;
+  status: IntakeStatus;
+};
+export type PaymentMethod = "card" | "cash" | "bank_transfer" | "card_reader";
+export type PaymentStatus =
+  "pending" | "paid" | "failed" | "refunded" | "cancelled";
+export type PaymentResponse = {
+  amountPence: number;
+  appointmentId: string;
+  clientId: string;
   createdAt: string;
+  currency: string;
+  failureReason: string | null;
   id: string;
-  intakeFormId: string | null;
-  previousStart: string | null;
-  readAt: string | null;
-  sequenceNumber: number;
-  serviceName: string | null;
-  start: string | null;
-  type: EventType;
-};
-export type EventList = {
-  items: EventResponse[];
-  nextCursor: number | null;
-  unreadCount: number;
-};
-export type ReadPosition = {
-  throughSequenceNumber: number;
-};
-export type Phrases = {
-  assessment: string[];
-  objective: string[];
-  plan: string[];
-  subjective: string[];
-};
-export type LimitsResponse = {
-  maxAppointmentsPerDay: number | null;
-  maxDaysPerWeek: number | null;
-  maxMinutesPerDay: number | null;
-  minBreakMin: number;
-};
-export type OpeningInterval = {
-  end: string;
-  start: string;
-  weekday: number;
-};
-export type LocationType = "clinic" | "mobile" | "home";
-export type LocationResponse = {
-  active: boolean;
-  address: string | null;
-  id: string;
-  name: string;
-  openingHours: OpeningInterval[];
-  travelBufferMin: number;
-  type: LocationType;
-};
-export type ServiceResponse = {
-  active: boolean;
-  durationMin: number;
-  id: string;
-  name: string;
-  pricePence: number;
-};
-export type Practice = {
-  account: Account;
-  cardPaymentsEnabled: boolean;
-  limits: LimitsResponse;
-  locations: LocationResponse[];
-  phrases: Phrases;
-  services: ServiceResponse[];
+  method: PaymentMethod;
+  paidAt: string | null;
+  processorRef: string | null;
+  receiptNumber: number | null;
+  refundedAt: string | null;
+  status: PaymentStatus;
 };
 export type Addendum = {
   at: string;
@@ -521,6 +700,142 @@ export type SoapNoteResponse = {
   updatedAt: string;
   version: number;
 };
+export type ClientRecord = {
+  alerts: AlertResponse[];
+  appointments: AppointmentResponse[];
+  client: ClientResponse;
+  files: MediaFileResponse[];
+  intakeForms: IntakeFormResponse[];
+  payments: PaymentResponse[];
+  soapNotes: SoapNoteResponse[];
+};
+export type ChangedClient = {
+  clientId: string;
+  entry: DirectoryEntry | null;
+  record: ClientRecord | null;
+};
+export type ChangesPage = {
+  items: ChangedClient[];
+  nextCursor: number;
+  remainingCount: number;
+};
+export type DirectoryPage = {
+  items: DirectoryEntry[];
+  nextCursor: string | null;
+};
+export type NewClient = {
+  accessNotes?: string | null;
+  address?: string | null;
+  dob?: string | null;
+  email?: string | null;
+  emergencyContact?: string | null;
+  gp?: string | null;
+  name: string;
+  notes?: string | null;
+  phone?: string | null;
+  preferences?: string | null;
+};
+export type ClientPatch = {
+  accessNotes?: string | null;
+  address?: string | null;
+  archived?: boolean;
+  dob?: string | null;
+  email?: string | null;
+  emergencyContact?: string | null;
+  gp?: string | null;
+  name?: string;
+  notes?: string | null;
+  phone?: string | null;
+  preferences?: string | null;
+};
+export type ClientDeletionSummary = {
+  alertCount: number;
+  appointmentCount: number;
+  fileCount: number;
+  intakeFormCount: number;
+  lastTreatmentDate: string | null;
+  paymentCount: number;
+  retentionEndDate: string | null;
+  soapNoteCount: number;
+  upcomingAppointmentCount: number;
+  wasTreatedAsChild: boolean;
+};
+export type ClientMerge = {
+  duplicateId: string;
+};
+export type DevicePlatform = "ios" | "android";
+export type DeviceRegistration = {
+  platform: DevicePlatform;
+  token: string;
+};
+export type EventType =
+  | "booking_created"
+  | "booking_moved"
+  | "booking_cancelled"
+  | "intake_completed";
+export type EventResponse = {
+  appointmentId: string | null;
+  clientId: string;
+  clientName: string;
+  createdAt: string;
+  id: string;
+  intakeFormId: string | null;
+  previousStart: string | null;
+  readAt: string | null;
+  sequenceNumber: number;
+  serviceName: string | null;
+  start: string | null;
+  type: EventType;
+};
+export type EventList = {
+  items: EventResponse[];
+  nextCursor: number | null;
+  unreadCount: number;
+};
+export type ReadPosition = {
+  throughSequenceNumber: number;
+};
+export type Phrases = {
+  assessment: string[];
+  objective: string[];
+  plan: string[];
+  subjective: string[];
+};
+export type LimitsResponse = {
+  maxAppointmentsPerDay: number | null;
+  maxDaysPerWeek: number | null;
+  maxMinutesPerDay: number | null;
+  minBreakMin: number;
+};
+export type OpeningInterval = {
+  end: string;
+  start: string;
+  weekday: number;
+};
+export type LocationResponse = {
+  active: boolean;
+  address: string | null;
+  id: string;
+  name: string;
+  openingHours: OpeningInterval[];
+  travelBufferMin: number;
+  type: LocationType;
+};
+export type ServiceResponse = {
+  active: boolean;
+  durationMin: number;
+  id: string;
+  name: string;
+  pricePence: number;
+};
+export type Practice = {
+  account: Account;
+  cardPaymentsEnabled: boolean;
+  limits: LimitsResponse;
+  locations: LocationResponse[];
+  phrases: Phrases;
+  services: ServiceResponse[];
+};
 export type SoapNotePage = {
   items: SoapNoteResponse[];
   nextCursor: string | null;
@@ -562,10 +877,27 @@ export const {
   useDownloadPracticeExportQuery,
   useLazyDownloadPracticeExportQuery,
   useChangePasswordMutation,
+  useCreateAlertMutation,
+  useUpdateAlertMutation,
+  useReopenAlertMutation,
+  useResolveAlertMutation,
   useRequestPasswordResetMutation,
   useSignInMutation,
   useSignOutMutation,
+  useListChangesQuery,
+  useLazyListChangesQuery,
+  useListClientsQuery,
+  useLazyListClientsQuery,
   useCreateClientMutation,
+  useDeleteClientMutation,
+  useGetClientQuery,
+  useLazyGetClientQuery,
+  useUpdateClientMutation,
+  useGetClientDeletionSummaryQuery,
+  useLazyGetClientDeletionSummaryQuery,
+  useMergeClientsMutation,
+  useGetClientRecordQuery,
+  useLazyGetClientRecordQuery,
   useRegisterDeviceTokenMutation,
   useListEventsQuery,
   useLazyListEventsQuery,

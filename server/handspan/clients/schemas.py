@@ -2,7 +2,7 @@ import uuid
 from datetime import date, datetime
 from typing import Annotated
 
-from pydantic import AfterValidator
+from pydantic import AfterValidator, Field, StrictBool
 
 from handspan.clients.models import AlertLevel
 from handspan.core.clock import get_now
@@ -14,6 +14,7 @@ from handspan.core.schemas import (
     OptionalLongText,
     OptionalPhone,
     OptionalShortText,
+    PatchSchema,
     Schema,
 )
 
@@ -27,8 +28,7 @@ def _require_past_date(dob: date) -> date:
 DateOfBirth = Annotated[LocalDate, AfterValidator(_require_past_date)]
 
 
-class NewClient(Schema):
-    name: Name
+class ClientDetails(Schema):
     email: OptionalEmail = None
     phone: OptionalPhone = None
     dob: Annotated[DateOfBirth | None, BlankAsNone] = None
@@ -38,6 +38,17 @@ class NewClient(Schema):
     emergency_contact: OptionalShortText = None
     gp: OptionalShortText = None
     preferences: OptionalShortText = None
+
+
+class NewClient(ClientDetails):
+    name: Name
+
+
+class ClientPatch(ClientDetails):
+    """A partial update: an omitted field is left unchanged."""
+
+    name: Name = Field(default_factory=str)
+    archived: StrictBool = Field(default_factory=bool)
 
 
 class ClientResponse(Schema):
@@ -54,6 +65,22 @@ class ClientResponse(Schema):
     preferences: str | None
     created_at: datetime
     archived_at: datetime | None
+
+
+class AlertDetails(Schema):
+    details: OptionalShortText = None
+    due_date: Annotated[LocalDate | None, BlankAsNone] = None
+
+
+class NewAlert(AlertDetails):
+    client_id: uuid.UUID
+    level: AlertLevel
+    title: Name
+
+
+class AlertPatch(AlertDetails, PatchSchema):
+    level: AlertLevel = AlertLevel.CHECK_FIRST
+    title: Name = Field(default_factory=str)
 
 
 class AlertResponse(Schema):
