@@ -3,6 +3,7 @@
 from pathlib import Path
 
 from apiflask import APIFlask
+from flask import Response, request
 
 from dev import calendar_provider, card_processor, commands, mailbox, routes
 from dev.clock import SettableClock
@@ -28,4 +29,14 @@ def create_dev_app(config: Config | None = None, data_directory: Path | None = N
     app = create_app(config, create_stand_ins(data_directory or get_data_directory(config)))
     for module in (routes, commands, mailbox, card_processor, calendar_provider):
         app.register_blueprint(module.blueprint)
+    app.after_request(_relax_content_policy)
     return app
+
+
+def _relax_content_policy(response: Response) -> Response:
+    """Let the preview frame the pages under /dev, and the inbox show e-mail's inline styles."""
+    if request.path.startswith("/dev/"):
+        response.headers.setdefault(
+            "Content-Security-Policy", "default-src 'self'; style-src 'self' 'unsafe-inline'"
+        )
+    return response

@@ -9,6 +9,7 @@ from apiflask import APIFlask
 from flask import Response
 from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
+from werkzeug.middleware.proxy_fix import ProxyFix
 
 import handspan.clients.changes  # noqa: F401 (registers the session listeners)
 from handspan.calendar_sync.provider import CalendarProvider
@@ -23,6 +24,8 @@ from handspan.core.request_limits import apply_body_limit
 from handspan.mail.mailer import Mailer
 from handspan.media.storage import FileStorage
 from handspan.notifications.sockets import configure_sockets
+from handspan.operations.request_log import register_request_log
+from handspan.operations.response_headers import register_response_headers
 from handspan.payments.processor import CardProcessor
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -69,6 +72,8 @@ def create_app(config: Config, adapters: Adapters) -> APIFlask:
     )
     app.jinja_env.filters.update(TEMPLATE_FILTERS)
     app.before_request(apply_body_limit)
+    register_request_log(app)
+    register_response_headers(app)
     app.after_request(_end_transaction)
 
     db.init_app(app)
@@ -80,6 +85,9 @@ def create_app(config: Config, adapters: Adapters) -> APIFlask:
     for package in FEATURE_PACKAGES:
         _load_feature(app, f"handspan.{package}")
     configure_sockets(app)
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=config.trusted_proxy_count, x_proto=0
+    )
     return app
 
 

@@ -28,9 +28,11 @@ blueprint = AuthenticatedBlueprint("account_lifecycle", __name__)
 reset_blueprint = JsonBlueprint("password_reset", __name__)
 BLUEPRINTS = [blueprint, reset_blueprint, reset_page_blueprint]
 
-_ZIP_RESPONSE: dict[str, Any] = {
-    "description": "The ZIP archive",
-    "content": {"application/zip": {"schema": {"type": "string", "format": "binary"}}},
+_DOWNLOAD_RESPONSES: dict[int | str, Any] = {
+    200: {
+        "description": "The ZIP archive",
+        "content": {"application/zip": {"schema": {"type": "string", "format": "binary"}}},
+    }
 }
 
 
@@ -68,7 +70,7 @@ def get_practice_export() -> CurrentPracticeExport:
 
 
 @blueprint.get("/account/export/download")
-@blueprint.doc(responses={200: _ZIP_RESPONSE})
+@blueprint.doc(responses=_DOWNLOAD_RESPONSES)
 def download_practice_export() -> Response:
     """Stream the archive. Save it straight to a file, because it can exceed a phone's memory."""
     export = find_current_export()

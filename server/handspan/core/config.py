@@ -3,7 +3,7 @@
 from typing import Annotated, Literal
 
 from flask import current_app
-from pydantic import AfterValidator, Base64Bytes, Field, SecretStr
+from pydantic import AfterValidator, Base64Bytes, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MASTER_KEY_BYTE_COUNT = 32
@@ -21,9 +21,11 @@ MasterKey = Annotated[Base64Bytes, AfterValidator(_require_master_key_length)]
 class Config(BaseSettings):
     model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
 
-    database_url: str
-    redis_url: str
-    public_url: Annotated[str, AfterValidator(lambda url: url.rstrip("/"))]
+    database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
+    redis_url: str = Field(pattern=r"^rediss?://", repr=False)
+    public_url: Annotated[str, AfterValidator(lambda url: url.rstrip("/"))] = Field(
+        pattern=r"^https?://[^/\s]+/?$"
+    )
     secret_key: SecretStr = Field(min_length=32)
     master_key: MasterKey = Field(repr=False)
     previous_master_key: MasterKey | None = Field(default=None, repr=False)
@@ -44,7 +46,22 @@ class Config(BaseSettings):
     card_processor: str | None = None
     trusted_proxy_count: int = Field(default=0, ge=0)
     ratelimit_enabled: bool = True
-    password_hash_rounds: int = 12
+    password_hash_rounds: int = Field(default=12, ge=4, le=31)
+
+
+def load_config() -> Config:
+    """Read the environment, or exit with a message that names every unusable setting."""
+    try:
+        return Config()
+    except ValidationError as error:
+        problems = [
+            f"  {str(detail['loc'][0]).upper()}: "
+            + ("not set" if detail["type"] == "missing" else detail["msg"])
+            for detail in error.errors()
+        ]
+        raise SystemExit(
+            "\n".join(["Handspan cannot start. Check these settings:", *problems])
+        ) from None
 
 
 def get_config() -> Config:

@@ -24,8 +24,12 @@ def set_scope(scope: Scope | None) -> None:
     db.session.info[_SCOPE_KEY] = scope
 
 
+def find_scope() -> Scope | None:
+    return db.session.info.get(_SCOPE_KEY)
+
+
 def get_scope() -> Scope:
-    scope: Scope | None = db.session.info.get(_SCOPE_KEY)
+    scope = find_scope()
     if scope is None:
         raise RuntimeError("the session has no therapist scope; call enter_practice() first")
     return scope

@@ -1,5 +1,6 @@
 from sqlalchemy import select
 
+from handspan.clients.models import Client
 from handspan.core.database import db
 from handspan.mail.models import OutboxMessage
 from tests.support.practice import PASSWORD
@@ -18,3 +19,8 @@ def request_password_reset(practice, email=None):
 def list_outbox_messages(practice):
     with practice.open():
         return [row.message for row in db.session.scalars(select(OutboxMessage))]
+
+
+def list_client_names(practice):
+    with practice.open():
+        return [client.name for client in db.session.scalars(select(Client))]
