@@ -7,6 +7,7 @@ export const addTagTypes = [
   "Auth",
   "Records",
   "Notifications",
+  "Payments",
   "Soap_Notes",
   "Practice",
 ] as const;
@@ -232,6 +233,38 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Notifications"],
       }),
+      createPayment: build.mutation<
+        CreatePaymentApiResponse,
+        CreatePaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payments`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Payments"],
+      }),
+      getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
+        query: (queryArg) => ({ url: `/payments/${queryArg}` }),
+        providesTags: ["Payments"],
+      }),
+      refundPayment: build.mutation<
+        RefundPaymentApiResponse,
+        RefundPaymentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/payments/${queryArg}/refund`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Payments"],
+      }),
+      voidPayment: build.mutation<VoidPaymentApiResponse, VoidPaymentApiArg>({
+        query: (queryArg) => ({
+          url: `/payments/${queryArg}/void`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Payments"],
+      }),
       replacePhrases: build.mutation<
         ReplacePhrasesApiResponse,
         ReplacePhrasesApiArg
@@ -304,6 +337,29 @@ const injectedRtkApi = api
           invalidatesTags: ["Soap_Notes"],
         },
       ),
+      getTakings: build.query<GetTakingsApiResponse, GetTakingsApiArg>({
+        query: (queryArg) => ({
+          url: `/takings`,
+          params: {
+            period: queryArg.period,
+            periodsAgo: queryArg.periodsAgo,
+          },
+        }),
+        providesTags: ["Payments"],
+      }),
+      downloadTakingsCsv: build.query<
+        DownloadTakingsCsvApiResponse,
+        DownloadTakingsCsvApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/takings/csv`,
+          params: {
+            period: queryArg.period,
+            periodsAgo: queryArg.periodsAgo,
+          },
+        }),
+        providesTags: ["Payments"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -391,6 +447,18 @@ export type ListEventsApiArg = {
 };
 export type MarkEventsReadApiResponse = unknown;
 export type MarkEventsReadApiArg = ReadPosition;
+export type CreatePaymentApiResponse =
+  /** status 201 Successful response */ CreatedPayment;
+export type CreatePaymentApiArg = NewPayment;
+export type GetPaymentApiResponse =
+  /** status 200 Successful response */ PaymentResponse;
+export type GetPaymentApiArg = string;
+export type RefundPaymentApiResponse =
+  /** status 200 Successful response */ PaymentResponse;
+export type RefundPaymentApiArg = string;
+export type VoidPaymentApiResponse =
+  /** status 200 Successful response */ PaymentResponse;
+export type VoidPaymentApiArg = string;
 export type ReplacePhrasesApiResponse =
   /** status 200 Successful response */ Phrases;
 export type ReplacePhrasesApiArg = Phrases;
@@ -427,6 +495,18 @@ export type SignSoapNoteApiResponse =
 export type SignSoapNoteApiArg = {
   noteId: string;
   soapNoteSignature: SoapNoteSignature;
+};
+export type GetTakingsApiResponse =
+  /** status 200 Successful response */ Takings;
+export type GetTakingsApiArg = {
+  period?: TakingsPeriod;
+  periodsAgo?: number;
+};
+export type DownloadTakingsCsvApiResponse =
+  /** status 200 Successful response */ Blob;
+export type DownloadTakingsCsvApiArg = {
+  period?: TakingsPeriod;
+  periodsAgo?: number;
 };
 export type ErrorBody = {
   code: string;
@@ -795,6 +875,29 @@ export type EventList = {
 export type ReadPosition = {
   throughSequenceNumber: number;
 };
+export type CreatedPayment = {
+  amountPence: number;
+  appointmentId: string;
+  clientId: string;
+  clientSecret: string | null;
+  createdAt: string;
+  currency: string;
+  failureReason: string | null;
+  id: string;
+  method: PaymentMethod;
+  paidAt: string | null;
+  processorRef: string | null;
+  receiptNumber: number | null;
+  refundedAt: string | null;
+  sheetUrl: string | null;
+  status: PaymentStatus;
+};
+export type NewPayment = {
+  amountPence: number;
+  appointmentId: string;
+  confirmExtra?: boolean;
+  method?: PaymentMethod;
+};
 export type Phrases = {
   assessment: string[];
   objective: string[];
@@ -866,6 +969,56 @@ export type NewAddendum = {
 export type SoapNoteSignature = {
   version: number;
 };
+export type TakingsBucket = {
+  firstDate: string;
+  lastDate: string;
+  netPence: number;
+};
+export type LedgerEntryType = "payment" | "refund" | "mistake";
+export type LedgerEntry = {
+  amountPence: number;
+  clientId: string;
+  clientName: string;
+  method: PaymentMethod;
+  occurredAt: string;
+  paymentId: string;
+  receiptNumber: number | null;
+  serviceName: string;
+  type: LedgerEntryType;
+  visitStart: string;
+};
+export type MethodTotal = {
+  method: PaymentMethod;
+  netPence: number;
+  paymentCount: number;
+};
+export type UnpaidVisit = {
+  appointmentId: string;
+  clientId: string;
+  clientName: string;
+  pricePence: number;
+  serviceName: string;
+  start: string;
+};
+export type UnpaidVisits = {
+  latestVisits: UnpaidVisit[];
+  totalPence: number;
+  visitCount: number;
+};
+export type Takings = {
+  buckets: TakingsBucket[];
+  firstDate: string;
+  hasEarlierPayments: boolean;
+  lastDate: string;
+  latestEntries: LedgerEntry[];
+  methodTotals: MethodTotal[];
+  netPence: number;
+  paymentCount: number;
+  receivedPence: number;
+  refundedPence: number;
+  unpaid: UnpaidVisits;
+};
+export type TakingsPeriod = "week" | "month" | "tax_year";
 export const {
   useDeleteAccountMutation,
   useGetAccountQuery,
@@ -902,6 +1055,11 @@ export const {
   useListEventsQuery,
   useLazyListEventsQuery,
   useMarkEventsReadMutation,
+  useCreatePaymentMutation,
+  useGetPaymentQuery,
+  useLazyGetPaymentQuery,
+  useRefundPaymentMutation,
+  useVoidPaymentMutation,
   useReplacePhrasesMutation,
   useGetPracticeQuery,
   useLazyGetPracticeQuery,
@@ -913,4 +1071,8 @@ export const {
   useUpdateSoapNoteMutation,
   useAddAddendumMutation,
   useSignSoapNoteMutation,
+  useGetTakingsQuery,
+  useLazyGetTakingsQuery,
+  useDownloadTakingsCsvQuery,
+  useLazyDownloadTakingsCsvQuery,
 } = injectedRtkApi;

@@ -276,6 +276,18 @@ def upgrade() -> None:
         op.f("ix_practice_exports_therapist_id"), "practice_exports", ["therapist_id"], unique=False
     )
     op.create_table(
+        "receipt_counters",
+        sa.Column("therapist_id", sa.Uuid(), nullable=False),
+        sa.Column("last_number", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["therapist_id"],
+            ["therapists.id"],
+            name=op.f("fk_receipt_counters_therapist_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("therapist_id", name=op.f("pk_receipt_counters")),
+    )
+    op.create_table(
         "services",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("therapist_id", sa.Uuid(), nullable=False),
@@ -616,6 +628,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("processor_ref", sa.Text(), nullable=True),
+        sa.Column("is_chargeable", sa.Boolean(), nullable=False),
         sa.Column("failure_reason", sa.Text(), nullable=True),
         sa.Column("receipt_number", sa.Integer(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -638,15 +651,31 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
         sa.UniqueConstraint("processor_ref", name=op.f("uq_payments_processor_ref")),
+        sa.UniqueConstraint(
+            "therapist_id", "receipt_number", name=op.f("uq_payments_therapist_id_receipt_number")
+        ),
     )
     op.create_index(
         op.f("ix_payments_appointment_id"), "payments", ["appointment_id"], unique=False
+    )
+    op.create_index(
+        "ix_payments_chargeable",
+        "payments",
+        ["created_at"],
+        unique=False,
+        postgresql_where=sa.text("is_chargeable"),
     )
     op.create_index(op.f("ix_payments_client_id"), "payments", ["client_id"], unique=False)
     op.create_index(
         op.f("ix_payments_therapist_id_paid_at"),
         "payments",
         ["therapist_id", "paid_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_payments_therapist_id_refunded_at"),
+        "payments",
+        ["therapist_id", "refunded_at"],
         unique=False,
     )
     op.create_index(

@@ -1,0 +1,135 @@
+"""The takings report."""
+
+from datetime import date
+from typing import NamedTuple
+
+from sqlalchemy import Date, cast, func, select
+
+from handspan.accounts.practice_scope import get_therapist
+from handspan.clients.models import Client
+from handspan.core.clock import get_instant, get_local_date, get_now
+from handspan.core.database import db
+from handspan.payments.ledger import build_ledger_subquery, list_ledger_entries
+from handspan.payments.models import RECEIVED_STATUSES, Payment, PaymentMethod
+from handspan.payments.periods import DateRange, compute_date_range, split_into_buckets
+from handspan.payments.takings_schemas import (
+    LedgerEntryType,
+    MethodTotal,
+    Takings,
+    TakingsBucket,
+    TakingsQuery,
+    UnpaidVisit,
+    UnpaidVisits,
+)
+from handspan.scheduling.models import Appointment, AppointmentStatus
+
+LATEST_ROW_COUNT = 20
+
+
+class _DailyTotal(NamedTuple):
+    local_date: date
+    method: PaymentMethod
+    net_pence: int
+    received_pence: int
+    payment_count: int
+
+
+def resolve_date_range(query: TakingsQuery) -> DateRange:
+    today = get_local_date(get_now(), get_therapist().zone)
+    return compute_date_range(query.period, today, query.periods_ago)
+
+
+def build_takings(query: TakingsQuery) -> Takings:
+    date_range = resolve_date_range(query)
+    totals = _list_daily_totals(date_range)
+    net_pence = sum(total.net_pence for total in totals)
+    received_pence = sum(total.received_pence for total in totals)
+    return Takings(
+        first_date=date_range.first_date,
+        last_date=date_range.last_date,
+        received_pence=received_pence,
+        refunded_pence=received_pence - net_pence,
+        net_pence=net_pence,
+        payment_count=sum(total.payment_count for total in totals),
+        has_earlier_payments=_has_payment_before(date_range.first_date),
+        buckets=[
+            TakingsBucket(
+                first_date=bucket.first_date,
+                last_date=bucket.last_date,
+                net_pence=sum(total.net_pence for total in totals if total.local_date in bucket),
+            )
+            for bucket in split_into_buckets(query.period, date_range)
+        ],
+        method_totals=[
+            MethodTotal(
+                method=method,
+                net_pence=sum(total.net_pence for total in totals if total.method is method),
+                payment_count=sum(
+                    total.payment_count for total in totals if total.method is method
+                ),
+            )
+            for method in PaymentMethod
+        ],
+        latest_entries=list_ledger_entries(date_range, LATEST_ROW_COUNT),
+        unpaid=_summarize_unpaid_visits(),
+    )
+
+
+def _list_daily_totals(date_range: DateRange) -> list[_DailyTotal]:
+    ledger = build_ledger_subquery(date_range)
+    local_time = func.timezone(get_therapist().timezone, ledger.c.occurred_at)
+    local_date = cast(local_time, Date).label("local_date")
+    rows = db.session.execute(
+        select(
+            local_date,
+            ledger.c.method,
+            func.sum(ledger.c.amount_pence),
+            func.sum(func.greatest(ledger.c.amount_pence, 0)),
+            func.count().filter(ledger.c.type == LedgerEntryType.PAYMENT.value),
+        ).group_by(local_date, ledger.c.method)
+    )
+    return [_DailyTotal(*row) for row in rows]
+
+
+def _has_payment_before(local_date: date) -> bool:
+    first_paid_at = db.session.scalar(select(func.min(Payment.paid_at)))
+    return first_paid_at is not None and first_paid_at < get_instant(
+        local_date, get_therapist().zone
+    )
+
+
+def _summarize_unpaid_visits() -> UnpaidVisits:
+    received_payment = select(Payment.id).where(
+        Payment.appointment_id == Appointment.id, Payment.status.in_(RECEIVED_STATUSES)
+    )
+    rows = db.session.execute(
+        select(
+            Appointment,
+            Client,
+            func.count().over().label("visit_count"),
+            func.sum(Appointment.price_pence).over().label("total_pence"),
+        )
+        .join(Client, Client.id == Appointment.client_id)
+        .where(
+            Appointment.status == AppointmentStatus.COMPLETED,
+            Appointment.price_pence > 0,
+            ~received_payment.exists(),
+        )
+        .order_by(Appointment.start.desc())
+        .limit(LATEST_ROW_COUNT)
+    ).all()
+    return UnpaidVisits(
+        visit_count=rows[0].visit_count if rows else 0,
+        total_pence=rows[0].total_pence if rows else 0,
+        latest_visits=[
+            UnpaidVisit(
+                appointment_id=appointment.id,
+                client_id=client.id,
+                client_name=client.name,
+                service_name=appointment.service_name,
+                start=appointment.start,
+                price_pence=appointment.price_pence,
+            )
+            for appointment, client, *_totals in rows
+        ],
+    )
