@@ -5,6 +5,7 @@ export const addTagTypes = [
   "Clients",
   "Password_Reset",
   "Auth",
+  "Booking",
   "Records",
   "Notifications",
   "Payments",
@@ -126,6 +127,30 @@ const injectedRtkApi = api
         query: () => ({ url: `/auth/sign-out`, method: "POST" }),
         invalidatesTags: ["Auth"],
       }),
+      createPublicBooking: build.mutation<
+        CreatePublicBookingApiResponse,
+        CreatePublicBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/book/${queryArg.slug}/appointments`,
+          method: "POST",
+          body: queryArg.publicBooking,
+        }),
+        invalidatesTags: ["Booking"],
+      }),
+      listPublicSlots: build.query<
+        ListPublicSlotsApiResponse,
+        ListPublicSlotsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/book/${queryArg.slug}/slots`,
+          params: {
+            serviceId: queryArg.serviceId,
+            locationId: queryArg.locationId,
+          },
+        }),
+        providesTags: ["Booking"],
+      }),
       listChanges: build.query<ListChangesApiResponse, ListChangesApiArg>({
         query: (queryArg) => ({
           url: `/changes`,
@@ -233,6 +258,23 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Notifications"],
       }),
+      movePublicBooking: build.mutation<
+        MovePublicBookingApiResponse,
+        MovePublicBookingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/manage/${queryArg.token}/move`,
+          method: "POST",
+          body: queryArg.publicMove,
+        }),
+        invalidatesTags: ["Booking"],
+      }),
+      listMoveSlots: build.query<ListMoveSlotsApiResponse, ListMoveSlotsApiArg>(
+        {
+          query: (queryArg) => ({ url: `/manage/${queryArg}/slots` }),
+          providesTags: ["Booking"],
+        },
+      ),
       createPayment: build.mutation<
         CreatePaymentApiResponse,
         CreatePaymentApiArg
@@ -405,6 +447,19 @@ export type SignInApiResponse =
 export type SignInApiArg = Credentials;
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type CreatePublicBookingApiResponse =
+  /** status 201 Successful response */ BookingConfirmation;
+export type CreatePublicBookingApiArg = {
+  slug: string;
+  publicBooking: PublicBooking;
+};
+export type ListPublicSlotsApiResponse =
+  /** status 200 Successful response */ PublicSlots;
+export type ListPublicSlotsApiArg = {
+  slug: string;
+  serviceId: string;
+  locationId: string;
+};
 export type ListChangesApiResponse =
   /** status 200 Successful response */ ChangesPage;
 export type ListChangesApiArg = number | undefined;
@@ -447,6 +502,15 @@ export type ListEventsApiArg = {
 };
 export type MarkEventsReadApiResponse = unknown;
 export type MarkEventsReadApiArg = ReadPosition;
+export type MovePublicBookingApiResponse =
+  /** status 200 Successful response */ BookingConfirmation;
+export type MovePublicBookingApiArg = {
+  token: string;
+  publicMove: PublicMove;
+};
+export type ListMoveSlotsApiResponse =
+  /** status 200 Successful response */ PublicSlots;
+export type ListMoveSlotsApiArg = string;
 export type CreatePaymentApiResponse =
   /** status 201 Successful response */ CreatedPayment;
 export type CreatePaymentApiArg = NewPayment;
@@ -597,6 +661,32 @@ export type SessionToken = {
 export type Credentials = {
   email: string;
   password: string;
+};
+export type BookingConfirmation = {
+  end: string;
+  id: string;
+  locationName: string;
+  manageUrl: string;
+  pricePence: number;
+  serviceName: string;
+  start: string;
+};
+export type PublicBooking = {
+  accessNotes?: string | null;
+  address?: string | null;
+  email: string;
+  locationId: string;
+  name: string;
+  phone: string;
+  serviceId: string;
+  start: string;
+};
+export type PublicSlotDay = {
+  date: string;
+  startTimes: string[];
+};
+export type PublicSlots = {
+  days: PublicSlotDay[];
 };
 export type DirectoryEntry = {
   alertCount: number;
@@ -875,6 +965,9 @@ export type EventList = {
 export type ReadPosition = {
   throughSequenceNumber: number;
 };
+export type PublicMove = {
+  start: string;
+};
 export type CreatedPayment = {
   amountPence: number;
   appointmentId: string;
@@ -1037,6 +1130,9 @@ export const {
   useRequestPasswordResetMutation,
   useSignInMutation,
   useSignOutMutation,
+  useCreatePublicBookingMutation,
+  useListPublicSlotsQuery,
+  useLazyListPublicSlotsQuery,
   useListChangesQuery,
   useLazyListChangesQuery,
   useListClientsQuery,
@@ -1055,6 +1151,9 @@ export const {
   useListEventsQuery,
   useLazyListEventsQuery,
   useMarkEventsReadMutation,
+  useMovePublicBookingMutation,
+  useListMoveSlotsQuery,
+  useLazyListMoveSlotsQuery,
   useCreatePaymentMutation,
   useGetPaymentQuery,
   useLazyGetPaymentQuery,
