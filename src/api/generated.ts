@@ -3,11 +3,16 @@ export const addTagTypes = [
   "Account_Lifecycle",
   "Account_Settings",
   "Clients",
+  "Appointments",
+  "Transitions",
   "Password_Reset",
   "Auth",
   "Booking",
+  "Busy_Blocks",
   "Records",
+  "Availability",
   "Notifications",
+  "Scheduling_Settings",
   "Payments",
   "Soap_Notes",
   "Practice",
@@ -104,6 +109,123 @@ const injectedRtkApi = api
           invalidatesTags: ["Clients"],
         },
       ),
+      listAppointments: build.query<
+        ListAppointmentsApiResponse,
+        ListAppointmentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments`,
+          params: {
+            clientId: queryArg.clientId,
+            status: queryArg.status,
+            outstanding: queryArg.outstanding,
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Appointments"],
+      }),
+      createAppointment: build.mutation<
+        CreateAppointmentApiResponse,
+        CreateAppointmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Appointments"],
+      }),
+      getAppointment: build.query<
+        GetAppointmentApiResponse,
+        GetAppointmentApiArg
+      >({
+        query: (queryArg) => ({ url: `/appointments/${queryArg}` }),
+        providesTags: ["Appointments"],
+      }),
+      updateAppointment: build.mutation<
+        UpdateAppointmentApiResponse,
+        UpdateAppointmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments/${queryArg.appointmentId}`,
+          method: "PATCH",
+          body: queryArg.appointmentPatch,
+        }),
+        invalidatesTags: ["Appointments"],
+      }),
+      cancelAppointment: build.mutation<
+        CancelAppointmentApiResponse,
+        CancelAppointmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments/${queryArg.appointmentId}/cancel`,
+          method: "POST",
+          body: queryArg.transition,
+        }),
+        invalidatesTags: ["Transitions"],
+      }),
+      completeAppointment: build.mutation<
+        CompleteAppointmentApiResponse,
+        CompleteAppointmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments/${queryArg.appointmentId}/complete`,
+          method: "POST",
+          body: queryArg.transition,
+        }),
+        invalidatesTags: ["Transitions"],
+      }),
+      markNoShow: build.mutation<MarkNoShowApiResponse, MarkNoShowApiArg>({
+        query: (queryArg) => ({
+          url: `/appointments/${queryArg.appointmentId}/no-show`,
+          method: "POST",
+          body: queryArg.transition,
+        }),
+        invalidatesTags: ["Transitions"],
+      }),
+      pauseAppointment: build.mutation<
+        PauseAppointmentApiResponse,
+        PauseAppointmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments/${queryArg.appointmentId}/pause`,
+          method: "POST",
+          body: queryArg.transition,
+        }),
+        invalidatesTags: ["Transitions"],
+      }),
+      listRebookingOptions: build.query<
+        ListRebookingOptionsApiResponse,
+        ListRebookingOptionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments/${queryArg}/rebooking-options`,
+        }),
+        providesTags: ["Appointments"],
+      }),
+      resumeAppointment: build.mutation<
+        ResumeAppointmentApiResponse,
+        ResumeAppointmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments/${queryArg.appointmentId}/resume`,
+          method: "POST",
+          body: queryArg.transition,
+        }),
+        invalidatesTags: ["Transitions"],
+      }),
+      startAppointment: build.mutation<
+        StartAppointmentApiResponse,
+        StartAppointmentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/appointments/${queryArg.appointmentId}/start`,
+          method: "POST",
+          body: queryArg.transition,
+        }),
+        invalidatesTags: ["Transitions"],
+      }),
       requestPasswordReset: build.mutation<
         RequestPasswordResetApiResponse,
         RequestPasswordResetApiArg
@@ -150,6 +272,50 @@ const injectedRtkApi = api
           },
         }),
         providesTags: ["Booking"],
+      }),
+      listBusyBlocks: build.query<
+        ListBusyBlocksApiResponse,
+        ListBusyBlocksApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/busy-blocks`,
+          params: {
+            startDate: queryArg,
+          },
+        }),
+        providesTags: ["Busy_Blocks"],
+      }),
+      createBusyBlock: build.mutation<
+        CreateBusyBlockApiResponse,
+        CreateBusyBlockApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/busy-blocks`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Busy_Blocks"],
+      }),
+      deleteBusyBlock: build.mutation<
+        DeleteBusyBlockApiResponse,
+        DeleteBusyBlockApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/busy-blocks/${queryArg}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Busy_Blocks"],
+      }),
+      updateBusyBlock: build.mutation<
+        UpdateBusyBlockApiResponse,
+        UpdateBusyBlockApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/busy-blocks/${queryArg.blockId}`,
+          method: "PATCH",
+          body: queryArg.busyBlockPatch,
+        }),
+        invalidatesTags: ["Busy_Blocks"],
       }),
       listChanges: build.query<ListChangesApiResponse, ListChangesApiArg>({
         query: (queryArg) => ({
@@ -226,6 +392,20 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/clients/${queryArg}/record` }),
         providesTags: ["Records"],
       }),
+      listConflicts: build.query<ListConflictsApiResponse, ListConflictsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/conflicts`,
+            params: {
+              serviceId: queryArg.serviceId,
+              locationId: queryArg.locationId,
+              appointmentId: queryArg.appointmentId,
+              start: queryArg.start,
+            },
+          }),
+          providesTags: ["Availability"],
+        },
+      ),
       registerDeviceToken: build.mutation<
         RegisterDeviceTokenApiResponse,
         RegisterDeviceTokenApiArg
@@ -257,6 +437,62 @@ const injectedRtkApi = api
           body: queryArg,
         }),
         invalidatesTags: ["Notifications"],
+      }),
+      listFreeTimes: build.query<ListFreeTimesApiResponse, ListFreeTimesApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/free-times`,
+            params: {
+              serviceId: queryArg.serviceId,
+              locationId: queryArg.locationId,
+              appointmentId: queryArg.appointmentId,
+              date: queryArg.date,
+            },
+          }),
+          providesTags: ["Availability"],
+        },
+      ),
+      getLimits: build.query<GetLimitsApiResponse, GetLimitsApiArg>({
+        query: () => ({ url: `/limits` }),
+        providesTags: ["Scheduling_Settings"],
+      }),
+      updateLimits: build.mutation<UpdateLimitsApiResponse, UpdateLimitsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/limits`,
+            method: "PATCH",
+            body: queryArg,
+          }),
+          invalidatesTags: ["Scheduling_Settings"],
+        },
+      ),
+      listLocations: build.query<ListLocationsApiResponse, ListLocationsApiArg>(
+        {
+          query: () => ({ url: `/locations` }),
+          providesTags: ["Scheduling_Settings"],
+        },
+      ),
+      createLocation: build.mutation<
+        CreateLocationApiResponse,
+        CreateLocationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/locations`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Scheduling_Settings"],
+      }),
+      updateLocation: build.mutation<
+        UpdateLocationApiResponse,
+        UpdateLocationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/locations/${queryArg.locationId}`,
+          method: "PATCH",
+          body: queryArg.locationPatch,
+        }),
+        invalidatesTags: ["Scheduling_Settings"],
       }),
       movePublicBooking: build.mutation<
         MovePublicBookingApiResponse,
@@ -321,6 +557,42 @@ const injectedRtkApi = api
       getPractice: build.query<GetPracticeApiResponse, GetPracticeApiArg>({
         query: () => ({ url: `/practice` }),
         providesTags: ["Practice"],
+      }),
+      getSchedule: build.query<GetScheduleApiResponse, GetScheduleApiArg>({
+        query: (queryArg) => ({
+          url: `/schedule`,
+          params: {
+            startDate: queryArg.startDate,
+            endDate: queryArg.endDate,
+          },
+        }),
+        providesTags: ["Appointments"],
+      }),
+      listServices: build.query<ListServicesApiResponse, ListServicesApiArg>({
+        query: () => ({ url: `/services` }),
+        providesTags: ["Scheduling_Settings"],
+      }),
+      createService: build.mutation<
+        CreateServiceApiResponse,
+        CreateServiceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/services`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Scheduling_Settings"],
+      }),
+      updateService: build.mutation<
+        UpdateServiceApiResponse,
+        UpdateServiceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/services/${queryArg.serviceId}`,
+          method: "PATCH",
+          body: queryArg.servicePatch,
+        }),
+        invalidatesTags: ["Scheduling_Settings"],
       }),
       listSoapNotes: build.query<ListSoapNotesApiResponse, ListSoapNotesApiArg>(
         {
@@ -402,6 +674,10 @@ const injectedRtkApi = api
         }),
         providesTags: ["Payments"],
       }),
+      getToday: build.query<GetTodayApiResponse, GetTodayApiArg>({
+        query: () => ({ url: `/today` }),
+        providesTags: ["Appointments"],
+      }),
     }),
     overrideExisting: false,
   });
@@ -440,6 +716,66 @@ export type ReopenAlertApiArg = string;
 export type ResolveAlertApiResponse =
   /** status 200 Successful response */ AlertResponse;
 export type ResolveAlertApiArg = string;
+export type ListAppointmentsApiResponse =
+  /** status 200 Successful response */ AppointmentList;
+export type ListAppointmentsApiArg = {
+  clientId?: string | null;
+  status?: AppointmentStatus | null;
+  outstanding?: boolean;
+  cursor?: string | null;
+  limit?: number;
+};
+export type CreateAppointmentApiResponse =
+  /** status 201 Successful response */ AppointmentResponse;
+export type CreateAppointmentApiArg = NewAppointment;
+export type GetAppointmentApiResponse =
+  /** status 200 Successful response */ AppointmentResponse;
+export type GetAppointmentApiArg = string;
+export type UpdateAppointmentApiResponse =
+  /** status 200 Successful response */ AppointmentResponse;
+export type UpdateAppointmentApiArg = {
+  appointmentId: string;
+  appointmentPatch: AppointmentPatch;
+};
+export type CancelAppointmentApiResponse =
+  /** status 200 Successful response */ AppointmentResponse;
+export type CancelAppointmentApiArg = {
+  appointmentId: string;
+  transition: Transition;
+};
+export type CompleteAppointmentApiResponse =
+  /** status 200 Successful response */ AppointmentResponse;
+export type CompleteAppointmentApiArg = {
+  appointmentId: string;
+  transition: Transition;
+};
+export type MarkNoShowApiResponse =
+  /** status 200 Successful response */ AppointmentResponse;
+export type MarkNoShowApiArg = {
+  appointmentId: string;
+  transition: Transition;
+};
+export type PauseAppointmentApiResponse =
+  /** status 200 Successful response */ AppointmentResponse;
+export type PauseAppointmentApiArg = {
+  appointmentId: string;
+  transition: Transition;
+};
+export type ListRebookingOptionsApiResponse =
+  /** status 200 Successful response */ RebookingOptionList;
+export type ListRebookingOptionsApiArg = string;
+export type ResumeAppointmentApiResponse =
+  /** status 200 Successful response */ AppointmentResponse;
+export type ResumeAppointmentApiArg = {
+  appointmentId: string;
+  transition: Transition;
+};
+export type StartAppointmentApiResponse =
+  /** status 200 Successful response */ AppointmentResponse;
+export type StartAppointmentApiArg = {
+  appointmentId: string;
+  transition: Transition;
+};
 export type RequestPasswordResetApiResponse = unknown;
 export type RequestPasswordResetApiArg = PasswordResetRequest;
 export type SignInApiResponse =
@@ -459,6 +795,20 @@ export type ListPublicSlotsApiArg = {
   slug: string;
   serviceId: string;
   locationId: string;
+};
+export type ListBusyBlocksApiResponse =
+  /** status 200 Successful response */ BusyBlockList;
+export type ListBusyBlocksApiArg = (string | null) | undefined;
+export type CreateBusyBlockApiResponse =
+  /** status 201 Successful response */ BusyBlockResponse;
+export type CreateBusyBlockApiArg = NewBusyBlock;
+export type DeleteBusyBlockApiResponse = unknown;
+export type DeleteBusyBlockApiArg = string;
+export type UpdateBusyBlockApiResponse =
+  /** status 200 Successful response */ BusyBlockResponse;
+export type UpdateBusyBlockApiArg = {
+  blockId: string;
+  busyBlockPatch: BusyBlockPatch;
 };
 export type ListChangesApiResponse =
   /** status 200 Successful response */ ChangesPage;
@@ -492,6 +842,14 @@ export type MergeClientsApiArg = {
 export type GetClientRecordApiResponse =
   /** status 200 Successful response */ ClientRecord;
 export type GetClientRecordApiArg = string;
+export type ListConflictsApiResponse =
+  /** status 200 Successful response */ ConflictList;
+export type ListConflictsApiArg = {
+  serviceId: string;
+  locationId: string;
+  appointmentId?: string | null;
+  start: string;
+};
 export type RegisterDeviceTokenApiResponse = unknown;
 export type RegisterDeviceTokenApiArg = DeviceRegistration;
 export type ListEventsApiResponse =
@@ -502,6 +860,32 @@ export type ListEventsApiArg = {
 };
 export type MarkEventsReadApiResponse = unknown;
 export type MarkEventsReadApiArg = ReadPosition;
+export type ListFreeTimesApiResponse =
+  /** status 200 Successful response */ FreeTimeList;
+export type ListFreeTimesApiArg = {
+  serviceId: string;
+  locationId: string;
+  appointmentId?: string | null;
+  date: string;
+};
+export type GetLimitsApiResponse =
+  /** status 200 Successful response */ LimitsResponse;
+export type GetLimitsApiArg = void;
+export type UpdateLimitsApiResponse =
+  /** status 200 Successful response */ LimitsResponse;
+export type UpdateLimitsApiArg = LimitsPatch;
+export type ListLocationsApiResponse =
+  /** status 200 Successful response */ LocationList;
+export type ListLocationsApiArg = void;
+export type CreateLocationApiResponse =
+  /** status 201 Successful response */ LocationResponse;
+export type CreateLocationApiArg = NewLocation;
+export type UpdateLocationApiResponse =
+  /** status 200 Successful response */ LocationResponse;
+export type UpdateLocationApiArg = {
+  locationId: string;
+  locationPatch: LocationPatch;
+};
 export type MovePublicBookingApiResponse =
   /** status 200 Successful response */ BookingConfirmation;
 export type MovePublicBookingApiArg = {
@@ -529,6 +913,24 @@ export type ReplacePhrasesApiArg = Phrases;
 export type GetPracticeApiResponse =
   /** status 200 Successful response */ Practice;
 export type GetPracticeApiArg = void;
+export type GetScheduleApiResponse =
+  /** status 200 Successful response */ Schedule;
+export type GetScheduleApiArg = {
+  startDate: string;
+  endDate: string;
+};
+export type ListServicesApiResponse =
+  /** status 200 Successful response */ ServiceList;
+export type ListServicesApiArg = void;
+export type CreateServiceApiResponse =
+  /** status 201 Successful response */ ServiceResponse;
+export type CreateServiceApiArg = NewService;
+export type UpdateServiceApiResponse =
+  /** status 200 Successful response */ ServiceResponse;
+export type UpdateServiceApiArg = {
+  serviceId: string;
+  servicePatch: ServicePatch;
+};
 export type ListSoapNotesApiResponse =
   /** status 200 Successful response */ SoapNotePage;
 export type ListSoapNotesApiArg = {
@@ -572,6 +974,8 @@ export type DownloadTakingsCsvApiArg = {
   period?: TakingsPeriod;
   periodsAgo?: number;
 };
+export type GetTodayApiResponse = /** status 200 Successful response */ Today;
+export type GetTodayApiArg = void;
 export type ErrorBody = {
   code: string;
   fields?: {
@@ -652,54 +1056,6 @@ export type AlertPatch = {
   level?: AlertLevel;
   title?: string;
 };
-export type PasswordResetRequest = {
-  email: string;
-};
-export type SessionToken = {
-  token: string;
-};
-export type Credentials = {
-  email: string;
-  password: string;
-};
-export type BookingConfirmation = {
-  end: string;
-  id: string;
-  locationName: string;
-  manageUrl: string;
-  pricePence: number;
-  serviceName: string;
-  start: string;
-};
-export type PublicBooking = {
-  accessNotes?: string | null;
-  address?: string | null;
-  email: string;
-  locationId: string;
-  name: string;
-  phone: string;
-  serviceId: string;
-  start: string;
-};
-export type PublicSlotDay = {
-  date: string;
-  startTimes: string[];
-};
-export type PublicSlots = {
-  days: PublicSlotDay[];
-};
-export type DirectoryEntry = {
-  alertCount: number;
-  archivedAt: string | null;
-  createdAt: string;
-  duePence: number;
-  email: string | null;
-  id: string;
-  lastVisitAt: string | null;
-  name: string;
-  nextVisitAt: string | null;
-  phone: string | null;
-};
 export type IntakeState = "missing" | "sent" | "done";
 export type LocationType = "clinic" | "mobile" | "home";
 export type NoteState = "none" | "draft" | "signed";
@@ -738,6 +1094,128 @@ export type AppointmentResponse = {
   start: string;
   status: AppointmentStatus;
   travelBufferMin: number;
+};
+export type AppointmentList = {
+  items: AppointmentResponse[];
+  nextCursor: string | null;
+};
+export type ConflictCode =
+  | "appointment_overlap"
+  | "busy_block_overlap"
+  | "break"
+  | "travel_time"
+  | "outside_opening_hours"
+  | "daily_appointments"
+  | "daily_minutes"
+  | "weekly_days"
+  | "not_offered";
+export type Conflict = {
+  canOverride: boolean;
+  code: ConflictCode;
+  message: string;
+};
+export type NewAppointment = {
+  accessNotes?: string | null;
+  address?: string | null;
+  clientId: string;
+  limitOverride?: boolean;
+  locationId: string;
+  note?: string | null;
+  serviceId: string;
+  start: string;
+};
+export type BookingPhoneAction = "accept" | "dismiss";
+export type AppointmentPatch = {
+  accessNotes?: string | null;
+  address?: string | null;
+  bookingPhoneAction?: BookingPhoneAction | null;
+  clientId?: string | null;
+  limitOverride?: boolean;
+  locationId?: string | null;
+  note?: string | null;
+  serviceId?: string | null;
+  start?: string | null;
+};
+export type Transition = {
+  occurredAt?: string | null;
+};
+export type RebookingOption = {
+  start: string;
+  weekCount: number;
+};
+export type RebookingOptionList = {
+  items: RebookingOption[];
+  nextCursor: string | null;
+};
+export type PasswordResetRequest = {
+  email: string;
+};
+export type SessionToken = {
+  token: string;
+};
+export type Credentials = {
+  email: string;
+  password: string;
+};
+export type BookingConfirmation = {
+  end: string;
+  id: string;
+  locationName: string;
+  manageUrl: string;
+  pricePence: number;
+  serviceName: string;
+  start: string;
+};
+export type PublicBooking = {
+  accessNotes?: string | null;
+  address?: string | null;
+  email: string;
+  locationId: string;
+  name: string;
+  phone: string;
+  serviceId: string;
+  start: string;
+};
+export type PublicSlotDay = {
+  date: string;
+  startTimes: string[];
+};
+export type PublicSlots = {
+  days: PublicSlotDay[];
+};
+export type BusyBlockSource = "manual" | "external";
+export type BusyBlockResponse = {
+  end: string;
+  id: string;
+  label: string | null;
+  source: BusyBlockSource;
+  start: string;
+};
+export type BusyBlockList = {
+  items: BusyBlockResponse[];
+  nextCursor: string | null;
+};
+export type NewBusyBlock = {
+  end: string;
+  label?: string | null;
+  start: string;
+};
+export type BusyBlockPatch = {
+  end?: string;
+  label?: string | null;
+  start?: string;
+};
+export type DirectoryEntry = {
+  alertCount: number;
+  archivedAt: string | null;
+  createdAt: string;
+  duePence: number;
+  email: string | null;
+  id: string;
+  lastVisitAt: string | null;
+  name: string;
+  nextVisitAt: string | null;
+  phone: string | null;
 };
 export type ClientResponse = {
   accessNotes: string | null;
@@ -933,6 +1411,10 @@ export type ClientDeletionSummary = {
 export type ClientMerge = {
   duplicateId: string;
 };
+export type ConflictList = {
+  items: Conflict[];
+  nextCursor: string | null;
+};
 export type DevicePlatform = "ios" | "android";
 export type DeviceRegistration = {
   platform: DevicePlatform;
@@ -964,6 +1446,61 @@ export type EventList = {
 };
 export type ReadPosition = {
   throughSequenceNumber: number;
+};
+export type FreeTimeList = {
+  items: string[];
+  nextCursor: string | null;
+};
+export type LimitsResponse = {
+  maxAppointmentsPerDay: number | null;
+  maxDaysPerWeek: number | null;
+  maxMinutesPerDay: number | null;
+  minBreakMin: number;
+};
+export type LimitsPatch = {
+  maxAppointmentsPerDay?: number | null;
+  maxDaysPerWeek?: number | null;
+  maxMinutesPerDay?: number | null;
+  minBreakMin?: number;
+};
+export type OpeningInterval = {
+  end: string;
+  start: string;
+  weekday: number;
+};
+export type LocationResponse = {
+  active: boolean;
+  address: string | null;
+  id: string;
+  name: string;
+  openingHours: OpeningInterval[];
+  travelBufferMin: number;
+  type: LocationType;
+};
+export type LocationList = {
+  items: LocationResponse[];
+  nextCursor: string | null;
+};
+export type NewOpeningInterval = {
+  end: string;
+  start: string;
+  weekday: number;
+};
+export type NewLocation = {
+  active?: boolean;
+  address?: string | null;
+  name: string;
+  openingHours?: NewOpeningInterval[];
+  travelBufferMin?: number;
+  type: LocationType;
+};
+export type LocationPatch = {
+  active?: boolean;
+  address?: string | null;
+  name?: string;
+  openingHours?: NewOpeningInterval[];
+  travelBufferMin?: number;
+  type?: LocationType;
 };
 export type PublicMove = {
   start: string;
@@ -997,26 +1534,6 @@ export type Phrases = {
   plan: string[];
   subjective: string[];
 };
-export type LimitsResponse = {
-  maxAppointmentsPerDay: number | null;
-  maxDaysPerWeek: number | null;
-  maxMinutesPerDay: number | null;
-  minBreakMin: number;
-};
-export type OpeningInterval = {
-  end: string;
-  start: string;
-  weekday: number;
-};
-export type LocationResponse = {
-  active: boolean;
-  address: string | null;
-  id: string;
-  name: string;
-  openingHours: OpeningInterval[];
-  travelBufferMin: number;
-  type: LocationType;
-};
 export type ServiceResponse = {
   active: boolean;
   durationMin: number;
@@ -1031,6 +1548,26 @@ export type Practice = {
   locations: LocationResponse[];
   phrases: Phrases;
   services: ServiceResponse[];
+};
+export type Schedule = {
+  appointments: AppointmentResponse[];
+  busyBlocks: BusyBlockResponse[];
+};
+export type ServiceList = {
+  items: ServiceResponse[];
+  nextCursor: string | null;
+};
+export type NewService = {
+  active?: boolean;
+  durationMin: number;
+  name: string;
+  pricePence: number;
+};
+export type ServicePatch = {
+  active?: boolean;
+  durationMin?: number;
+  name?: string;
+  pricePence?: number;
 };
 export type SoapNotePage = {
   items: SoapNoteResponse[];
@@ -1112,6 +1649,12 @@ export type Takings = {
   unpaid: UnpaidVisits;
 };
 export type TakingsPeriod = "week" | "month" | "tax_year";
+export type Today = {
+  appointments: AppointmentResponse[];
+  date: string;
+  outstanding: AppointmentResponse[];
+  outstandingCount: number;
+};
 export const {
   useDeleteAccountMutation,
   useGetAccountQuery,
@@ -1127,12 +1670,31 @@ export const {
   useUpdateAlertMutation,
   useReopenAlertMutation,
   useResolveAlertMutation,
+  useListAppointmentsQuery,
+  useLazyListAppointmentsQuery,
+  useCreateAppointmentMutation,
+  useGetAppointmentQuery,
+  useLazyGetAppointmentQuery,
+  useUpdateAppointmentMutation,
+  useCancelAppointmentMutation,
+  useCompleteAppointmentMutation,
+  useMarkNoShowMutation,
+  usePauseAppointmentMutation,
+  useListRebookingOptionsQuery,
+  useLazyListRebookingOptionsQuery,
+  useResumeAppointmentMutation,
+  useStartAppointmentMutation,
   useRequestPasswordResetMutation,
   useSignInMutation,
   useSignOutMutation,
   useCreatePublicBookingMutation,
   useListPublicSlotsQuery,
   useLazyListPublicSlotsQuery,
+  useListBusyBlocksQuery,
+  useLazyListBusyBlocksQuery,
+  useCreateBusyBlockMutation,
+  useDeleteBusyBlockMutation,
+  useUpdateBusyBlockMutation,
   useListChangesQuery,
   useLazyListChangesQuery,
   useListClientsQuery,
@@ -1147,10 +1709,21 @@ export const {
   useMergeClientsMutation,
   useGetClientRecordQuery,
   useLazyGetClientRecordQuery,
+  useListConflictsQuery,
+  useLazyListConflictsQuery,
   useRegisterDeviceTokenMutation,
   useListEventsQuery,
   useLazyListEventsQuery,
   useMarkEventsReadMutation,
+  useListFreeTimesQuery,
+  useLazyListFreeTimesQuery,
+  useGetLimitsQuery,
+  useLazyGetLimitsQuery,
+  useUpdateLimitsMutation,
+  useListLocationsQuery,
+  useLazyListLocationsQuery,
+  useCreateLocationMutation,
+  useUpdateLocationMutation,
   useMovePublicBookingMutation,
   useListMoveSlotsQuery,
   useLazyListMoveSlotsQuery,
@@ -1162,6 +1735,12 @@ export const {
   useReplacePhrasesMutation,
   useGetPracticeQuery,
   useLazyGetPracticeQuery,
+  useGetScheduleQuery,
+  useLazyGetScheduleQuery,
+  useListServicesQuery,
+  useLazyListServicesQuery,
+  useCreateServiceMutation,
+  useUpdateServiceMutation,
   useListSoapNotesQuery,
   useLazyListSoapNotesQuery,
   useCreateSoapNoteMutation,
@@ -1174,4 +1753,6 @@ export const {
   useLazyGetTakingsQuery,
   useDownloadTakingsCsvQuery,
   useLazyDownloadTakingsCsvQuery,
+  useGetTodayQuery,
+  useLazyGetTodayQuery,
 } = injectedRtkApi;

@@ -3,6 +3,7 @@
 import uuid
 from collections.abc import Sequence
 from datetime import datetime
+from typing import Any
 
 from handspan.accounts.practice_scope import get_therapist
 from handspan.clients.models import Client
@@ -14,6 +15,18 @@ from handspan.scheduling.models import Appointment, BusyBlock, BusyBlockSource
 from handspan.scheduling.schemas import Conflict, ConflictCode
 
 SLOT_TAKEN_MESSAGE = "That time was just taken"
+_CONFLICT_BODY_SCHEMA = {
+    "allOf": [{"$ref": "#/components/schemas/ErrorBody"}],
+    "properties": {
+        "conflicts": {"type": "array", "items": {"$ref": "#/components/schemas/Conflict"}}
+    },
+}
+CONFLICT_RESPONSES: Any = {
+    409: {
+        "description": "Conflict",
+        "content": {"application/json": {"schema": _CONFLICT_BODY_SCHEMA}},
+    }
+}
 _NON_OVERRIDABLE_CODES = (
     ConflictCode.APPOINTMENT_OVERLAP,
     ConflictCode.BUSY_BLOCK_OVERLAP,

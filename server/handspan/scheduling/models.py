@@ -2,7 +2,16 @@ import enum
 import uuid
 from datetime import datetime, time
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, PrimaryKeyConstraint, column, func, text
+from sqlalchemy import (
+    CheckConstraint,
+    ForeignKey,
+    Index,
+    PrimaryKeyConstraint,
+    column,
+    false,
+    func,
+    text,
+)
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -109,6 +118,12 @@ class Appointment(ClientOwned, Entity):
             postgresql_where=text("status = 'in_session'"),
         ),
         Index("ix_appointments_booked_start", "start", postgresql_where=text("status = 'booked'")),
+        Index(
+            "ix_appointments_outstanding",
+            "therapist_id",
+            "start",
+            postgresql_where=text("status = 'completed' AND NOT is_settled"),
+        ),
     )
 
     service_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("services.id"), index=True)
@@ -119,6 +134,8 @@ class Appointment(ClientOwned, Entity):
     source: Mapped[AppointmentSource]
     limit_override: Mapped[bool] = mapped_column(default=False)
     late_cancellation: Mapped[bool] = mapped_column(default=False)
+    # True once the note is signed and no payment is due. See `appointments.outstanding`.
+    is_settled: Mapped[bool] = mapped_column(server_default=false())
     created_at: Mapped[datetime] = mapped_column(default=get_now)
 
     # Copied at booking, so that editing a service or a location leaves the appointment unchanged.

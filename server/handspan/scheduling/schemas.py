@@ -67,3 +67,28 @@ class Conflict(Schema):
     code: ConflictCode
     message: str
     can_override: bool
+
+
+class ConflictList(Schema):
+    items: list[Conflict]
+    next_cursor: str | None
+
+
+class FreeTimeList(Schema):
+    items: list[datetime]
+    next_cursor: str | None
+
+
+class LocationList(Schema):
+    items: list[LocationResponse]
+    next_cursor: str | None
+
+
+class ServiceList(Schema):
+    items: list[ServiceResponse]
+    next_cursor: str | None
+
+
+class BusyBlockList(Schema):
+    items: list[BusyBlockResponse]
+    next_cursor: str | None

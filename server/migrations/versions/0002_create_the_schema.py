@@ -350,6 +350,7 @@ def upgrade() -> None:
         ),
         sa.Column("limit_override", sa.Boolean(), nullable=False),
         sa.Column("late_cancellation", sa.Boolean(), nullable=False),
+        sa.Column("is_settled", sa.Boolean(), server_default=sa.text("false"), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("service_name", sa.Text(), nullable=False),
         sa.Column("price_pence", sa.Integer(), nullable=False),
@@ -411,6 +412,13 @@ def upgrade() -> None:
     op.create_index(op.f("ix_appointments_client_id"), "appointments", ["client_id"], unique=False)
     op.create_index(
         op.f("ix_appointments_location_id"), "appointments", ["location_id"], unique=False
+    )
+    op.create_index(
+        "ix_appointments_outstanding",
+        "appointments",
+        ["therapist_id", "start"],
+        unique=False,
+        postgresql_where=sa.text("status = 'completed' AND NOT is_settled"),
     )
     op.create_index(
         op.f("ix_appointments_reminder_due_at"), "appointments", ["reminder_due_at"], unique=False
