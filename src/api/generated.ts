@@ -9,6 +9,7 @@ export const addTagTypes = [
   "Auth",
   "Booking",
   "Busy_Blocks",
+  "Calendar_Sync",
   "Records",
   "Availability",
   "Notifications",
@@ -317,6 +318,62 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Busy_Blocks"],
       }),
+      connectCalendar: build.mutation<
+        ConnectCalendarApiResponse,
+        ConnectCalendarApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/calendar/connect`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Calendar_Sync"],
+      }),
+      disconnectCalendar: build.mutation<
+        DisconnectCalendarApiResponse,
+        DisconnectCalendarApiArg
+      >({
+        query: () => ({ url: `/calendar/disconnect`, method: "POST" }),
+        invalidatesTags: ["Calendar_Sync"],
+      }),
+      discoverCalendars: build.mutation<
+        DiscoverCalendarsApiResponse,
+        DiscoverCalendarsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/calendar/discover`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Calendar_Sync"],
+      }),
+      revokeCalendarFeed: build.mutation<
+        RevokeCalendarFeedApiResponse,
+        RevokeCalendarFeedApiArg
+      >({
+        query: () => ({ url: `/calendar/feed`, method: "DELETE" }),
+        invalidatesTags: ["Calendar_Sync"],
+      }),
+      createCalendarFeed: build.mutation<
+        CreateCalendarFeedApiResponse,
+        CreateCalendarFeedApiArg
+      >({
+        query: () => ({ url: `/calendar/feed`, method: "POST" }),
+        invalidatesTags: ["Calendar_Sync"],
+      }),
+      getCalendarStatus: build.query<
+        GetCalendarStatusApiResponse,
+        GetCalendarStatusApiArg
+      >({
+        query: () => ({ url: `/calendar/status` }),
+        providesTags: ["Calendar_Sync"],
+      }),
+      syncCalendar: build.mutation<SyncCalendarApiResponse, SyncCalendarApiArg>(
+        {
+          query: () => ({ url: `/calendar/sync`, method: "POST" }),
+          invalidatesTags: ["Calendar_Sync"],
+        },
+      ),
       listChanges: build.query<ListChangesApiResponse, ListChangesApiArg>({
         query: (queryArg) => ({
           url: `/changes`,
@@ -810,6 +867,27 @@ export type UpdateBusyBlockApiArg = {
   blockId: string;
   busyBlockPatch: BusyBlockPatch;
 };
+export type ConnectCalendarApiResponse =
+  /** status 200 Successful response */ CalendarStatus;
+export type ConnectCalendarApiArg = NewCalendarConnection;
+export type DisconnectCalendarApiResponse =
+  /** status 200 Successful response */ CalendarStatus;
+export type DisconnectCalendarApiArg = void;
+export type DiscoverCalendarsApiResponse =
+  /** status 200 Successful response */ ExternalCalendarList;
+export type DiscoverCalendarsApiArg = CalendarAccount;
+export type RevokeCalendarFeedApiResponse =
+  /** status 200 Successful response */ CalendarStatus;
+export type RevokeCalendarFeedApiArg = void;
+export type CreateCalendarFeedApiResponse =
+  /** status 200 Successful response */ CalendarStatus;
+export type CreateCalendarFeedApiArg = void;
+export type GetCalendarStatusApiResponse =
+  /** status 200 Successful response */ CalendarStatus;
+export type GetCalendarStatusApiArg = void;
+export type SyncCalendarApiResponse =
+  /** status 200 Successful response */ CalendarStatus;
+export type SyncCalendarApiArg = void;
 export type ListChangesApiResponse =
   /** status 200 Successful response */ ChangesPage;
 export type ListChangesApiArg = number | undefined;
@@ -1204,6 +1282,39 @@ export type BusyBlockPatch = {
   end?: string;
   label?: string | null;
   start?: string;
+};
+export type CalendarConnectionKind = "caldav" | "ical_url";
+export type CalendarStatus = {
+  calendarName: string | null;
+  connected: boolean;
+  error: string | null;
+  feedUrl: string | null;
+  kind: CalendarConnectionKind | null;
+  lastSyncAt: string | null;
+  needsReconnect: boolean;
+  skippedEventCount: number;
+  url: string | null;
+  username: string | null;
+  warnings: string[];
+};
+export type NewCalendarConnection = {
+  calendarUrl?: string | null;
+  password?: string | null;
+  url: string;
+  username?: string | null;
+};
+export type ExternalCalendar = {
+  name: string;
+  url: string;
+};
+export type ExternalCalendarList = {
+  items: ExternalCalendar[];
+  nextCursor: string | null;
+};
+export type CalendarAccount = {
+  password: string;
+  url: string;
+  username: string;
 };
 export type DirectoryEntry = {
   alertCount: number;
@@ -1695,6 +1806,14 @@ export const {
   useCreateBusyBlockMutation,
   useDeleteBusyBlockMutation,
   useUpdateBusyBlockMutation,
+  useConnectCalendarMutation,
+  useDisconnectCalendarMutation,
+  useDiscoverCalendarsMutation,
+  useRevokeCalendarFeedMutation,
+  useCreateCalendarFeedMutation,
+  useGetCalendarStatusQuery,
+  useLazyGetCalendarStatusQuery,
+  useSyncCalendarMutation,
   useListChangesQuery,
   useLazyListChangesQuery,
   useListClientsQuery,

@@ -113,6 +113,65 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "calendar_connections",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("therapist_id", sa.Uuid(), nullable=False),
+        sa.Column("source_enc", sa.LargeBinary(), nullable=False),
+        sa.Column("account_url_enc", sa.LargeBinary(), nullable=False),
+        sa.Column("calendar_name_enc", sa.LargeBinary(), nullable=False),
+        sa.Column("sync_token_enc", sa.LargeBinary(), nullable=True),
+        sa.Column("error_enc", sa.LargeBinary(), nullable=True),
+        sa.Column("is_revoked", sa.Boolean(), nullable=False),
+        sa.Column("last_sync_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("next_sync_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("window_start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("lease_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revision", sa.Integer(), nullable=False),
+        sa.Column("disconnected_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["therapist_id"],
+            ["therapists.id"],
+            name=op.f("fk_calendar_connections_therapist_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calendar_connections")),
+    )
+    op.create_index(
+        op.f("ix_calendar_connections_next_sync_at"),
+        "calendar_connections",
+        ["next_sync_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_calendar_connections_therapist_id"),
+        "calendar_connections",
+        ["therapist_id"],
+        unique=False,
+    )
+    op.create_index(
+        "uq_calendar_connections_current",
+        "calendar_connections",
+        ["therapist_id"],
+        unique=True,
+        postgresql_where=sa.text("disconnected_at IS NULL"),
+    )
+    op.create_table(
+        "calendar_feeds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("therapist_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("token_enc", sa.LargeBinary(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["therapist_id"],
+            ["therapists.id"],
+            name=op.f("fk_calendar_feeds_therapist_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_calendar_feeds")),
+        sa.UniqueConstraint("therapist_id", name=op.f("uq_calendar_feeds_therapist_id")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_calendar_feeds_token_hash")),
+    )
+    op.create_table(
         "client_changes",
         sa.Column("therapist_id", sa.Uuid(), nullable=False),
         sa.Column("client_id", sa.Uuid(), nullable=False),
@@ -161,6 +220,33 @@ def upgrade() -> None:
         "clients",
         ["therapist_id", "name_hash"],
         unique=False,
+    )
+    op.create_table(
+        "external_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("therapist_id", sa.Uuid(), nullable=False),
+        sa.Column("event_key", sa.Text(), nullable=False),
+        sa.Column("resource_hash", sa.LargeBinary(), nullable=False),
+        sa.Column("schedule_enc", sa.LargeBinary(), nullable=False),
+        sa.Column("is_finished", sa.Boolean(), nullable=False),
+        sa.Column("problem", sa.Text(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["therapist_id"],
+            ["therapists.id"],
+            name=op.f("fk_external_events_therapist_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_external_events")),
+        sa.UniqueConstraint(
+            "therapist_id", "event_key", name=op.f("uq_external_events_therapist_id_event_key")
+        ),
+    )
+    op.create_index(
+        "ix_external_events_skipped",
+        "external_events",
+        ["therapist_id"],
+        unique=False,
+        postgresql_where=sa.text("problem IS NOT NULL"),
     )
     op.create_table(
         "idempotency_records",
@@ -522,6 +608,36 @@ def upgrade() -> None:
         "outbox_messages",
         ["next_attempt_at"],
         unique=False,
+    )
+    op.create_table(
+        "pushed_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("therapist_id", sa.Uuid(), nullable=False),
+        sa.Column("connection_id", sa.Uuid(), nullable=False),
+        sa.Column("appointment_id", sa.Uuid(), nullable=False),
+        sa.Column("start", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("content_hash", sa.LargeBinary(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["connection_id"],
+            ["calendar_connections.id"],
+            name=op.f("fk_pushed_events_connection_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["therapist_id"],
+            ["therapists.id"],
+            name=op.f("fk_pushed_events_therapist_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pushed_events")),
+        sa.UniqueConstraint(
+            "connection_id",
+            "appointment_id",
+            name=op.f("uq_pushed_events_connection_id_appointment_id"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_pushed_events_therapist_id"), "pushed_events", ["therapist_id"], unique=False
     )
     op.create_table(
         "intake_forms",
