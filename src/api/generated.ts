@@ -11,9 +11,11 @@ export const addTagTypes = [
   "Busy_Blocks",
   "Calendar_Sync",
   "Records",
+  "Record_Documents",
   "Availability",
   "Notifications",
   "Scheduling_Settings",
+  "Media",
   "Payments",
   "Soap_Notes",
   "Practice",
@@ -442,6 +444,13 @@ const injectedRtkApi = api
           invalidatesTags: ["Records"],
         },
       ),
+      downloadClientRecordPdf: build.query<
+        DownloadClientRecordPdfApiResponse,
+        DownloadClientRecordPdfApiArg
+      >({
+        query: (queryArg) => ({ url: `/clients/${queryArg}/pdf` }),
+        providesTags: ["Record_Documents"],
+      }),
       getClientRecord: build.query<
         GetClientRecordApiResponse,
         GetClientRecordApiArg
@@ -568,6 +577,38 @@ const injectedRtkApi = api
           providesTags: ["Booking"],
         },
       ),
+      uploadMediaFile: build.mutation<
+        UploadMediaFileApiResponse,
+        UploadMediaFileApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/media`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Media"],
+      }),
+      deleteMediaFile: build.mutation<
+        DeleteMediaFileApiResponse,
+        DeleteMediaFileApiArg
+      >({
+        query: (queryArg) => ({ url: `/media/${queryArg}`, method: "DELETE" }),
+        invalidatesTags: ["Media"],
+      }),
+      downloadMediaFile: build.query<
+        DownloadMediaFileApiResponse,
+        DownloadMediaFileApiArg
+      >({
+        query: (queryArg) => ({ url: `/media/${queryArg}` }),
+        providesTags: ["Media"],
+      }),
+      downloadMediaThumbnail: build.query<
+        DownloadMediaThumbnailApiResponse,
+        DownloadMediaThumbnailApiArg
+      >({
+        query: (queryArg) => ({ url: `/media/${queryArg}/thumbnail` }),
+        providesTags: ["Media"],
+      }),
       createPayment: build.mutation<
         CreatePaymentApiResponse,
         CreatePaymentApiArg
@@ -697,6 +738,13 @@ const injectedRtkApi = api
           body: queryArg.newAddendum,
         }),
         invalidatesTags: ["Soap_Notes"],
+      }),
+      downloadSoapNotePdf: build.query<
+        DownloadSoapNotePdfApiResponse,
+        DownloadSoapNotePdfApiArg
+      >({
+        query: (queryArg) => ({ url: `/soap-notes/${queryArg}/pdf` }),
+        providesTags: ["Record_Documents"],
       }),
       signSoapNote: build.mutation<SignSoapNoteApiResponse, SignSoapNoteApiArg>(
         {
@@ -917,6 +965,9 @@ export type MergeClientsApiArg = {
   clientId: string;
   clientMerge: ClientMerge;
 };
+export type DownloadClientRecordPdfApiResponse =
+  /** status 200 Successful response */ Blob;
+export type DownloadClientRecordPdfApiArg = string;
 export type GetClientRecordApiResponse =
   /** status 200 Successful response */ ClientRecord;
 export type GetClientRecordApiArg = string;
@@ -973,6 +1024,17 @@ export type MovePublicBookingApiArg = {
 export type ListMoveSlotsApiResponse =
   /** status 200 Successful response */ PublicSlots;
 export type ListMoveSlotsApiArg = string;
+export type UploadMediaFileApiResponse =
+  /** status 201 Successful response */ MediaFileResponse;
+export type UploadMediaFileApiArg = NewMediaFile;
+export type DeleteMediaFileApiResponse = unknown;
+export type DeleteMediaFileApiArg = string;
+export type DownloadMediaFileApiResponse =
+  /** status 200 Successful response */ Blob;
+export type DownloadMediaFileApiArg = string;
+export type DownloadMediaThumbnailApiResponse =
+  /** status 200 Successful response */ Blob;
+export type DownloadMediaThumbnailApiArg = string;
 export type CreatePaymentApiResponse =
   /** status 201 Successful response */ CreatedPayment;
 export type CreatePaymentApiArg = NewPayment;
@@ -1034,6 +1096,9 @@ export type AddAddendumApiArg = {
   noteId: string;
   newAddendum: NewAddendum;
 };
+export type DownloadSoapNotePdfApiResponse =
+  /** status 200 Successful response */ Blob;
+export type DownloadSoapNotePdfApiArg = string;
 export type SignSoapNoteApiResponse =
   /** status 200 Successful response */ SoapNoteResponse;
 export type SignSoapNoteApiArg = {
@@ -1616,6 +1681,11 @@ export type LocationPatch = {
 export type PublicMove = {
   start: string;
 };
+export type NewMediaFile = {
+  appointmentId?: string | null;
+  clientId: string;
+  file: Blob;
+};
 export type CreatedPayment = {
   amountPence: number;
   appointmentId: string;
@@ -1826,6 +1896,8 @@ export const {
   useGetClientDeletionSummaryQuery,
   useLazyGetClientDeletionSummaryQuery,
   useMergeClientsMutation,
+  useDownloadClientRecordPdfQuery,
+  useLazyDownloadClientRecordPdfQuery,
   useGetClientRecordQuery,
   useLazyGetClientRecordQuery,
   useListConflictsQuery,
@@ -1846,6 +1918,12 @@ export const {
   useMovePublicBookingMutation,
   useListMoveSlotsQuery,
   useLazyListMoveSlotsQuery,
+  useUploadMediaFileMutation,
+  useDeleteMediaFileMutation,
+  useDownloadMediaFileQuery,
+  useLazyDownloadMediaFileQuery,
+  useDownloadMediaThumbnailQuery,
+  useLazyDownloadMediaThumbnailQuery,
   useCreatePaymentMutation,
   useGetPaymentQuery,
   useLazyGetPaymentQuery,
@@ -1867,6 +1945,8 @@ export const {
   useLazyGetSoapNoteQuery,
   useUpdateSoapNoteMutation,
   useAddAddendumMutation,
+  useDownloadSoapNotePdfQuery,
+  useLazyDownloadSoapNotePdfQuery,
   useSignSoapNoteMutation,
   useGetTakingsQuery,
   useLazyGetTakingsQuery,

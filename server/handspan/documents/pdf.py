@@ -3,6 +3,7 @@
 import unicodedata
 from collections.abc import Iterable, Sequence
 from pathlib import Path
+from typing import cast
 
 from fpdf import FPDF, FontFace
 from fpdf.enums import XPos, YPos
@@ -166,6 +167,28 @@ class PdfDocument(FPDF):
                 self.cell(_LABEL_WIDTH_MM, line_height_mm, label)
                 self.add_text(value.strip())
                 self.ln(1.5)
+
+    def add_answers(self, answers: Iterable[tuple[str, str]]) -> None:
+        """Write each question in the left column, and its answer of any length in the right."""
+        question_width_mm, line_height_mm = self.epw * 0.55, 9 * _LINE_HEIGHT_MM_PER_PT
+        for question, answer in answers:
+            self.set_style(9, color=SECONDARY_TEXT_COLOR)
+            height_mm = self.multi_cell(
+                question_width_mm,
+                line_height_mm,
+                question,
+                align="L",
+                dry_run=True,
+                output="HEIGHT",
+            )
+            self._reserve_height(cast(float, height_mm))
+            top_y = self.y
+            self.multi_cell(question_width_mm, line_height_mm, question, align="L")
+            question_end = (self.page, self.y)
+            self.set_xy(self.l_margin + question_width_mm + 5, top_y)
+            self.add_text(answer, 9)
+            self.set_y(max(question_end, (self.page, self.y))[1] + 1.5)
+        self.ln(2)
 
     def add_table(
         self, headings: Sequence[str], rows: Iterable[Sequence[str]], column_widths: Sequence[int]

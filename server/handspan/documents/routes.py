@@ -1,3 +1,3 @@
-from apiflask import APIBlueprint
+from handspan.documents import record_routes
 
-BLUEPRINTS: list[APIBlueprint] = []
+BLUEPRINTS = [record_routes.blueprint]

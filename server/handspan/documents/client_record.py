@@ -1,0 +1,169 @@
+"""Everything held about one client, for a subject access request or a GP."""
+
+import itertools
+
+from handspan.appointments.schemas import AppointmentResponse
+from handspan.clients.schemas import AlertResponse
+from handspan.core.formatting import format_date, format_exact_money
+from handspan.core.phones import format_phone
+from handspan.documents.labels import (
+    ALERT_LEVEL_LABELS,
+    APPOINTMENT_STATUS_LABELS,
+    format_local_date,
+    format_local_datetime,
+    join_phrases,
+)
+from handspan.documents.pdf import PdfDocument
+from handspan.documents.soap_note import add_note_content, describe_therapist, open_client_document
+from handspan.intake.models import IntakeAnswer
+from handspan.payments.schemas import PaymentResponse
+from handspan.records.schemas import ClientRecord
+from handspan.scheduling.models import LocationType
+
+
+def render_client_record(record: ClientRecord) -> bytes:
+    """Render in the scope of the record's practice."""
+    document = open_client_document("Client record", record.client)
+    document.add_fields([("Record held by", describe_therapist())])
+    _add_details(document, record)
+    _add_alerts(document, record)
+    _add_visits(document, record)
+    _add_intake_forms(document, record)
+    _add_payments(document, record)
+    _add_files(document, record)
+    return document.render()
+
+
+def _add_details(document: PdfDocument, record: ClientRecord) -> None:
+    client = record.client
+    document.add_heading("Details")
+    document.add_fields(
+        [
+            ("Phone", client.phone and format_phone(client.phone)),
+            ("Email", client.email),
+            ("Address", client.address),
+            ("Access notes", client.access_notes),
+            ("Emergency contact", client.emergency_contact),
+            ("GP", client.gp),
+            ("Preferences", client.preferences),
+            ("Notes", client.notes),
+            ("Client since", format_local_date(client.created_at)),
+            ("Archived", format_local_date(client.archived_at) if client.archived_at else None),
+        ]
+    )
+
+
+def _add_alerts(document: PdfDocument, record: ClientRecord) -> None:
+    document.add_heading("Alerts")
+    alerts = sorted(record.alerts, key=lambda alert: alert.resolved_at is not None)
+    fields = [
+        (
+            "Resolved" if alert.resolved_at else ALERT_LEVEL_LABELS[alert.level],
+            _describe_alert(alert),
+        )
+        for alert in alerts
+    ]
+    if fields:
+        document.add_fields(fields)
+    else:
+        document.add_text("None recorded.")
+
+
+def _describe_alert(alert: AlertResponse) -> str:
+    history = join_phrases(
+        ALERT_LEVEL_LABELS[alert.level] if alert.resolved_at else None,
+        f"Added {format_local_date(alert.created_at)}",
+        f"Resolved {format_local_date(alert.resolved_at)}" if alert.resolved_at else None,
+    )
+    due_text = f"Due {format_date(alert.due_date)}" if alert.due_date else None
+    return f"{join_phrases(alert.title, alert.details, due_text)}\n{history}"
+
+
+def _add_visits(document: PdfDocument, record: ClientRecord) -> None:
+    if not record.appointments:
+        return
+    document.add_heading("Visits and treatment notes")
+    notes_by_visit_id = {note.appointment_id: note for note in record.soap_notes}
+    for visit in record.appointments:
+        document.add_subheading(
+            join_phrases(format_local_datetime(visit.start), visit.service_name)
+        )
+        document.add_fields(_list_visit_fields(visit))
+        if note := notes_by_visit_id.get(visit.id):
+            add_note_content(document, note)
+        document.ln(2)
+
+
+def _list_visit_fields(visit: AppointmentResponse) -> list[tuple[str, str | None]]:
+    summary = join_phrases(
+        APPOINTMENT_STATUS_LABELS[visit.status],
+        "Under 24 hours’ notice" if visit.late_cancellation else None,
+        f"{visit.duration_min} min",
+        visit.location_name,
+        format_exact_money(visit.price_pence),
+    )
+    return [
+        ("Visit", summary),
+        ("Address", None if visit.location_type is LocationType.CLINIC else visit.address),
+        ("Access notes", visit.access_notes),
+        ("Phone given", visit.booking_phone and format_phone(visit.booking_phone)),
+        ("Booking note", visit.note),
+    ]
+
+
+def _add_intake_forms(document: PdfDocument, record: ClientRecord) -> None:
+    for form in record.intake_forms:
+        if form.completed_at is None:
+            continue
+        document.add_heading(f"Intake form, {format_local_date(form.completed_at)}")
+        for section, answers in itertools.groupby(
+            form.answers or [], lambda answer: answer.section
+        ):
+            document.add_subheading(section)
+            document.add_answers(
+                [(answer.question, _describe_answer(answer)) for answer in answers]
+            )
+        consent = join_phrases(form.consent_name, format_local_datetime(form.completed_at))
+        review = format_local_datetime(form.reviewed_at) if form.reviewed_at else "Not yet"
+        document.add_answers([("Consent given by", consent), ("Reviewed by the therapist", review)])
+
+
+def _describe_answer(answer: IntakeAnswer) -> str:
+    return join_phrases(answer.answer, answer.details) or "Not answered"
+
+
+def _add_payments(document: PdfDocument, record: ClientRecord) -> None:
+    if not record.payments:
+        return
+    document.add_heading("Payments")
+    start_by_visit_id = {visit.id: visit.start for visit in record.appointments}
+    rows = [
+        (
+            format_local_date(payment.paid_at or payment.created_at),
+            format_local_date(start_by_visit_id[payment.appointment_id]),
+            payment.method.replace("_", " ").capitalize(),
+            _describe_payment_status(payment),
+            format_exact_money(payment.amount_pence),
+        )
+        for payment in record.payments
+    ]
+    document.add_table(
+        ("Date", "For the visit on", "Method", "Status", "Amount"), rows, (4, 4, 3, 5, 2)
+    )
+
+
+def _describe_payment_status(payment: PaymentResponse) -> str:
+    return join_phrases(
+        payment.status.capitalize(),
+        payment.failure_reason,
+        format_local_date(payment.refunded_at) if payment.refunded_at else None,
+        f"Receipt {payment.receipt_number}" if payment.receipt_number else None,
+    )
+
+
+def _add_files(document: PdfDocument, record: ClientRecord) -> None:
+    if not record.files:
+        return
+    document.add_heading("Files (supplied separately)")
+    rows = [(format_local_date(file.created_at), file.filename) for file in record.files]
+    document.add_table(("Added", "Name"), rows, (2, 7))
