@@ -10,6 +10,8 @@ from handspan.accounts.practice_scope import get_therapist
 from handspan.clients.models import Client
 from handspan.core.clock import get_local_date, get_now
 from handspan.core.database import db
+from handspan.media.deletion import schedule_client_file_deletion
+from handspan.payments.card_payments import cancel_client_card_payments
 from handspan.records.loading import load_client_record
 from handspan.records.retention import compute_retention_end_date, is_child_on
 from handspan.records.schemas import ClientDeletionSummary
@@ -52,6 +54,8 @@ def summarize_client_deletion(client_id: uuid.UUID) -> ClientDeletionSummary:
 
 def erase_client(client: Client) -> None:
     """Delete `client`. The foreign keys cascade to their rows, open links and queued mail."""
+    cancel_client_card_payments(client.id)
+    schedule_client_file_deletion(client.id)
     _delete_stored_responses(client)
     db.session.delete(client)
 

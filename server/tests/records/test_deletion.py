@@ -3,9 +3,16 @@ from sqlalchemy import select
 
 from handspan.accounts.models import IdempotencyRecord
 from handspan.core.database import db
+from handspan.media.models import PendingFileDeletion
 from handspan.scheduling.models import AppointmentStatus
 from tests.support.factories import create_appointment, create_client
-from tests.support.records import count_rows_by_table, create_client_with_history, create_visit
+from tests.support.payments import create_payment, get_processor_status, simulate_processor_outage
+from tests.support.records import (
+    count_rows_by_table,
+    create_client_with_history,
+    create_file_row,
+    create_visit,
+)
 
 
 def get_summary(practice, client_id):
@@ -56,6 +63,34 @@ def test_deletion_removes_only_stored_responses_about_client(practice):
 
     (body,) = list_stored_responses(practice)
     assert other_client_id in body
+
+
+def test_deletion_queues_removal_of_stored_files(practice):
+    client_id = create_client(practice)
+    file_id = create_file_row(practice, client_id)
+
+    practice.api.delete(f"/clients/{client_id}")
+
+    with practice.open():
+        assert file_id in db.session.scalars(select(PendingFileDeletion.key_prefix)).one()
+
+
+def test_deletion_cancels_pending_card_payment(practice):
+    payment = create_payment(practice)
+
+    practice.api.delete(f"/clients/{payment['clientId']}")
+
+    assert get_processor_status(practice, payment) == "cancelled"
+
+
+def test_client_is_kept_when_pending_card_payment_cannot_be_cancelled(practice):
+    client_path = f"/clients/{create_payment(practice)['clientId']}"
+    simulate_processor_outage(practice)
+
+    response = practice.api.delete(client_path)
+
+    assert response.status_code == 503
+    assert practice.api.get(client_path).status_code == 200
 
 
 def test_summary_counts_what_will_be_deleted(practice):
