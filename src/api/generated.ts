@@ -14,6 +14,7 @@ export const addTagTypes = [
   "Record_Documents",
   "Availability",
   "Notifications",
+  "Intake",
   "Scheduling_Settings",
   "Media",
   "Payments",
@@ -518,6 +519,64 @@ const injectedRtkApi = api
           providesTags: ["Availability"],
         },
       ),
+      listIntakeForms: build.query<
+        ListIntakeFormsApiResponse,
+        ListIntakeFormsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/intake-forms`,
+          params: {
+            clientId: queryArg.clientId,
+            cursor: queryArg.cursor,
+          },
+        }),
+        providesTags: ["Intake"],
+      }),
+      createIntakeForm: build.mutation<
+        CreateIntakeFormApiResponse,
+        CreateIntakeFormApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/intake-forms`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Intake"],
+      }),
+      getIntakeForm: build.query<GetIntakeFormApiResponse, GetIntakeFormApiArg>(
+        {
+          query: (queryArg) => ({ url: `/intake-forms/${queryArg}` }),
+          providesTags: ["Intake"],
+        },
+      ),
+      reviewIntakeForm: build.mutation<
+        ReviewIntakeFormApiResponse,
+        ReviewIntakeFormApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/intake-forms/${queryArg}/review`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Intake"],
+      }),
+      listCustomQuestions: build.query<
+        ListCustomQuestionsApiResponse,
+        ListCustomQuestionsApiArg
+      >({
+        query: () => ({ url: `/intake-questions` }),
+        providesTags: ["Intake"],
+      }),
+      replaceCustomQuestions: build.mutation<
+        ReplaceCustomQuestionsApiResponse,
+        ReplaceCustomQuestionsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/intake-questions`,
+          method: "PUT",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Intake"],
+      }),
       getLimits: build.query<GetLimitsApiResponse, GetLimitsApiArg>({
         query: () => ({ url: `/limits` }),
         providesTags: ["Scheduling_Settings"],
@@ -997,6 +1056,27 @@ export type ListFreeTimesApiArg = {
   appointmentId?: string | null;
   date: string;
 };
+export type ListIntakeFormsApiResponse =
+  /** status 200 Successful response */ IntakeFormList;
+export type ListIntakeFormsApiArg = {
+  clientId?: string | null;
+  cursor?: string | null;
+};
+export type CreateIntakeFormApiResponse =
+  /** status 201 Successful response */ IntakeFormResponse;
+export type CreateIntakeFormApiArg = NewIntakeForm;
+export type GetIntakeFormApiResponse =
+  /** status 200 Successful response */ IntakeFormResponse;
+export type GetIntakeFormApiArg = string;
+export type ReviewIntakeFormApiResponse =
+  /** status 200 Successful response */ IntakeFormResponse;
+export type ReviewIntakeFormApiArg = string;
+export type ListCustomQuestionsApiResponse =
+  /** status 200 Successful response */ CustomQuestionList;
+export type ListCustomQuestionsApiArg = void;
+export type ReplaceCustomQuestionsApiResponse =
+  /** status 200 Successful response */ CustomQuestionList;
+export type ReplaceCustomQuestionsApiArg = CustomQuestionsInput;
 export type GetLimitsApiResponse =
   /** status 200 Successful response */ LimitsResponse;
 export type GetLimitsApiArg = void;
@@ -1424,6 +1504,14 @@ export type IntakeAnswer = {
   question: string;
   section: string;
 };
+export type ReportedAlert = {
+  alertId: string;
+  answerKey: string;
+  details: string | null;
+  dueDate: string | null;
+  level: AlertLevel;
+  title: string;
+};
 export type IntakeStatus = "sent" | "completed" | "expired";
 export type IntakeFormResponse = {
   answers: IntakeAnswer[] | null;
@@ -1433,9 +1521,13 @@ export type IntakeFormResponse = {
   consentName: string | null;
   expiresAt: string;
   id: string;
+  isAutomatic: boolean;
+  isEmailed: boolean;
+  reportedAlerts: ReportedAlert[] | null;
   reviewedAt: string | null;
   sentAt: string;
   status: IntakeStatus;
+  url: string | null;
 };
 export type PaymentMethod = "card" | "cash" | "bank_transfer" | "card_reader";
 export type PaymentStatus =
@@ -1626,6 +1718,39 @@ export type ReadPosition = {
 export type FreeTimeList = {
   items: string[];
   nextCursor: string | null;
+};
+export type IntakeFormList = {
+  items: IntakeFormResponse[];
+  nextCursor: string | null;
+};
+export type NewIntakeForm = {
+  appointmentId?: string | null;
+  clientId: string;
+  /** Defaults to whether the client has an email address. */
+  sendEmail?: boolean | null;
+};
+export type CustomQuestionKind = "text" | "yes_no" | "choice";
+export type CustomQuestionResponse = {
+  id: string;
+  isRequired: boolean;
+  kind: CustomQuestionKind;
+  label: string;
+  options: string[];
+};
+export type CustomQuestionList = {
+  items: CustomQuestionResponse[];
+  nextCursor: null;
+};
+export type CustomQuestionInput = {
+  /** Omit for a new question. */
+  id?: string | null;
+  isRequired?: boolean;
+  kind: CustomQuestionKind;
+  label: string;
+  options?: string[];
+};
+export type CustomQuestionsInput = {
+  items: CustomQuestionInput[];
 };
 export type LimitsResponse = {
   maxAppointmentsPerDay: number | null;
@@ -1908,6 +2033,15 @@ export const {
   useMarkEventsReadMutation,
   useListFreeTimesQuery,
   useLazyListFreeTimesQuery,
+  useListIntakeFormsQuery,
+  useLazyListIntakeFormsQuery,
+  useCreateIntakeFormMutation,
+  useGetIntakeFormQuery,
+  useLazyGetIntakeFormQuery,
+  useReviewIntakeFormMutation,
+  useListCustomQuestionsQuery,
+  useLazyListCustomQuestionsQuery,
+  useReplaceCustomQuestionsMutation,
   useGetLimitsQuery,
   useLazyGetLimitsQuery,
   useUpdateLimitsMutation,

@@ -222,6 +222,32 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "custom_questions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("therapist_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "text", "yes_no", "choice", name="customquestionkind", native_enum=False, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("options", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("is_required", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["therapist_id"],
+            ["therapists.id"],
+            name=op.f("fk_custom_questions_therapist_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_custom_questions")),
+    )
+    op.create_index(
+        op.f("ix_custom_questions_therapist_id"), "custom_questions", ["therapist_id"], unique=False
+    )
+    op.create_table(
         "external_events",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("therapist_id", sa.Uuid(), nullable=False),
@@ -652,9 +678,12 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("is_automatic", sa.Boolean(), nullable=False),
+        sa.Column("is_emailed", sa.Boolean(), nullable=False),
         sa.Column("token_hash", sa.LargeBinary(), nullable=False),
         sa.Column("token_enc", sa.LargeBinary(), nullable=False),
         sa.Column("answers_enc", sa.LargeBinary(), nullable=True),
+        sa.Column("reported_alerts_enc", sa.LargeBinary(), nullable=True),
         sa.Column("consent_name_enc", sa.LargeBinary(), nullable=True),
         sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
@@ -685,6 +714,12 @@ def upgrade() -> None:
         op.f("ix_intake_forms_appointment_id"), "intake_forms", ["appointment_id"], unique=False
     )
     op.create_index(op.f("ix_intake_forms_client_id"), "intake_forms", ["client_id"], unique=False)
+    op.create_index(
+        op.f("ix_intake_forms_therapist_id_sent_at"),
+        "intake_forms",
+        ["therapist_id", "sent_at"],
+        unique=False,
+    )
     op.create_table(
         "media_files",
         sa.Column("id", sa.Uuid(), nullable=False),
