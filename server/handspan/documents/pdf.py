@@ -30,7 +30,8 @@ _LINE_HEIGHT_MM_PER_PT = 0.5
 # A heading starts a new page unless this much room is left for the text under it.
 _MIN_SECTION_HEIGHT_MM = 34
 # Input rejects NUL, so no user's text can contain this alias, as it could the default "{nb}".
-_PAGE_COUNT_ALIAS = "\0"
+# Its length reserves the width of three digits.
+_PAGE_COUNT_ALIAS = "\0" * 3
 _MISSING_GLYPH = "□"
 _INVISIBLE_CATEGORIES = ("Cf", "Mn")
 
@@ -64,7 +65,7 @@ class PdfDocument(FPDF):
         text = unicodedata.normalize("NFC", text)
         font_paths = {
             character: find_font_path(character)
-            for character in set(text) - {"\n", _PAGE_COUNT_ALIAS}
+            for character in set(text) - {"\n", *_PAGE_COUNT_ALIAS}
         }
         fallback_paths = {path for path in font_paths.values() if path} - {REGULAR_FONT_PATH}
         for font_path in sorted(fallback_paths.difference(self._fallback_font_paths)):

@@ -36,9 +36,9 @@ def open_client_document(title: str, client: ClientResponse) -> PdfDocument:
 def describe_therapist() -> str:
     therapist = get_therapist()
     membership = therapist.membership_number and f"Membership no. {therapist.membership_number}"
-    identity = join_phrases(therapist.display_name, therapist.qualifications, membership)
+    credentials = join_phrases(therapist.qualifications, membership)
     contact = join_phrases(therapist.email, therapist.phone and format_phone(therapist.phone))
-    return f"{identity}\n{contact}"
+    return "\n".join(filter(None, (therapist.display_name, credentials, contact)))
 
 
 def add_note_content(document: PdfDocument, note: SoapNoteResponse) -> None:
