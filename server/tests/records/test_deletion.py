@@ -1,8 +1,11 @@
+import uuid
+
 import pytest
 from sqlalchemy import select
 
 from handspan.accounts.models import IdempotencyRecord
 from handspan.core.database import db
+from handspan.media.files import build_object_key
 from handspan.media.models import PendingFileDeletion
 from handspan.scheduling.models import AppointmentStatus
 from tests.support.factories import create_appointment, create_client
@@ -72,7 +75,8 @@ def test_deletion_queues_removal_of_stored_files(practice):
     practice.api.delete(f"/clients/{client_id}")
 
     with practice.open():
-        assert file_id in db.session.scalars(select(PendingFileDeletion.key_prefix)).one()
+        queued_keys = db.session.scalars(select(PendingFileDeletion.key_prefix)).all()
+        assert build_object_key(uuid.UUID(file_id)) in queued_keys
 
 
 def test_deletion_cancels_pending_card_payment(practice):
