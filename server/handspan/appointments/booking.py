@@ -80,7 +80,7 @@ def move_appointment(
 ) -> None:
     """Move a booked appointment and queue the notice. An omitted service or location is kept."""
     if reassign_slot(appointment, start, is_public, limit_override, service, location):
-        notify_of_move(appointment)
+        queue_move_notice(appointment, get_or_404(Client, appointment.client_id))
 
 
 def reassign_slot(
@@ -107,30 +107,18 @@ def reassign_slot(
 
 
 def cancel_booking(appointment: Appointment, occurred_at: datetime) -> None:
-    """Cancel a booked appointment and, unless it has begun, queue the notice."""
+    """Cancel a booked appointment and queue the notice."""
     lock_therapist()
     require_status(appointment, AppointmentStatus.BOOKED, "cancelled")
     appointment.status = AppointmentStatus.CANCELLED
     appointment.late_cancellation = appointment.start - occurred_at < LATE_CANCELLATION_NOTICE
-    notify_of_cancellation(appointment)
+    queue_cancellation_notice(appointment, get_or_404(Client, appointment.client_id))
 
 
 def notify_new_client(appointment: Appointment, client: Client) -> None:
+    queue_confirmation(appointment, client)
     if appointment.start > get_now():
-        queue_confirmation(appointment, client)
         send_form_if_due(appointment, client)
-
-
-def notify_of_move(appointment: Appointment) -> None:
-    appointment.reminder_due_at = None
-    if appointment.start > get_now():
-        queue_move_notice(appointment, get_or_404(Client, appointment.client_id))
-
-
-def notify_of_cancellation(appointment: Appointment) -> None:
-    appointment.reminder_due_at = None
-    if appointment.start > get_now():
-        queue_cancellation_notice(appointment, get_or_404(Client, appointment.client_id))
 
 
 def assign_address(

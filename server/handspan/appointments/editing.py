@@ -2,11 +2,10 @@
 
 from sqlalchemy import delete, exists, select, update
 
+from handspan.appointment_mail.messages import queue_cancellation_notice, queue_move_notice
 from handspan.appointments.booking import (
     assign_address,
     notify_new_client,
-    notify_of_cancellation,
-    notify_of_move,
     reassign_slot,
 )
 from handspan.appointments.schemas import AppointmentPatch, BookingPhoneAction
@@ -56,7 +55,7 @@ def edit_appointment(appointment: Appointment, patch: AppointmentPatch) -> None:
     if is_new_client:
         notify_new_client(appointment, client)
     elif is_moved:
-        notify_of_move(appointment)
+        queue_move_notice(appointment, client)
 
 
 def _replace_client(appointment: Appointment, client: Client) -> None:
@@ -70,7 +69,7 @@ def _replace_client(appointment: Appointment, client: Client) -> None:
             "client_fixed",
             "This appointment has a note or a payment, so its client can’t be changed.",
         )
-    notify_of_cancellation(appointment)
+    queue_cancellation_notice(appointment, get_or_404(Client, appointment.client_id))
     mark_clients_changed([appointment.client_id])
     db.session.execute(delete(Event).where(Event.appointment_id == appointment.id))
     db.session.execute(
