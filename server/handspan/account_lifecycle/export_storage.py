@@ -16,37 +16,33 @@ class ExportStorage:
     """It uses no database session, so a response can stream from it after the request's end."""
 
     def __init__(self, export: PracticeExport) -> None:
-        self._key_prefix = f"{export.therapist_id}/exports/{export.id}/"
+        self.key_prefix = f"{export.therapist_id}/exports/{export.id}/"
+        self.records_key_prefix = f"{self.key_prefix}records/"
         self._cipher = get_scope().cipher
         self._file_storage = get_file_storage()
 
     def write_record(self, client_id: uuid.UUID, pdf: bytes) -> None:
-        self._write_object(f"records/{client_id}", pdf)
+        self._write_object(f"{self.records_key_prefix}{client_id}", pdf)
 
     def read_record(self, client_id: uuid.UUID) -> bytes:
-        return self._read_object(f"records/{client_id}")
+        return self._read_object(f"{self.records_key_prefix}{client_id}")
 
     def delete_record(self, client_id: uuid.UUID) -> None:
-        self._file_storage.delete_objects(f"{self._key_prefix}records/{client_id}")
-
-    def delete_records(self) -> None:
-        self._file_storage.delete_objects(f"{self._key_prefix}records/")
+        self._file_storage.delete_objects(f"{self.records_key_prefix}{client_id}")
 
     def write_part(self, part_index: int, content: bytes) -> None:
-        self._write_object(f"parts/{part_index}", content)
+        self._write_object(f"{self.key_prefix}parts/{part_index}", content)
 
     def read_parts(self, part_count: int) -> Iterator[bytes]:
-        return (self._read_object(f"parts/{part_index}") for part_index in range(part_count))
+        return (
+            self._read_object(f"{self.key_prefix}parts/{part_index}")
+            for part_index in range(part_count)
+        )
 
-    def delete_parts(self) -> None:
-        self._file_storage.delete_objects(f"{self._key_prefix}parts/")
-
-    def _write_object(self, name: str, content: bytes) -> None:
-        key = self._key_prefix + name
+    def _write_object(self, key: str, content: bytes) -> None:
         self._file_storage.put_object(key, self._cipher.encrypt(content, key.encode()))
 
-    def _read_object(self, name: str) -> bytes:
-        key = self._key_prefix + name
+    def _read_object(self, key: str) -> bytes:
         return self._cipher.decrypt(self._file_storage.get_object(key), key.encode())
 
 

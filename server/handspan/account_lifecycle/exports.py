@@ -22,7 +22,7 @@ def build_expiry_condition() -> ColumnElement[bool]:
         ~exists().where(Client.id == ClientChange.client_id),
     )
     return (PracticeExport.expires_at <= get_now()) | (
-        (PracticeExport.status != ExportStatus.BUILDING) & has_later_tombstone
+        (PracticeExport.status == ExportStatus.READY) & has_later_tombstone
     )
 
 

@@ -1,6 +1,7 @@
 """The operator's commands."""
 
 import secrets
+from pathlib import Path
 
 import click
 from cryptography.exceptions import InvalidTag
@@ -8,6 +9,11 @@ from flask import Blueprint
 from pydantic import ValidationError
 from sqlalchemy import select
 
+from handspan.account_lifecycle.archive import (
+    open_practice_snapshot,
+    render_record_pdf,
+    write_archive,
+)
 from handspan.accounts.models import SubscriptionStatus, Therapist
 from handspan.accounts.practice_scope import add_therapist_lock
 from handspan.accounts.registration import NewAccount, create_therapist
@@ -50,6 +56,28 @@ def set_subscription(email: str, status: str) -> None:
     therapist.subscription_status = SubscriptionStatus(status)
     db.session.commit()
     click.echo(f"The subscription of account {therapist.id} is {status}.")
+
+
+@commands_blueprint.cli.command("export-account")
+@click.argument("email")
+@click.argument("output_path", type=click.Path(dir_okay=False, path_type=Path))
+def export_account(email: str, output_path: Path) -> None:
+    """Write an inactive account's records to a new, unencrypted ZIP file."""
+    therapist = _get_therapist_by_email(email)
+    if therapist.subscription_status is not SubscriptionStatus.INACTIVE:
+        raise click.ClickException("This account is not inactive. Its owner can export in the app.")
+    try:
+        output_path.touch(mode=0o600, exist_ok=False)
+    except OSError as error:
+        raise click.ClickException(f"Cannot create {output_path}: {error.strerror}") from error
+    try:
+        with output_path.open("wb") as output, open_practice_snapshot(therapist.id):
+            write_archive(output, render_record_pdf)
+    except BaseException:
+        # ZipFile finishes the file even after an error, so a partial archive would look complete.
+        output_path.unlink()
+        raise
+    click.echo(f"Wrote {output_path}. It holds unencrypted health records.")
 
 
 @commands_blueprint.cli.command("rotate-master-key")

@@ -1,0 +1,72 @@
+"""Writes the ZIP archive of the practice in scope."""
+
+import io
+import re
+import uuid
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
+from pathlib import PurePosixPath
+from typing import IO
+from zipfile import ZIP_DEFLATED, ZipFile
+
+from sqlalchemy import select
+
+from handspan.account_lifecycle.csv_tables import write_csv_tables
+from handspan.accounts.models import Therapist
+from handspan.accounts.practice_scope import open_practice
+from handspan.clients.models import Client
+from handspan.core.database import db
+from handspan.documents.client_record import render_client_record
+from handspan.media.files import read_file_content
+from handspan.media.models import MediaFile
+from handspan.records.loading import load_client_records
+
+_UNPORTABLE_CHARACTERS = re.compile(r'[\x00-\x1f<>:"/\\|?*]')
+# At 4 bytes a character, a name with its ID and extension fits the usual 255-byte limit.
+_MAX_STEM_LENGTH = 50
+
+
+@contextmanager
+def open_practice_snapshot(therapist_id: uuid.UUID) -> Iterator[Therapist]:
+    """Read the practice as it was at one instant, without blocking its writes."""
+    db.session.close()
+    db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    with open_practice(therapist_id, lock=False) as therapist:
+        yield therapist
+
+
+def render_record_pdf(client_id: uuid.UUID) -> bytes:
+    [record] = load_client_records([client_id])
+    return render_client_record(record)
+
+
+def write_archive(
+    output: IO[bytes] | io.RawIOBase, load_record_pdf: Callable[[uuid.UUID], bytes]
+) -> None:
+    """Call inside `open_practice_snapshot`. `output` need not be seekable."""
+    client_names = {
+        client_id: Client.name.decrypt(client_id, name_enc)
+        for client_id, name_enc in db.session.execute(select(Client.id, Client.name_enc))
+    }
+    directories = {
+        client_id: f"clients/{_build_entry_name(name, client_id)}"
+        for client_id, name in client_names.items()
+    }
+    with ZipFile(output, "w", ZIP_DEFLATED) as archive:
+        write_csv_tables(archive, client_names)
+        for client_id, directory in directories.items():
+            archive.writestr(f"{directory}/record.pdf", load_record_pdf(client_id))
+        for media_file in db.session.scalars(select(MediaFile)).all():
+            path = f"{directories[media_file.client_id]}/{_build_attachment_name(media_file)}"
+            archive.writestr(path, read_file_content(media_file))
+
+
+def _build_attachment_name(media_file: MediaFile) -> str:
+    path = PurePosixPath(_UNPORTABLE_CHARACTERS.sub("_", media_file.filename))
+    return _build_entry_name(path.stem, media_file.id) + path.suffix[:8]
+
+
+def _build_entry_name(text: str, entity_id: uuid.UUID) -> str:
+    """Return a name that is valid on every file system, and unique among entities that share it."""
+    stem = _UNPORTABLE_CHARACTERS.sub("_", text).lstrip(". ")[:_MAX_STEM_LENGTH]
+    return f"{stem} ({entity_id.hex[:8]})"

@@ -1,0 +1,28 @@
+"""Builds the application with the production adapters, from the environment's settings."""
+
+import logging.config
+
+from apiflask import APIFlask
+
+from handspan.app import Adapters, create_app
+from handspan.calendar_sync.providers import create_calendar_provider
+from handspan.core.clock import SystemClock
+from handspan.core.config import load_config
+from handspan.mail.smtp import SmtpMailer
+from handspan.media.s3 import S3FileStorage
+from handspan.operations.log_format import LOGGING_CONFIG
+from handspan.payments.processor import load_card_processor
+
+
+def create_production_app() -> APIFlask:
+    config = load_config()
+    logging.config.dictConfig(LOGGING_CONFIG)
+    logging.captureWarnings(True)
+    adapters = Adapters(
+        clock=SystemClock(),
+        mailer=SmtpMailer(config),
+        file_storage=S3FileStorage(config),
+        card_processor=load_card_processor(config),
+        calendar_provider=create_calendar_provider(),
+    )
+    return create_app(config, adapters)

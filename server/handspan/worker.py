@@ -1,0 +1,13 @@
+"""The production entry point of the worker and the scheduler."""
+
+from celery.signals import setup_logging
+
+from handspan.core.tasks import create_celery
+from handspan.production import create_production_app
+
+celery = create_celery(create_production_app())
+
+
+@setup_logging.connect
+def keep_logging_configuration(**_arguments: object) -> None:
+    """Celery installs its own log handlers unless this signal has a receiver."""

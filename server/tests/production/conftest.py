@@ -1,0 +1,17 @@
+import pytest
+
+from tests.support.processes import RemoteApi, run_deployment
+
+
+@pytest.fixture(scope="module")
+def deployment(tmp_path_factory):
+    with run_deployment(tmp_path_factory.mktemp("deployment")) as deployment:
+        deployment.worker = deployment.start_worker()
+        deployment.scheduler = deployment.start_scheduler()
+        deployment.web_server = deployment.start_web_server()
+        yield deployment
+
+
+@pytest.fixture
+def api(deployment):
+    return RemoteApi(deployment.web_server, deployment.create_account())
