@@ -66,6 +66,7 @@ class Payment(ClientOwned, Entity):
     is_chargeable: Mapped[bool] = mapped_column(default=False)
     failure_reason: Mapped[str | None]
     receipt_number: Mapped[int | None]
+    receipt_sent_at: Mapped[datetime | None]
     created_at: Mapped[datetime] = mapped_column(default=get_now)
     paid_at: Mapped[datetime | None]
     refunded_at: Mapped[datetime | None]

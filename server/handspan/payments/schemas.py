@@ -42,6 +42,7 @@ class PaymentResponse(Schema):
     processor_ref: str | None
     failure_reason: str | None
     receipt_number: int | None
+    receipt_sent_at: datetime | None
     created_at: datetime
     paid_at: datetime | None
     refunded_at: datetime | None
