@@ -1,3 +1,3 @@
-from handspan.documents import record_routes
+from handspan.documents import receipt_routes, record_routes
 
-BLUEPRINTS = [record_routes.blueprint]
+BLUEPRINTS = [receipt_routes.blueprint, record_routes.blueprint]

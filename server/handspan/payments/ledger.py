@@ -5,17 +5,18 @@ never changes a period that has already been reported to HMRC.
 """
 
 import io
-from datetime import timedelta
+from datetime import date, timedelta
 from decimal import Decimal
+from typing import NamedTuple
 
-from sqlalchemy import Subquery, case, literal, select, union_all
+from sqlalchemy import Date, Integer, bindparam, case, cast, func, literal, select, union_all
 
 from handspan.accounts.practice_scope import get_therapist
 from handspan.clients.models import Client
 from handspan.core.clock import get_instant, get_local_date
 from handspan.core.csv_files import CSV_ENCODING, write_csv
 from handspan.core.database import db
-from handspan.payments.models import METHOD_LABELS, RECEIVED_STATUSES, Payment
+from handspan.payments.models import METHOD_LABELS, RECEIVED_STATUSES, Payment, PaymentMethod
 from handspan.payments.periods import DateRange
 from handspan.payments.takings_schemas import LedgerEntry, LedgerEntryType
 from handspan.scheduling.models import Appointment
@@ -27,56 +28,86 @@ _ENTRY_TYPE_LABELS = {
     LedgerEntryType.MISTAKE: "Entered by mistake",
 }
 
+# These statements are built once, because building a subquery costs more than running it.
+_IS_RECEIVED = Payment.status.in_(RECEIVED_STATUSES)
+_SHARED_COLUMNS = (
+    Payment.id.label("payment_id"),
+    Payment.client_id,
+    Payment.appointment_id,
+    Payment.method,
+    Payment.receipt_number,
+)
+_PAYMENTS = select(
+    *_SHARED_COLUMNS,
+    case((_IS_RECEIVED, LedgerEntryType.PAYMENT.value), else_=LedgerEntryType.MISTAKE.value).label(
+        "type"
+    ),
+    case((_IS_RECEIVED, Payment.amount_pence), else_=0).label("amount_pence"),
+    Payment.paid_at.label("occurred_at"),
+).where(Payment.paid_at >= bindparam("start"), Payment.paid_at < bindparam("end"))
+_REFUNDS = select(
+    *_SHARED_COLUMNS,
+    literal(LedgerEntryType.REFUND.value),
+    -Payment.amount_pence,
+    Payment.refunded_at,
+).where(Payment.refunded_at >= bindparam("start"), Payment.refunded_at < bindparam("end"))
+_LEDGER = union_all(_PAYMENTS, _REFUNDS).subquery()
 
-def build_ledger_subquery(date_range: DateRange) -> Subquery:
-    """Select one row for each payment and each refund in `date_range`."""
-    zone = get_therapist().zone
-    start = get_instant(date_range.first_date, zone)
-    end = get_instant(date_range.last_date + timedelta(days=1), zone)
-    is_received = Payment.status.in_(RECEIVED_STATUSES)
-    shared_columns = (
-        Payment.id.label("payment_id"),
-        Payment.client_id,
-        Payment.appointment_id,
-        Payment.method,
-        Payment.receipt_number,
+_LOCAL_DATE = cast(func.timezone(bindparam("timezone"), _LEDGER.c.occurred_at), Date).label(
+    "local_date"
+)
+_DAILY_TOTALS = select(
+    _LOCAL_DATE,
+    _LEDGER.c.method,
+    func.sum(_LEDGER.c.amount_pence),
+    func.sum(func.greatest(_LEDGER.c.amount_pence, 0)),
+    func.count().filter(_LEDGER.c.type == LedgerEntryType.PAYMENT.value),
+).group_by(_LOCAL_DATE, _LEDGER.c.method)
+
+_SORT_COLUMN_NAMES = ("occurred_at", "receipt_number", "type")
+# Limiting before the joins keeps their cost independent of the length of the period.
+_LATEST = (
+    select(_LEDGER)
+    .order_by(*(_LEDGER.c[name].desc() for name in _SORT_COLUMN_NAMES))
+    .limit(bindparam("limit", type_=Integer))
+    .subquery()
+)
+_ENTRIES = (
+    select(
+        _LATEST, Client.name_enc, Appointment.service_name, Appointment.start.label("visit_start")
     )
-    payments = select(
-        *shared_columns,
-        case(
-            (is_received, LedgerEntryType.PAYMENT.value), else_=LedgerEntryType.MISTAKE.value
-        ).label("type"),
-        case((is_received, Payment.amount_pence), else_=0).label("amount_pence"),
-        Payment.paid_at.label("occurred_at"),
-    ).where(Payment.paid_at >= start, Payment.paid_at < end)
-    refunds = select(
-        *shared_columns,
-        literal(LedgerEntryType.REFUND.value),
-        -Payment.amount_pence,
-        Payment.refunded_at,
-    ).where(Payment.refunded_at >= start, Payment.refunded_at < end)
-    return union_all(payments, refunds).subquery()
+    .join_from(_LATEST, Client, Client.id == _LATEST.c.client_id)
+    .join(Appointment, Appointment.id == _LATEST.c.appointment_id)
+    .order_by(*(_LATEST.c[name].desc() for name in _SORT_COLUMN_NAMES))
+)
+
+
+class DailyTotal(NamedTuple):
+    local_date: date
+    method: PaymentMethod
+    net_pence: int
+    received_pence: int
+    payment_count: int
+
+
+def _build_range_parameters(date_range: DateRange) -> dict[str, object]:
+    zone = get_therapist().zone
+    return {
+        "start": get_instant(date_range.first_date, zone),
+        "end": get_instant(date_range.last_date + timedelta(days=1), zone),
+    }
+
+
+def list_daily_totals(date_range: DateRange) -> list[DailyTotal]:
+    """Return one total for each local date and method that has an entry."""
+    parameters = _build_range_parameters(date_range) | {"timezone": get_therapist().timezone}
+    return [DailyTotal(*row) for row in db.session.execute(_DAILY_TOTALS, parameters)]
 
 
 def list_ledger_entries(date_range: DateRange, limit: int | None = None) -> list[LedgerEntry]:
     """Return the entries newest first."""
-    ledger = build_ledger_subquery(date_range)
-    sort_columns = ("occurred_at", "receipt_number", "type")
-    # Limiting before the joins keeps their cost independent of the length of the period.
-    page = (
-        select(ledger)
-        .order_by(*(ledger.c[name].desc() for name in sort_columns))
-        .limit(limit)
-        .subquery()
-    )
-    rows = db.session.execute(
-        select(
-            page, Client.name_enc, Appointment.service_name, Appointment.start.label("visit_start")
-        )
-        .join_from(page, Client, Client.id == page.c.client_id)
-        .join(Appointment, Appointment.id == page.c.appointment_id)
-        .order_by(*(page.c[name].desc() for name in sort_columns))
-    ).mappings()
+    parameters = _build_range_parameters(date_range) | {"limit": limit}
+    rows = db.session.execute(_ENTRIES, parameters).mappings()
     return [
         LedgerEntry.model_validate(
             {**row, "client_name": Client.name.decrypt(row["client_id"], row["name_enc"])}

@@ -1,19 +1,17 @@
 """The takings report."""
 
 from datetime import date
-from typing import NamedTuple
 
-from sqlalchemy import Date, cast, func, select
+from sqlalchemy import func, select
 
 from handspan.accounts.practice_scope import get_therapist
 from handspan.clients.models import Client
 from handspan.core.clock import get_instant, get_local_date, get_now
 from handspan.core.database import db
-from handspan.payments.ledger import build_ledger_subquery, list_ledger_entries
+from handspan.payments.ledger import list_daily_totals, list_ledger_entries
 from handspan.payments.models import RECEIVED_STATUSES, Payment, PaymentMethod
 from handspan.payments.periods import DateRange, compute_date_range, split_into_buckets
 from handspan.payments.takings_schemas import (
-    LedgerEntryType,
     MethodTotal,
     Takings,
     TakingsBucket,
@@ -26,14 +24,6 @@ from handspan.scheduling.models import Appointment, AppointmentStatus
 LATEST_ROW_COUNT = 20
 
 
-class _DailyTotal(NamedTuple):
-    local_date: date
-    method: PaymentMethod
-    net_pence: int
-    received_pence: int
-    payment_count: int
-
-
 def resolve_date_range(query: TakingsQuery) -> DateRange:
     today = get_local_date(get_now(), get_therapist().zone)
     return compute_date_range(query.period, today, query.periods_ago)
@@ -41,7 +31,7 @@ def resolve_date_range(query: TakingsQuery) -> DateRange:
 
 def build_takings(query: TakingsQuery) -> Takings:
     date_range = resolve_date_range(query)
-    totals = _list_daily_totals(date_range)
+    totals = list_daily_totals(date_range)
     net_pence = sum(total.net_pence for total in totals)
     received_pence = sum(total.received_pence for total in totals)
     return Takings(
@@ -73,22 +63,6 @@ def build_takings(query: TakingsQuery) -> Takings:
         latest_entries=list_ledger_entries(date_range, LATEST_ROW_COUNT),
         unpaid=_summarize_unpaid_visits(),
     )
-
-
-def _list_daily_totals(date_range: DateRange) -> list[_DailyTotal]:
-    ledger = build_ledger_subquery(date_range)
-    local_time = func.timezone(get_therapist().timezone, ledger.c.occurred_at)
-    local_date = cast(local_time, Date).label("local_date")
-    rows = db.session.execute(
-        select(
-            local_date,
-            ledger.c.method,
-            func.sum(ledger.c.amount_pence),
-            func.sum(func.greatest(ledger.c.amount_pence, 0)),
-            func.count().filter(ledger.c.type == LedgerEntryType.PAYMENT.value),
-        ).group_by(local_date, ledger.c.method)
-    )
-    return [_DailyTotal(*row) for row in rows]
 
 
 def _has_payment_before(local_date: date) -> bool:
