@@ -18,6 +18,7 @@ export const addTagTypes = [
   "Scheduling_Settings",
   "Media",
   "Payments",
+  "Receipts",
   "Soap_Notes",
   "Practice",
 ] as const;
@@ -683,6 +684,20 @@ const injectedRtkApi = api
         query: (queryArg) => ({ url: `/payments/${queryArg}` }),
         providesTags: ["Payments"],
       }),
+      downloadReceipt: build.query<
+        DownloadReceiptApiResponse,
+        DownloadReceiptApiArg
+      >({
+        query: (queryArg) => ({ url: `/payments/${queryArg}/receipt` }),
+        providesTags: ["Receipts"],
+      }),
+      sendReceipt: build.mutation<SendReceiptApiResponse, SendReceiptApiArg>({
+        query: (queryArg) => ({
+          url: `/payments/${queryArg}/receipt/send`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Receipts"],
+      }),
       refundPayment: build.mutation<
         RefundPaymentApiResponse,
         RefundPaymentApiArg
@@ -1121,6 +1136,12 @@ export type CreatePaymentApiArg = NewPayment;
 export type GetPaymentApiResponse =
   /** status 200 Successful response */ PaymentResponse;
 export type GetPaymentApiArg = string;
+export type DownloadReceiptApiResponse =
+  /** status 200 Successful response */ Blob;
+export type DownloadReceiptApiArg = string;
+export type SendReceiptApiResponse =
+  /** status 200 Successful response */ PaymentResponse;
+export type SendReceiptApiArg = string;
 export type RefundPaymentApiResponse =
   /** status 200 Successful response */ PaymentResponse;
 export type RefundPaymentApiArg = string;
@@ -1544,6 +1565,7 @@ export type PaymentResponse = {
   paidAt: string | null;
   processorRef: string | null;
   receiptNumber: number | null;
+  receiptSentAt: string | null;
   refundedAt: string | null;
   status: PaymentStatus;
 };
@@ -1824,6 +1846,7 @@ export type CreatedPayment = {
   paidAt: string | null;
   processorRef: string | null;
   receiptNumber: number | null;
+  receiptSentAt: string | null;
   refundedAt: string | null;
   sheetUrl: string | null;
   status: PaymentStatus;
@@ -2061,6 +2084,9 @@ export const {
   useCreatePaymentMutation,
   useGetPaymentQuery,
   useLazyGetPaymentQuery,
+  useDownloadReceiptQuery,
+  useLazyDownloadReceiptQuery,
+  useSendReceiptMutation,
   useRefundPaymentMutation,
   useVoidPaymentMutation,
   useReplacePhrasesMutation,

@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from sqlalchemy import func, select
+from sqlalchemy import func, literal, select
 
 from handspan.accounts.practice_scope import get_therapist
 from handspan.clients.models import Client
@@ -85,7 +85,9 @@ def _summarize_unpaid_visits() -> UnpaidVisits:
         )
         .join(Client, Client.id == Appointment.client_id)
         .where(
-            Appointment.status == AppointmentStatus.COMPLETED,
+            # These two conditions select the partial index, which needs the status inlined.
+            Appointment.status == literal(AppointmentStatus.COMPLETED.value, literal_execute=True),
+            ~Appointment.is_settled,
             Appointment.price_pence > 0,
             ~received_payment.exists(),
         )

@@ -790,6 +790,7 @@ def upgrade() -> None:
         sa.Column("is_chargeable", sa.Boolean(), nullable=False),
         sa.Column("failure_reason", sa.Text(), nullable=True),
         sa.Column("receipt_number", sa.Integer(), nullable=True),
+        sa.Column("receipt_sent_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("refunded_at", sa.DateTime(timezone=True), nullable=True),
