@@ -6,16 +6,22 @@ import time
 from collections.abc import Iterator
 from contextlib import ExitStack, contextmanager, suppress
 from io import BytesIO
-from typing import Any
+from typing import TYPE_CHECKING, Any
 from urllib.parse import urljoin, urlsplit
 
 from niquests import PreparedRequest, Response, Session, exceptions
 from niquests.adapters import HTTPAdapter
-from urllib3_future.contrib.resolver.system import SystemResolver
-from urllib3_future.exceptions import HTTPError as TransportError
 
 from handspan.calendar_sync.address_policy import HTTPS_REQUIRED_MESSAGE, AddressPolicy
 from handspan.calendar_sync.errors import CalendarError, CalendarTimeoutError
+
+# niquests.packages is a run-time alias of the urllib3 fork that niquests uses.
+if TYPE_CHECKING:
+    from urllib3_future.contrib.resolver.system import SystemResolver
+    from urllib3_future.exceptions import HTTPError as TransportError
+else:
+    from niquests.packages.urllib3.contrib.resolver.system import SystemResolver
+    from niquests.packages.urllib3.exceptions import HTTPError as TransportError
 
 MAX_RESPONSE_MEGABYTES = 20
 MAX_REDIRECT_COUNT = 5
