@@ -11,6 +11,7 @@ export const addTagTypes = [
   "Busy_Blocks",
   "Calendar_Sync",
   "Records",
+  "Client_Import",
   "Record_Documents",
   "Availability",
   "Notifications",
@@ -406,6 +407,17 @@ const injectedRtkApi = api
           invalidatesTags: ["Clients"],
         },
       ),
+      importClients: build.mutation<
+        ImportClientsApiResponse,
+        ImportClientsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/clients/import`,
+          method: "POST",
+          body: queryArg,
+        }),
+        invalidatesTags: ["Client_Import"],
+      }),
       deleteClient: build.mutation<DeleteClientApiResponse, DeleteClientApiArg>(
         {
           query: (queryArg) => ({
@@ -1019,6 +1031,9 @@ export type ListClientsApiArg = string | undefined;
 export type CreateClientApiResponse =
   /** status 201 Successful response */ ClientResponse;
 export type CreateClientApiArg = NewClient;
+export type ImportClientsApiResponse =
+  /** status 200 Successful response */ ImportReport;
+export type ImportClientsApiArg = ClientImportUpload;
 export type DeleteClientApiResponse = unknown;
 export type DeleteClientApiArg = string;
 export type GetClientApiResponse =
@@ -1673,6 +1688,53 @@ export type NewClient = {
   phone?: string | null;
   preferences?: string | null;
 };
+export type ImportField =
+  | "name"
+  | "firstName"
+  | "middleName"
+  | "lastName"
+  | "email"
+  | "phone"
+  | "dob"
+  | "address"
+  | "notes"
+  | "accessNotes"
+  | "emergencyContact"
+  | "gp"
+  | "preferences"
+  | "ignore";
+export type ImportColumn = {
+  field: ImportField;
+  header: string;
+  sampleValues: string[];
+};
+export type ImportOutcome = "imported" | "duplicate" | "skipped";
+export type ImportProblem = {
+  column: string | null;
+  reason: string;
+  value: string | null;
+};
+export type ImportRow = {
+  name: string | null;
+  outcome: ImportOutcome;
+  problems: ImportProblem[];
+  rowNumber: number;
+};
+export type ImportReport = {
+  attentionCount: number;
+  columns: ImportColumn[];
+  dryRun: boolean;
+  duplicateCount: number;
+  hasNameColumn: boolean;
+  importedCount: number;
+  rows: ImportRow[];
+  skippedCount: number;
+};
+export type ClientImportUpload = {
+  columns?: string | null;
+  dryRun?: boolean;
+  file: Blob;
+};
 export type ClientPatch = {
   accessNotes?: string | null;
   address?: string | null;
@@ -2037,6 +2099,7 @@ export const {
   useListClientsQuery,
   useLazyListClientsQuery,
   useCreateClientMutation,
+  useImportClientsMutation,
   useDeleteClientMutation,
   useGetClientQuery,
   useLazyGetClientQuery,
