@@ -1,0 +1,3 @@
+export function createLockStandIns() {
+  return {biometrics: {}, screenPrivacy: {}};
+}

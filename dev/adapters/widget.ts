@@ -1,0 +1,3 @@
+export function createWidgetStandIn() {
+  return {async clearData() {}};
+}

@@ -1,0 +1,5 @@
+import type {SubscriptionStatus} from '../api/generated';
+
+export interface SubscriptionGate {
+  getStatus(): Promise<SubscriptionStatus>;
+}

@@ -1,0 +1,92 @@
+import {useNavigation} from '@react-navigation/native';
+import type {PropsWithChildren, ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useStyles} from '../context/ThemeContext';
+import type {Theme} from '../theme';
+import {IconButton} from './IconButton';
+import {Row, Stack} from './Stack';
+import {Text} from './Text';
+
+interface HeaderProps extends PropsWithChildren {
+  title?: string;
+  subtitle?: string;
+  /** Shown at the right, in the `onHeader` colour. */
+  actions?: ReactNode;
+}
+
+/** The header of a pushed screen. Its children go below the title row. */
+export function Header({title, subtitle, actions, children}: HeaderProps) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const styles = useStyles(createStyles);
+  return (
+    <Stack gap="sm" style={styles.header}>
+      <Row gap="none">
+        <IconButton
+          icon="chevron-left"
+          label={t('common.back')}
+          color="onHeader"
+          onPress={() => navigation.goBack()}
+          style={styles.backButton}
+        />
+        <Stack fill gap="none">
+          {!!title && (
+            <Text
+              role="heading"
+              variant="title"
+              color="onHeader"
+              numberOfLines={2}>
+              {title}
+            </Text>
+          )}
+          {!!subtitle && (
+            <Text variant="caption" color="onHeader" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          )}
+        </Stack>
+        {actions}
+      </Row>
+      {children}
+    </Stack>
+  );
+}
+
+/** The header of a tab's first screen. The subtitle goes above the large title. */
+export function TabHeader({title, subtitle, actions, children}: HeaderProps) {
+  const styles = useStyles(createStyles);
+  return (
+    <Stack style={[styles.header, styles.tabHeader]}>
+      <Row>
+        <Stack fill gap="none">
+          {!!subtitle && (
+            <Text variant="label" color="onHeader">
+              {subtitle}
+            </Text>
+          )}
+          <Text
+            role="heading"
+            variant="headline"
+            color="onHeader"
+            numberOfLines={2}>
+            {title}
+          </Text>
+        </Stack>
+        {actions}
+      </Row>
+      {children}
+    </Stack>
+  );
+}
+
+const createStyles = ({spacing}: Theme) =>
+  StyleSheet.create({
+    header: {
+      paddingHorizontal: spacing.lg,
+      paddingTop: spacing.sm,
+      paddingBottom: spacing.md,
+    },
+    tabHeader: {paddingTop: spacing.md, paddingBottom: spacing.lg},
+    backButton: {marginLeft: -spacing.md},
+  });

@@ -1,0 +1,24 @@
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A button, unless given another role, that dims while pressed. */
+export function Touchable({style, ...props}: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      {...props}
+      style={({pressed}) => [style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({pressed: {opacity: 0.65}});

@@ -1,0 +1,23 @@
+export const signIn = {
+  tagline: 'Your practice, in hand.',
+  title: 'Sign in',
+  email: 'Email',
+  password: 'Password',
+  emailRequired: 'Enter your email address.',
+  passwordRequired: 'Enter your password.',
+  forgotPassword: 'Forgot password?',
+  sessionEnded:
+    'Your session has ended. Sign in again to carry on; unsent notes are safe.',
+  accountDeleted: 'Your account has been deleted.',
+  inactive: {
+    title: 'Your subscription is inactive; manage it on the web',
+    message:
+      'Your records are safe. Sign in again once your subscription is active.',
+    signOut: 'Sign out',
+  },
+  storageError: {
+    title: 'Handspan can’t read this phone’s storage',
+    message:
+      'Nothing has been changed. Try again, or restart your phone if it keeps happening.',
+  },
+} as const;

@@ -1,0 +1,5 @@
+import type {ClientRecord} from '../../api/generated';
+
+export function ClientNotesTab(_props: {record: ClientRecord}) {
+  return null;
+}

@@ -1,0 +1,177 @@
+import type {Adapters} from '../adapters';
+import {isApiError} from '../api/errors';
+import type {Credentials, Practice, SessionToken} from '../api/generated';
+import {createRequestSender} from '../api/http';
+import {setTimeZone} from '../utils/dates';
+import {createStore, type SessionStore} from './createStore';
+import {draftsRemoved, isDraftUnsent, listDrafts} from './slices/drafts';
+import {EncryptedStorage} from './storage/EncryptedStorage';
+import type {SessionEndReason} from './types';
+
+// Its absence marks a reinstalled app, whose keychain can still hold a token.
+const SESSION_KEY = 'session';
+
+export type SessionState =
+  | {status: 'loading'}
+  | {status: 'storage_error'}
+  | {status: 'signed_out'; reason?: SessionEndReason}
+  | {
+      status: 'signed_in';
+      store: SessionStore['store'];
+      /** True if the session was restored at launch, and false if a password was just typed. */
+      isRestored: boolean;
+    };
+
+interface ActiveSession extends SessionStore {
+  token: string;
+  cache: EncryptedStorage;
+  retained: EncryptedStorage;
+}
+
+/** Starts and ends sessions. Each has its own store, so no state passes between therapists. */
+export class SessionManager {
+  private state: SessionState = {status: 'loading'};
+  private session: ActiveSession | null = null;
+  private restoration: Promise<void> | null = null;
+  private cleanup: Promise<unknown> = Promise.resolve();
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private readonly adapters: Adapters) {}
+
+  getState = (): SessionState => this.state;
+
+  subscribe = (listener: () => void): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Restores the stored session once. After a storage error, calling it again retries. */
+  restoreSession = (): Promise<void> => {
+    this.restoration ??= this.readSession().catch(() => {
+      this.restoration = null;
+      this.setState({status: 'storage_error'});
+    });
+    return this.restoration;
+  };
+
+  async signIn(credentials: Credentials): Promise<void> {
+    try {
+      const {token} = await createRequestSender(this.adapters)<SessionToken>({
+        method: 'POST',
+        url: '/auth/sign-in',
+        data: credentials,
+      });
+      const practice = await createRequestSender(
+        this.adapters,
+        token,
+      )<Practice>({url: '/practice'});
+      await this.cleanup;
+      const storage = await this.openStorage();
+      const cache = storage.createNamespace('cache');
+      await cache.clear();
+      await this.adapters.keychain.setSecret('sessionToken', token);
+      await cache.setJson({[SESSION_KEY]: practice});
+      await this.startSession(storage, token, practice, false);
+    } catch (error) {
+      if (!isApiError(error, 'subscription_inactive')) {
+        throw error;
+      }
+      this.setState({status: 'signed_out', reason: 'subscription_inactive'});
+    }
+  }
+
+  /** Wipes the cached records. Unsent work is kept, unless the account was deleted. */
+  async endSession(reason: SessionEndReason): Promise<void> {
+    const {session} = this;
+    this.session = null;
+    this.setState({status: 'signed_out', reason});
+    if (session) {
+      this.cleanup = this.wipeSession(session, reason);
+      await this.cleanup;
+    }
+  }
+
+  private async readSession(): Promise<void> {
+    const storage = await this.openStorage();
+    const cache = storage.createNamespace('cache');
+    const [token, practice] = await Promise.all([
+      this.adapters.keychain.getSecret('sessionToken'),
+      cache.getJson<Practice>(SESSION_KEY),
+    ]);
+    if (token && practice) {
+      await this.startSession(storage, token, practice, true);
+    } else {
+      await Promise.all([
+        this.adapters.keychain.deleteSecret('sessionToken'),
+        cache.clear(),
+      ]);
+      this.setState({status: 'signed_out'});
+    }
+  }
+
+  private async startSession(
+    storage: EncryptedStorage,
+    token: string,
+    practice: Practice,
+    isRestored: boolean,
+  ): Promise<void> {
+    const cache = storage.createNamespace('cache');
+    const retained = storage.createNamespace(`retained/${practice.account.id}`);
+    const endSession = async (reason: SessionEndReason) => {
+      // A late response to an earlier session must not end the current one.
+      if (this.session?.token === token) {
+        await this.endSession(reason);
+      }
+    };
+    const {store, persistor} = await createStore({
+      adapters: this.adapters,
+      token,
+      practice,
+      cache,
+      retained,
+      endSession,
+    });
+    setTimeZone(store.getState().practice.account.timezone);
+    this.session = {store, persistor, token, cache, retained};
+    this.setState({status: 'signed_in', store, isRestored});
+  }
+
+  private async wipeSession(
+    {store, persistor, token, cache, retained}: ActiveSession,
+    reason: SessionEndReason,
+  ): Promise<void> {
+    const {keychain, notifications, widget} = this.adapters;
+    cache.close();
+    // Offline, the server's session lapses by itself; the token leaves the phone either way.
+    createRequestSender(
+      this.adapters,
+      token,
+    )({method: 'POST', url: '/auth/sign-out'}).catch(() => undefined);
+    await Promise.allSettled([
+      keychain.deleteSecret('sessionToken'),
+      cache.clear(),
+      widget.clearData(),
+      notifications.cancelAll(),
+    ]);
+
+    // By now an open editor has unmounted and handed over its last keystrokes.
+    const sentDrafts = listDrafts(store.getState().drafts).filter(
+      draft => !isDraftUnsent(draft),
+    );
+    store.dispatch(draftsRemoved(sentDrafts.map(draft => draft.appointmentId)));
+    await persistor.flush();
+    retained.close();
+    if (reason === 'account_deleted') {
+      await retained.clear();
+    }
+  }
+
+  private openStorage(): Promise<EncryptedStorage> {
+    return EncryptedStorage.open(this.adapters.storage, this.adapters.keychain);
+  }
+
+  private setState(state: SessionState): void {
+    this.state = state;
+    this.listeners.forEach(listener => listener());
+  }
+}

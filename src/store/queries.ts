@@ -1,0 +1,103 @@
+/** Hooks that read the phone's copy of the practice. Each returns a `Query` for `QueryState`. */
+import {useEffect, useMemo} from 'react';
+import type {
+  AppointmentResponse,
+  ClientRecord,
+  DirectoryEntry,
+} from '../api/generated';
+import {useAppDispatch, useAppSelector} from './hooks';
+import {selectAppointments, selectDirectoryEntries} from './selectors';
+import {recordClosed} from './slices/records';
+import {loadDirectory} from './sync/changesFeed';
+import {downloadRecord, openRecord} from './sync/clientRecords';
+import {syncPractice} from './sync/syncPractice';
+
+export interface Query<Data> {
+  data?: Data;
+  error?: unknown;
+  /** True until the phone's own storage has been read, which is too brief for a skeleton. */
+  isReadingStorage?: boolean;
+  refetch(): unknown;
+}
+
+export function useDirectory(): Query<DirectoryEntry[]> {
+  const dispatch = useAppDispatch();
+  const data = useAppSelector(selectDirectoryEntries);
+  const error = useAppSelector(state => state.status.syncError);
+  useEffect(() => {
+    dispatch(loadDirectory());
+  }, [dispatch]);
+  return {data, error, refetch: () => dispatch(syncPractice())};
+}
+
+export function useClientRecord(clientId: string): Query<ClientRecord> {
+  const dispatch = useAppDispatch();
+  const entry = useAppSelector(state => state.records[clientId]);
+  const storedAppointments = useAppSelector(selectAppointments);
+  useEffect(() => {
+    dispatch(openRecord(clientId));
+    return () => {
+      dispatch(recordClosed(clientId));
+    };
+  }, [dispatch, clientId]);
+
+  const record = entry?.record;
+  // The schedule's copies include what was done offline.
+  const data = useMemo(() => {
+    const storedById = new Map(
+      storedAppointments.map(appointment => [appointment.id, appointment]),
+    );
+    return (
+      record && {
+        ...record,
+        appointments: record.appointments.map(
+          appointment => storedById.get(appointment.id) ?? appointment,
+        ),
+      }
+    );
+  }, [record, storedAppointments]);
+
+  return {
+    data,
+    error: entry?.error,
+    isReadingStorage: entry?.isReadingStorage ?? true,
+    refetch: () => dispatch(downloadRecord(clientId)),
+  };
+}
+
+export interface VisitIds {
+  appointmentId: string;
+  clientId: string;
+}
+
+export interface Visit {
+  appointment: AppointmentResponse;
+  /** Undefined while the record loads, or offline before it was ever downloaded. */
+  record?: ClientRecord;
+}
+
+/** An appointment with its client's record. */
+export function useVisit({appointmentId, clientId}: VisitIds): Query<Visit> {
+  const storedAppointment = useAppSelector(state =>
+    selectAppointments(state).find(({id}) => id === appointmentId),
+  );
+  // A merge can move the appointment to another client after the route was created.
+  const {data: record, ...query} = useClientRecord(
+    storedAppointment?.clientId ?? clientId,
+  );
+  const appointment =
+    storedAppointment ??
+    record?.appointments.find(({id}) => id === appointmentId);
+  // Waiting for the stored record keeps a visit from ever showing without its alerts.
+  return {
+    ...query,
+    data:
+      appointment && !query.isReadingStorage
+        ? {appointment, record}
+        : undefined,
+  };
+}
+
+export function getVisitIds(appointment: AppointmentResponse): VisitIds {
+  return {appointmentId: appointment.id, clientId: appointment.clientId};
+}

@@ -1,0 +1,28 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {api, type Practice, type SubscriptionStatus} from '../../api/generated';
+
+export const practiceSlice = createSlice({
+  name: 'practice',
+  // createStore preloads the real value, so no screen ever sees this one.
+  initialState: {} as Practice,
+  reducers: {
+    practiceReceived: (_state, action: PayloadAction<Practice>) =>
+      action.payload,
+    subscriptionStatusReceived(
+      state,
+      action: PayloadAction<SubscriptionStatus>,
+    ) {
+      state.account.subscriptionStatus = action.payload;
+    },
+  },
+  extraReducers: builder =>
+    builder.addMatcher(
+      api.endpoints.updateAccount.matchFulfilled,
+      (state, action) => {
+        state.account = action.payload;
+      },
+    ),
+});
+
+export const {practiceReceived, subscriptionStatusReceived} =
+  practiceSlice.actions;

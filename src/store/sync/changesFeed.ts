@@ -1,0 +1,171 @@
+import type {
+  ChangedClient,
+  ChangesPage,
+  DirectoryEntry,
+  ListClientsApiResponse,
+} from '../../api/generated';
+import {directoryReceived} from '../slices/directory';
+import {draftsRemoved, isDraftUnsent, listDrafts} from '../slices/drafts';
+import {statusChanged} from '../slices/status';
+import type {AppThunk} from '../types';
+import {getRecordKey} from './clientRecords';
+import {applyDirectoryChanges} from './directoryPages';
+
+const FEED_KEY = 'feed';
+const getPageKey = (index: number) => `directory/${index}`;
+
+interface FeedPosition {
+  cursor: number;
+  pageCount: number;
+}
+
+/** Brings the stored directory and records up to date. After a failure, the next sync resumes. */
+export function pullChanges(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, {runSerially}) => runSerially(runPull);
+}
+
+export function loadDirectory(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, {runSerially}) => runSerially(readDirectory);
+}
+
+const readDirectory: AppThunk<Promise<void>> = async (
+  dispatch,
+  getState,
+  {cache},
+) => {
+  if (!getState().directory.isReadingStorage) {
+    return;
+  }
+  try {
+    const position = await cache.getJson<FeedPosition>(FEED_KEY);
+    const pages: DirectoryEntry[][] = [];
+    // One page at a time, so that the screen stays responsive between decryptions.
+    for (let index = 0; index < (position?.pageCount ?? 0); index++) {
+      pages.push(
+        (await cache.getJson<DirectoryEntry[]>(getPageKey(index))) ?? [],
+      );
+    }
+    dispatch(directoryReceived(position && pages));
+  } catch {
+    // An unreadable directory counts as none, and the next pull downloads it again.
+    dispatch(directoryReceived(null));
+  }
+};
+
+const runPull: AppThunk<Promise<void>> = async (
+  dispatch,
+  getState,
+  {cache, sendRequest},
+) => {
+  const sentDrafts = listDrafts(getState().drafts).filter(
+    draft => !isDraftUnsent(draft),
+  );
+  try {
+    await dispatch(loadDirectory());
+    if (getState().directory.pages === null) {
+      await dispatch(downloadDirectory);
+    }
+    let cursor = (await cache.getJson<FeedPosition>(FEED_KEY))?.cursor ?? 0;
+    let doneCount = 0;
+    for (;;) {
+      const page = await sendRequest<ChangesPage>({
+        url: '/changes',
+        params: {cursor},
+      });
+      cursor = page.nextCursor;
+      doneCount += page.items.length;
+      if (page.items.length > 0) {
+        await dispatch(storeChanges(page.items, cursor));
+      }
+      if (page.remainingCount === 0) {
+        break;
+      }
+      dispatch(
+        statusChanged({
+          downloadProgress: {
+            doneCount,
+            totalCount: doneCount + page.remainingCount,
+          },
+        }),
+      );
+    }
+  } catch {
+    return;
+  } finally {
+    dispatch(statusChanged({downloadProgress: null}));
+  }
+
+  // The stored records now hold these notes. An open record may have an editor that needs its draft.
+  const {drafts, records} = getState();
+  const obsoleteDrafts = sentDrafts.filter(
+    draft =>
+      drafts.byAppointmentId[draft.appointmentId] === draft &&
+      !(draft.clientId in records),
+  );
+  dispatch(draftsRemoved(obsoleteDrafts.map(draft => draft.appointmentId)));
+};
+
+/** The directory arrives far sooner than the records, so the list is usable during the download. */
+const downloadDirectory: AppThunk<Promise<void>> = async (
+  dispatch,
+  _getState,
+  {sendRequest},
+) => {
+  const entries: DirectoryEntry[] = [];
+  let cursor: ListClientsApiResponse['nextCursor'] = null;
+  do {
+    const page: ListClientsApiResponse = await sendRequest({
+      url: '/clients',
+      params: {cursor},
+    });
+    entries.push(...page.items);
+    cursor = page.nextCursor;
+  } while (cursor !== null);
+  await dispatch(
+    storeChanges(
+      entries.map(entry => ({clientId: entry.id, entry, record: null})),
+      0,
+    ),
+  );
+};
+
+/** Stores the records, the changed directory pages and the cursor in one write. */
+function storeChanges(
+  changes: ChangedClient[],
+  cursor: number,
+): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {cache}) => {
+    const previousPages = getState().directory.pages ?? [];
+    const pages = applyDirectoryChanges(previousPages, changes);
+    const values: Record<string, unknown> = {
+      [FEED_KEY]: {cursor, pageCount: pages.length} satisfies FeedPosition,
+    };
+    pages.forEach((page, index) => {
+      if (page !== previousPages[index]) {
+        values[getPageKey(index)] = page;
+      }
+    });
+    for (const {clientId, entry, record} of changes) {
+      if (record) {
+        values[getRecordKey(clientId)] = record;
+      } else if (!entry) {
+        await cache.removeItem(getRecordKey(clientId));
+        dispatch(removeDraftsOfDeletedClient(clientId));
+      }
+    }
+    await cache.setJson(values);
+    dispatch(directoryReceived(pages));
+  };
+}
+
+/** A merge also deletes a client but keeps their visits, so only a refused draft is removed. */
+function removeDraftsOfDeletedClient(clientId: string): AppThunk {
+  return (dispatch, getState) => {
+    const drafts = listDrafts(getState().drafts).filter(
+      draft =>
+        draft.clientId === clientId &&
+        (draft.refusalMessage !== null || !isDraftUnsent(draft)),
+    );
+    dispatch(draftsRemoved(drafts.map(draft => draft.appointmentId)));
+  };
+}

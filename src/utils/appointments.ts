@@ -1,0 +1,43 @@
+import type {AppointmentResponse} from '../api/generated';
+
+/** Whether the appointment takes up time and counts towards the limits. */
+export function isOccupying({status}: AppointmentResponse): boolean {
+  return status !== 'cancelled' && status !== 'no_show';
+}
+
+export function isNoteDue({status, noteState}: AppointmentResponse): boolean {
+  return status === 'completed' && noteState !== 'signed';
+}
+
+export function isPaymentDue({
+  status,
+  paymentState,
+}: AppointmentResponse): boolean {
+  return status === 'completed' && paymentState === 'unpaid';
+}
+
+/** The travel time on each side of the appointment, in minutes. */
+export function getTravelMinutes(appointment: AppointmentResponse): number {
+  const isAway =
+    appointment.locationType !== 'clinic' && isOccupying(appointment);
+  return isAway ? appointment.travelBufferMin : 0;
+}
+
+export function compareByStart(
+  first: {start: string},
+  second: {start: string},
+): number {
+  return Date.parse(first.start) - Date.parse(second.start);
+}
+
+/** Derived from stored timestamps, so it is right after backgrounding or a restart. */
+export function getElapsedSeconds(
+  appointment: AppointmentResponse,
+  now: number,
+): number {
+  const {sessionElapsedSec, sessionResumedAt} = appointment;
+  const runningMs = sessionResumedAt
+    ? Math.max(0, now - Date.parse(sessionResumedAt))
+    : 0;
+  return sessionElapsedSec + Math.floor(runningMs / 1000);
+}
