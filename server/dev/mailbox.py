@@ -18,7 +18,6 @@ _URL_PATTERN = re.compile(r"https?://\S+")
 # E-mails style themselves inline and are shown in a frame, which the pages' policy forbids.
 _MESSAGE_BODY_HEADERS = {
     "Content-Security-Policy": "default-src 'none'; style-src 'unsafe-inline'",
-    "X-Frame-Options": "SAMEORIGIN",
 }
 
 blueprint = Blueprint(

@@ -30,11 +30,7 @@ _PROFILES = (
 )
 _HEALTH_ANSWERS = {
     "Tom Whitfield": {"nut_allergy": YES},
-    "Alistair MacLeod": {
-        "blood_pressure": YES,
-        "blood_pressure_details": "High, controlled",
-        "medications": "Ramipril 5 mg",
-    },
+    "Colin Ellwood": {"diabetes": YES, "diabetes_details": "Type 2", "medications": "Metformin"},
     "Margaret Ellwood": {
         "osteoporosis": YES,
         "implant": YES,

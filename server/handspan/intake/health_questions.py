@@ -106,12 +106,13 @@ _MEDICAL_CONDITIONS = (
     ),
     _build_condition(
         "blood_thinners",
-        "Blood thinners or a bleeding disorder",
+        "Taking blood thinners",
         _CHECK_FIRST,
         "Takes blood thinners",
-        "Which medicine or disorder?",
+        "Which medicine?",
         hint="Such as warfarin, apixaban, rivaroxaban, edoxaban, dabigatran or clopidogrel",
     ),
+    _build_condition("bleeding_disorder", "A bleeding disorder", _CHECK_FIRST, "Bleeding disorder"),
     _build_condition(
         "cancer", "Cancer, or lymph nodes removed", _CHECK_FIRST, "Cancer or lymph nodes removed"
     ),

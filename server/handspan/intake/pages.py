@@ -28,8 +28,7 @@ blueprint = Blueprint("intake_pages", __name__, url_prefix="/intake", template_f
 
 
 @blueprint.after_request
-def _forbid_caching_and_indexing(response: Response) -> Response:
-    response.headers["Cache-Control"] = "no-store"
+def _forbid_indexing(response: Response) -> Response:
     response.headers["X-Robots-Tag"] = "noindex"
     return response
 

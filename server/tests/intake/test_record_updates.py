@@ -20,7 +20,7 @@ DETAIL_ANSWERS = {
 KEYS_BY_LEVEL = {
     "postpone": "contagious_illness skin_infection recent_injury current_blood_clot",
     "check_first": "heart_condition blood_pressure past_blood_clot blood_thinners cancer diabetes "
-    "epilepsy osteoporosis arthritis disc_problem recent_surgery pregnancy",
+    "epilepsy osteoporosis arthritis disc_problem recent_surgery pregnancy bleeding_disorder",
     "adapt": "varicose_veins skin_damage lump implant",
     "allergy": "nut_allergy essential_oil_allergy latex_allergy lanolin_allergy tape_allergy "
     "adrenaline_pen",

@@ -7,6 +7,7 @@ html { scroll-padding-bottom: 9rem; }
 .section h2 + .hint { margin-top: 2px; }
 .field-label { font-size: 0.875rem; font-weight: 600; }
 .optional { color: var(--text-secondary); font-size: 0.875rem; font-weight: 400; }
+.input:focus-visible { outline-width: 2px; outline-offset: -1px; }
 .input::placeholder { color: var(--text-secondary); }
 textarea.input { min-height: 76px; field-sizing: content; }
 .date-parts { display: grid; grid-template-columns: 1fr 1fr 1.5fr; gap: 8px; }
@@ -29,6 +30,7 @@ textarea.input { min-height: 76px; field-sizing: content; }
 .yes_no .options { flex: none; }
 
 [data-checklist] { gap: 8px; }
+[data-checklist] > :first-child { margin-bottom: 6px; }
 [data-checklist] .field-label { font-size: 1rem; font-weight: 400; }
 [data-checklist] .options-field + .options-field { padding-top: 8px; border-top: 1px solid var(--border); }
 [data-follow-up-for] { padding-bottom: 4px; }

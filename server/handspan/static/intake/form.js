@@ -119,6 +119,8 @@ function showServerErrors(messagesByKey) {
 
 function leavePage(url) {
   hasUnsentAnswers = false;
+  // Otherwise the Back button could restore this page, with its answers, from the browser's cache.
+  window.addEventListener('pageshow', () => location.reload());
   location.replace(url);
 }
 
