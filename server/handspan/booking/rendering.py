@@ -25,7 +25,6 @@ def render_page(template_name: str, **context: object) -> Response:
             **context,
         )
     )
-    response.cache_control.no_store = True
     # The embedded start times are about 40 KB of repetitive text.
     response.vary.add("Accept-Encoding")
     if request.accept_encodings["gzip"]:

@@ -1,6 +1,6 @@
 .icon { flex: none; width: 24px; height: 24px; fill: none; stroke: currentColor; stroke-width: 1.8; stroke-linecap: round; stroke-linejoin: round; }
 .badge { display: flex; padding: 10px; border-radius: 12px; background: var(--primary-container); color: var(--on-primary-container); }
-.footnote { padding: 4px 16px; color: var(--text-secondary); font-size: 0.8125rem; text-align: center; }
+.footnote { padding: 4px 16px; color: var(--text-secondary); font-size: 0.8125rem; text-align: center; text-wrap: balance; }
 .footnote .icon { width: 16px; height: 16px; vertical-align: -3px; }
 .text-button { display: flex; flex: none; align-items: center; min-height: 44px; margin-right: -8px; padding: 0 8px; border: 0; border-radius: 12px; background: none; color: var(--primary); font-size: 0.875rem; font-weight: 600; text-decoration: none; cursor: pointer; }
 .button { text-align: center; }
