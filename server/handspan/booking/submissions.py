@@ -29,16 +29,18 @@ def submit_booking(booking: PublicBooking, idempotency_key: str) -> Appointment:
 
     slot_request = load_slot_request(booking.service_id, booking.location_id)
     client = client or add_client(NewClient.model_validate(booking))
-    appointment = book_appointment(
-        client,
-        slot_request.service,
-        slot_request.location,
-        booking.start,
-        is_public=True,
-        address=booking.address,
-        access_notes=booking.access_notes,
-        booking_phone=None if booking.phone == client.phone else booking.phone,
-    )
+    # The three e-mails and the later changes to the appointment are then written in one flush.
+    with db.session.no_autoflush:
+        appointment = book_appointment(
+            client,
+            slot_request.service,
+            slot_request.location,
+            booking.start,
+            is_public=True,
+            address=booking.address,
+            access_notes=booking.access_notes,
+            booking_phone=None if booking.phone == client.phone else booking.phone,
+        )
     appointment.booking_request_hash = request_hash
     publish_event(EventType.BOOKING_CREATED, client, appointment=appointment)
     return appointment
