@@ -6,6 +6,7 @@ import {AppointmentFormScreen} from '../screens/appointmentForm/AppointmentFormS
 import {CalendarSyncScreen} from '../screens/calendarSync/CalendarSyncScreen';
 import {ImportClientsScreen} from '../screens/clientImport/ImportClientsScreen';
 import {ClientFormScreen} from '../screens/clients/ClientFormScreen';
+import {AlertFormScreen} from '../screens/clients/AlertFormScreen';
 import {ClientAlertsScreen} from '../screens/clients/ClientAlertsScreen';
 import {MergeClientsScreen} from '../screens/clients/MergeClientsScreen';
 import {DeleteClientScreen} from '../screens/clients/DeleteClientScreen';
@@ -48,6 +49,7 @@ export function RootNavigator() {
       <Stack.Screen name="ImportClients" component={ImportClientsScreen} />
       <Stack.Screen name="ClientForm" component={ClientFormScreen} />
       <Stack.Screen name="ClientAlerts" component={ClientAlertsScreen} />
+      <Stack.Screen name="AlertForm" component={AlertFormScreen} />
       <Stack.Screen name="MergeClients" component={MergeClientsScreen} />
       <Stack.Screen name="DeleteClient" component={DeleteClientScreen} />
       <Stack.Screen name="FileViewer" component={FileViewerScreen} />

@@ -44,6 +44,7 @@ export type Routes = {
   ClientDetail: {clientId: string; tab?: ClientTab};
   ClientForm: {clientId?: string} | undefined;
   ClientAlerts: {clientId: string};
+  AlertForm: {clientId: string; alertId?: string};
   MergeClients: {clientId: string};
   DeleteClient: {clientId: string};
   ImportClients: undefined;

@@ -1,0 +1,114 @@
+import {useTranslation} from 'react-i18next';
+import {
+  useReopenAlertMutation,
+  useResolveAlertMutation,
+  type AlertLevel,
+  type AlertResponse,
+} from '../../../api/generated';
+import {useAlertDetails} from '../../../components/AlertBanner';
+import {Button} from '../../../components/Button';
+import {Card} from '../../../components/Card';
+import {useConfirm} from '../../../components/ConfirmDialog';
+import type {IconName} from '../../../components/Icon';
+import {IconCircle} from '../../../components/IconCircle';
+import {Row, Stack} from '../../../components/Stack';
+import {Text} from '../../../components/Text';
+import {showToast} from '../../../components/toasts';
+import {formatDate} from '../../../utils/dates';
+
+export const LEVEL_ICONS: Record<AlertLevel, IconName> = {
+  postpone: 'hand-back-right-outline',
+  allergy: 'allergy',
+  check_first: 'stethoscope',
+  adapt: 'tune-variant',
+};
+
+interface AlertCardProps {
+  alert: AlertResponse;
+  onEdit(): void;
+}
+
+export function AlertCard({alert, onEdit}: AlertCardProps) {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const details = useAlertDetails()(alert);
+  const [resolveAlert] = useResolveAlertMutation();
+  const [reopenAlert] = useReopenAlertMutation();
+  const {id, level, title, resolvedAt} = alert;
+  const source = t(
+    alert.intakeFormId
+      ? 'clients.alerts.fromIntake'
+      : 'clients.alerts.fromTherapist',
+    {date: formatDate(alert.createdAt)},
+  );
+
+  async function confirmAndResolve() {
+    const isConfirmed = await confirm({
+      title: t('clients.alerts.resolveTitle'),
+      message: t('clients.alerts.resolveMessage', {title}),
+      confirmLabel: t('clients.alerts.resolveConfirm'),
+    });
+    if (isConfirmed) {
+      await resolveAlert(id).unwrap();
+      showToast(t('clients.alerts.resolved'));
+    }
+  }
+
+  async function reopenAndNotify() {
+    await reopenAlert(id).unwrap();
+    showToast(t('clients.alerts.reopened'));
+  }
+
+  return (
+    <Card>
+      <Row gap="md">
+        <IconCircle
+          icon={LEVEL_ICONS[level]}
+          tone={resolvedAt ? 'neutral' : 'error'}
+        />
+        <Stack fill gap="none">
+          <Text
+            variant="caption"
+            weight="semibold"
+            color={resolvedAt ? 'textSecondary' : 'error'}>
+            {t(`common.alerts.levels.${level}`)}
+          </Text>
+          <Text weight="semibold">{title}</Text>
+          {!!details && <Text variant="label">{details}</Text>}
+          <Text variant="label" color="textSecondary">
+            {resolvedAt
+              ? t('clients.alerts.resolvedOn', {date: formatDate(resolvedAt)})
+              : source}
+          </Text>
+        </Stack>
+      </Row>
+      {resolvedAt ? (
+        <Button
+          needsConnection
+          variant="text"
+          icon="restore"
+          label={t('clients.alerts.reopen')}
+          onPress={reopenAndNotify}
+        />
+      ) : (
+        <Row>
+          <Button
+            fill
+            variant="text"
+            icon="pencil-outline"
+            label={t('common.edit')}
+            onPress={onEdit}
+          />
+          <Button
+            fill
+            needsConnection
+            variant="text"
+            icon="check"
+            label={t('clients.alerts.resolve')}
+            onPress={confirmAndResolve}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}

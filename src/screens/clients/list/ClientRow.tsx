@@ -1,0 +1,106 @@
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {DirectoryEntry} from '../../../api/generated';
+import {Avatar} from '../../../components/IconCircle';
+import {Stack} from '../../../components/Stack';
+import {StatusChip} from '../../../components/StatusChip';
+import {Text} from '../../../components/Text';
+import {Touchable} from '../../../components/Touchable';
+import {useStyles} from '../../../context/ThemeContext';
+import type {Theme} from '../../../theme';
+import {formatMoney} from '../../../utils/money';
+import {describeVisits} from './describeVisits';
+
+interface ClientRowProps {
+  entry: DirectoryEntry;
+  todayDate: string;
+  /** Consecutive rows draw one card, so its first and last rows have the rounded corners. */
+  isFirst: boolean;
+  isLast: boolean;
+  onSelect(clientId: string): void;
+}
+
+export const ClientRow = memo(function MemoizedClientRow({
+  entry,
+  todayDate,
+  isFirst,
+  isLast,
+  onSelect,
+}: ClientRowProps) {
+  const {t} = useTranslation();
+  const styles = useStyles(createStyles);
+  const isNew = !entry.lastVisitAt && !!entry.nextVisitAt;
+  return (
+    <View style={[styles.card, isFirst && styles.first, isLast && styles.last]}>
+      <Touchable
+        onPress={() => onSelect(entry.id)}
+        style={[styles.row, !isFirst && styles.divided]}>
+        <Avatar name={entry.name} />
+        <View style={styles.content}>
+          <View style={styles.text}>
+            <Text weight="semibold" numberOfLines={2}>
+              {entry.name}
+            </Text>
+            <Text variant="label" color="textSecondary">
+              {describeVisits(entry, todayDate)}
+            </Text>
+          </View>
+          <Stack gap="xs" style={styles.chips}>
+            {entry.alertCount > 0 && (
+              <StatusChip
+                tone="error"
+                icon="alert"
+                label={t('clients.row.alert')}
+              />
+            )}
+            {entry.duePence > 0 && (
+              <StatusChip
+                tone="warning"
+                label={t('common.chips.due', {
+                  amount: formatMoney(entry.duePence),
+                })}
+              />
+            )}
+            {isNew && <StatusChip label={t('clients.row.new')} />}
+            {!!entry.archivedAt && (
+              <StatusChip
+                tone="neutral"
+                label={t('clients.filters.archived')}
+              />
+            )}
+          </Stack>
+        </View>
+      </Touchable>
+    </View>
+  );
+});
+
+const createStyles = ({colors, spacing, radii}: Theme) =>
+  StyleSheet.create({
+    card: {
+      marginHorizontal: spacing.lg,
+      paddingHorizontal: spacing.lg,
+      backgroundColor: colors.card,
+    },
+    first: {borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card},
+    last: {
+      borderBottomLeftRadius: radii.card,
+      borderBottomRightRadius: radii.card,
+    },
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      paddingVertical: spacing.md,
+    },
+    divided: {borderTopWidth: 1, borderTopColor: colors.border},
+    content: {
+      flex: 1,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.sm,
+    },
+    text: {flex: 1},
+    chips: {maxWidth: '45%', alignItems: 'flex-end'},
+  });

@@ -1,0 +1,63 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, TextInput} from 'react-native';
+import {Icon} from '../../../components/Icon';
+import {IconButton} from '../../../components/IconButton';
+import {Row} from '../../../components/Stack';
+import {useStyles, useTheme} from '../../../context/ThemeContext';
+import type {Theme} from '../../../theme';
+
+interface SearchFieldProps {
+  value: string;
+  onChange(value: string): void;
+}
+
+export function SearchField({value, onChange}: SearchFieldProps) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const styles = useStyles(createStyles);
+  return (
+    <Row style={styles.frame}>
+      <Icon name="magnify" />
+      <TextInput
+        role="searchbox"
+        aria-label={t('clients.search.placeholder')}
+        placeholder={t('clients.search.placeholder')}
+        placeholderTextColor={colors.textSecondary}
+        value={value}
+        onChangeText={onChange}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+      />
+      {!!value && (
+        <IconButton
+          icon="close"
+          label={t('clients.search.clear')}
+          onPress={() => onChange('')}
+        />
+      )}
+    </Row>
+  );
+}
+
+const createStyles = ({colors, spacing, radii, sizes, typography}: Theme) =>
+  StyleSheet.create({
+    frame: {
+      paddingLeft: spacing.lg,
+      borderRadius: radii.full,
+      backgroundColor: colors.card,
+    },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: sizes.touchTarget,
+      padding: 0,
+      fontFamily: typography.body.fontFamily,
+      fontSize: typography.body.fontSize,
+      color: colors.text,
+      outlineWidth: 0,
+      outlineStyle: 'solid',
+    },
+  });
