@@ -47,7 +47,7 @@ class CalDavClient:
     def list_calendars(self) -> list[RemoteCalendar]:
         with _translate_errors():
             return [
-                RemoteCalendar(str(calendar.url), calendar.name or "Calendar")
+                RemoteCalendar(str(calendar.url), calendar.get_display_name() or "Calendar")
                 for calendar in self._client.get_calendars()
                 if "VEVENT" in calendar.get_supported_components()
             ]

@@ -4,7 +4,7 @@ import socket
 import threading
 import time
 from collections.abc import Iterator
-from contextlib import ExitStack, contextmanager, suppress
+from contextlib import contextmanager, suppress
 from io import BytesIO
 from typing import TYPE_CHECKING, Any
 from urllib.parse import urljoin, urlsplit
@@ -12,7 +12,7 @@ from urllib.parse import urljoin, urlsplit
 from niquests import PreparedRequest, Response, Session, exceptions
 from niquests.adapters import HTTPAdapter
 
-from handspan.calendar_sync.address_policy import HTTPS_REQUIRED_MESSAGE, AddressPolicy
+from handspan.calendar_sync.address_policy import AddressPolicy
 from handspan.calendar_sync.errors import CalendarError, CalendarTimeoutError
 
 # niquests.packages is a run-time alias of the urllib3 fork that niquests uses.
@@ -123,12 +123,9 @@ def open_http_session(policy: AddressPolicy, deadline: float) -> Iterator[Sessio
     # A socket timeout restarts with every byte, so alone it cannot stop a server that sends slowly.
     deadline_timer = threading.Timer(deadline - time.monotonic(), _shut_down_sockets, [sockets])
     deadline_timer.start()
-    with ExitStack() as cleanup:
-        cleanup.callback(_shut_down_sockets, sockets)
-        cleanup.callback(deadline_timer.cancel)
-        try:
-            yield cleanup.enter_context(session)
-        except exceptions.TooManyRedirects as error:
-            raise CalendarError("That address redirects too many times.") from error
-        except exceptions.InvalidSchema as error:
-            raise CalendarError(HTTPS_REQUIRED_MESSAGE) from error
+    try:
+        with session:
+            yield session
+    finally:
+        deadline_timer.cancel()
+        _shut_down_sockets(sockets)

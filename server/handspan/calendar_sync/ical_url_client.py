@@ -3,8 +3,9 @@
 from dataclasses import dataclass
 from http import HTTPStatus
 
-from niquests import Session
+from niquests import Session, exceptions
 
+from handspan.calendar_sync.address_policy import HTTPS_REQUIRED_MESSAGE
 from handspan.calendar_sync.errors import (
     CalendarError,
     CalendarNotFoundError,
@@ -24,6 +25,10 @@ class IcalUrlClient:
     def read_changes(self, sync_token: str | None) -> CalendarChanges:
         try:
             response = self.session.get(self.url)
+        except exceptions.TooManyRedirects as error:
+            raise CalendarError("That address redirects too many times.") from error
+        except exceptions.InvalidSchema as error:
+            raise CalendarError(HTTPS_REQUIRED_MESSAGE) from error
         except ValueError as error:
             # The URL, or the target of a redirect, could not be parsed.
             raise CalendarNotFoundError from error
