@@ -1,7 +1,11 @@
 """Imports a client list in the request's transaction, so that it is all or nothing."""
 
+import uuid
 from collections import Counter
+from collections.abc import Iterable
 from itertools import islice
+
+from sqlalchemy import insert
 
 from handspan.accounts.practice_scope import get_therapist
 from handspan.client_import.columns import Column, assign_columns
@@ -17,8 +21,10 @@ from handspan.client_import.schemas import (
     ImportRow,
 )
 from handspan.client_import.tables import Table, read_table
+from handspan.clients.changes import mark_clients_changed
 from handspan.clients.matching import compute_name_hash
 from handspan.clients.models import Client
+from handspan.clients.schemas import NewClient
 from handspan.core.clock import get_local_date, get_now
 from handspan.core.database import db
 from handspan.core.errors import InvalidInputError
@@ -35,16 +41,15 @@ def import_client_list(
     if not (has_name_column or dry_run):
         raise InvalidInputError({"columns": "Choose which column holds the clients’ names."})
 
-    now = get_now()
-    today = get_local_date(now, get_therapist().zone)
+    today = get_local_date(get_now(), get_therapist().zone)
     parsed_rows = [parse_row(row, columns, today) for row in table.rows]
     name_hashes = {
         row.number: compute_name_hash(row.client.name) for row in parsed_rows if row.client
     }
     rows = _classify_rows(parsed_rows, name_hashes)
     if not dry_run:
-        db.session.add_all(
-            Client(**dict(parsed_row.client), name_hash=name_hashes[row.row_number], created_at=now)
+        _insert_clients(
+            (parsed_row.client, name_hashes[row.row_number])
             for parsed_row, row in zip(parsed_rows, rows, strict=True)
             if parsed_row.client and row.outcome == ImportOutcome.IMPORTED
         )
@@ -80,6 +85,21 @@ def _classify_rows(parsed_rows: list[ParsedRow], name_hashes: dict[int, bytes]) 
         name = client.name if client else None
         rows.append(ImportRow(row_number=row.number, name=name, outcome=outcome, problems=problems))
     return rows
+
+
+def _insert_clients(clients_with_name_hashes: Iterable[tuple[NewClient, bytes]]) -> None:
+    """One bulk statement, which costs far less than tracking an entity for each client."""
+    now = get_now()
+    values_by_id: dict[uuid.UUID, dict[str, object]] = {}
+    for client, name_hash in clients_with_name_hashes:
+        client_id = uuid.uuid4()
+        values_by_id[client_id] = {"id": client_id, "name_hash": name_hash} | {
+            f"{name}_enc": getattr(Client, name).encrypt(client_id, value) for name, value in client
+        }
+    if values_by_id:
+        statement = insert(Client).values(therapist_id=get_therapist().id, created_at=now)
+        db.session.execute(statement.execution_options(render_nulls=True), [*values_by_id.values()])
+        mark_clients_changed(values_by_id)
 
 
 def _describe_column(table: Table, column: Column) -> ImportColumn:

@@ -53,10 +53,14 @@ class _RowParser:
         full_names = self.get_texts(ImportField.NAME)
         last_names = self.get_texts(ImportField.LAST_NAME)
         given_names = self.get_texts(ImportField.FIRST_NAME, ImportField.MIDDLE_NAME)
-        name = full_names[0] if full_names else " ".join(given_names + last_names)
-        # Beside a "Surname" column, "Name" may hold only the given name.
-        missing_names = [part for part in last_names if not _contains_words(name, part)]
-        return " ".join(" ".join([name, *missing_names]).split())
+        if not full_names:
+            parts = given_names + last_names
+        elif given_names or _contains_words(full_names[0], " ".join(last_names)):
+            parts = full_names[:1]
+        else:
+            # Beside a "Surname" column, "Name" holds only the given name.
+            parts = full_names[:1] + last_names
+        return " ".join(" ".join(parts).split())
 
     def read_email(self) -> str | None:
         emails = self._parse_cells(ImportField.EMAIL, lambda _column, text: _parse_emails(text))

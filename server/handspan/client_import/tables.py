@@ -29,7 +29,7 @@ _DELIMITERS = ",;\t|"
 _ZIP_SIGNATURE = b"PK\x03\x04"
 _LEGACY_OFFICE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 _BINARY_CHARACTERS = re.compile("[\x00-\x08]")
-_INVISIBLE_CHARACTERS = re.compile("[\x00\x1a\u200b\u200e\u200f\u202a-\u202e\ufeff]")
+_INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\x1a\u200b\u200e\u200f\u202a-\u202e\ufeff]")
 # Exports write ="0117" or '+44 so that a spreadsheet keeps the value as text.
 _TEXT_WRAPPER = re.compile(r'="(.*)"|\'([=+\-@\d].*)', re.S)
 _CONTACT_DETAIL = re.compile(r"@|\d{4}")
@@ -86,10 +86,15 @@ def _read_csv(content: bytes) -> list[Row]:
     encodings = ["utf_8", "utf_16", "cp1252"]
     match = charset_normalizer.from_bytes(content, cp_isolation=encodings, threshold=10).best()
     text = None if match is None else str(match)
-    if text is None or text.startswith("%PDF") or _BINARY_CHARACTERS.search(text):
+    if text is None or _is_binary(text):
         raise FileRefusedError(_UNREADABLE_MESSAGE)
     delimiter = max(_DELIMITERS, key=lambda candidate: _score_delimiter(text, candidate))
     return _collect_rows(_parse_csv(text, delimiter))
+
+
+def _is_binary(text: str) -> bool:
+    """A stray control character is removed; in compressed data, about 1 byte in 30 is one."""
+    return text.startswith("%PDF") or len(_BINARY_CHARACTERS.findall(text)) > len(text) / 50
 
 
 def _parse_csv(text: str, delimiter: str) -> Iterator[list[str]]:

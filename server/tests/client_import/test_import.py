@@ -3,8 +3,11 @@ from datetime import date
 from io import BytesIO
 
 import pytest
+from sqlalchemy import select
 
 from handspan.client_import import importing
+from handspan.clients.models import ClientChange
+from handspan.core.database import db
 from handspan.core.errors import ConflictError
 from tests.support.factories import create_client
 from tests.support.imports import build_workbook, import_file, list_stored_clients
@@ -129,6 +132,7 @@ def test_report_names_row_cells_and_causes(practice):
         "Al,Ray,al@example.com,07700900209,0/0/00",
         'First Name,Last Name,Email,Mobile Phone\n="Al",Ray,al@example.com,="07700900209"',
         "Name,Surname,Email,Tel,DOB\nAl,Ray,al@example.com,7700900209.0,N/A\nTotal,1",
+        "Full Name,First Name,Last Name,Email,Tel\nAl Ray,Al,Raye,al@example.com,07700900209\0",
     ],
 )
 def test_other_products_conventions_are_recognised(practice, content):
@@ -250,11 +254,10 @@ def test_unusable_file_is_refused_with_its_cause(practice, build_content, expect
 
 
 def test_failure_after_rows_were_added_stores_nothing(practice, monkeypatch):
-    def fail_after_flush(*_arguments):
-        importing.db.session.flush()
+    def raise_conflict(*_arguments):
         raise ConflictError("failed", "Failed")
 
-    monkeypatch.setattr(importing, "_describe_column", fail_after_flush)
+    monkeypatch.setattr(importing, "_describe_column", raise_conflict)
 
     import_file(practice, SALON_EXPORT)
 
@@ -269,3 +272,12 @@ def test_statement_count_does_not_grow_with_rows(practice, statements):
 
     assert response.json["importedCount"] == 300
     assert len(statements) <= 10
+
+
+def test_imported_clients_enter_the_changes_feed(practice):
+    import_file(practice, SALON_EXPORT)
+
+    with practice.open():
+        sequence_numbers = db.session.scalars(select(ClientChange.sequence_number)).all()
+
+    assert sorted(sequence_numbers) == [1, 2, 3]
