@@ -1,5 +1,6 @@
 """Settings, read from the environment. No secret has a default."""
 
+import sys
 from typing import Annotated, Literal
 
 from flask import current_app
@@ -7,6 +8,8 @@ from pydantic import AfterValidator, Base64Bytes, Field, SecretStr, ValidationEr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 MASTER_KEY_BYTE_COUNT = 32
+# gunicorn stops when a worker exits with this code. With 1, it would restart the worker for ever.
+_BOOT_FAILURE_EXIT_CODE = 3
 
 
 def _require_master_key_length(key: bytes) -> bytes:
@@ -59,9 +62,8 @@ def load_config() -> Config:
             + ("not set" if detail["type"] == "missing" else detail["msg"])
             for detail in error.errors()
         ]
-        raise SystemExit(
-            "\n".join(["Handspan cannot start. Check these settings:", *problems])
-        ) from None
+        print("Handspan cannot start. Check these settings:", *problems, sep="\n", file=sys.stderr)
+        sys.exit(_BOOT_FAILURE_EXIT_CODE)
 
 
 def get_config() -> Config:

@@ -34,7 +34,7 @@ def _get_safe_message(record: logging.LogRecord) -> str | None:
     Flask logs request paths under the bare name "handspan", so that name counts as a library's.
     """
     is_lifecycle_message = record.levelno == logging.INFO and record.name.startswith(
-        ("gunicorn.error", "alembic")
+        ("gunicorn.error", "alembic.runtime.migration")
     )
     if record.name.startswith("handspan.") or is_lifecycle_message:
         return record.getMessage()
@@ -69,7 +69,7 @@ LOGGING_CONFIG: dict[str, Any] = {
     "root": {"level": "WARNING", "handlers": ["stderr"]},
     "loggers": {
         "handspan": {"level": "INFO"},
-        "alembic": {"level": "INFO"},
+        "alembic.runtime.migration": {"level": "INFO"},
         "gunicorn.error": {"level": "INFO", "propagate": True},
         # Its records hold request paths, and so link tokens.
         "gunicorn.access": {"level": "WARNING"},

@@ -20,7 +20,7 @@
     {% if error %}
     <p id="password-message" class="field-error" role="alert">{{ error }}</p>
     {% else %}
-    <p id="password-message" class="hint">At least {{ min_length }} characters. Three random words work well.</p>
+    <p id="password-message" class="hint">At least {{ min_length }} characters. Try three random words.</p>
     {% endif %}
   </div>
   <p class="notice">Saving signs you out on every phone. Notes you haven’t sent yet are kept.</p>
