@@ -21,7 +21,9 @@ export function listOpenAlerts(alerts: AlertResponse[]): AlertResponse[] {
 }
 
 /** Returns a function that gives an alert's details, led by the current week for a pregnancy. */
-export function useAlertDetails(): (alert: AlertResponse) => string {
+export function useAlertDetails(): (
+  alert: Pick<AlertResponse, 'dueDate' | 'details'>,
+) => string {
   const {t} = useTranslation();
   const {clock} = useAdapters();
 

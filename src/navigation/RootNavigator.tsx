@@ -14,6 +14,7 @@ import {FileViewerScreen} from '../screens/files/FileViewerScreen';
 import {SendIntakeScreen} from '../screens/intake/SendIntakeScreen';
 import {IntakeFormScreen} from '../screens/intake/IntakeFormScreen';
 import {IntakeQuestionsScreen} from '../screens/intake/IntakeQuestionsScreen';
+import {IntakeQuestionFormScreen} from '../screens/intake/IntakeQuestionFormScreen';
 import {LiveSessionScreen} from '../screens/liveSession/LiveSessionScreen';
 import {SoapNoteScreen} from '../screens/notes/SoapNoteScreen';
 import {PhrasesScreen} from '../screens/notes/PhrasesScreen';
@@ -56,6 +57,10 @@ export function RootNavigator() {
       <Stack.Screen name="SendIntake" component={SendIntakeScreen} />
       <Stack.Screen name="IntakeForm" component={IntakeFormScreen} />
       <Stack.Screen name="IntakeQuestions" component={IntakeQuestionsScreen} />
+      <Stack.Screen
+        name="IntakeQuestionForm"
+        component={IntakeQuestionFormScreen}
+      />
       <Stack.Screen
         name="LiveSession"
         component={LiveSessionScreen}

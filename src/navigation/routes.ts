@@ -60,6 +60,7 @@ export type Routes = {
   ServiceForm: {serviceId?: string} | undefined;
   WellbeingLimits: undefined;
   IntakeQuestions: undefined;
+  IntakeQuestionForm: {questionId?: string} | undefined;
   Phrases: undefined;
   NotificationSettings: undefined;
   CalendarSync: undefined;
