@@ -58,7 +58,7 @@ def test_cause_of_an_exception_is_logged_by_type(log):
 
 @pytest.mark.parametrize("arguments", [("invalid event: %s", "secret"), ("invalid event: secret",)])
 def test_values_in_a_library_message_are_omitted(log, arguments):
-    logging.getLogger("caldav").error(*arguments)
+    logging.getLogger("example_library").error(*arguments)
 
-    assert read_last_entry(log)["logger"] == "caldav"
+    assert read_last_entry(log)["logger"] == "example_library"
     assert "secret" not in log.text
