@@ -9,6 +9,7 @@ import {DEEP_LINK_PREFIX} from '../utils/deepLinks';
 import type {Routes} from './routes';
 
 const LINKED_SCREENS = {
+  Notifications: 'notifications',
   AppointmentDetail:
     'clients/:clientId([0-9a-f-]+)/appointments/:appointmentId([0-9a-f-]+)',
   IntakeForm:

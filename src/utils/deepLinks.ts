@@ -1,5 +1,6 @@
 /** The handspan:// URLs that notifications and widgets open. See navigation/useDeepLinks.ts. */
 export const DEEP_LINK_PREFIX = 'handspan://';
+export const NOTIFICATIONS_URL = `${DEEP_LINK_PREFIX}notifications`;
 
 export function buildAppointmentUrl(
   clientId: string,

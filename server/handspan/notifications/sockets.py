@@ -7,6 +7,7 @@ from flask import Flask, current_app
 from flask_socketio import SocketIO, join_room
 from pydantic import ValidationError
 from socketio import RedisManager, exceptions  # type: ignore[import-untyped]
+from sqlalchemy.exc import OperationalError
 
 from handspan.accounts.schemas import SessionToken
 from handspan.accounts.sessions import (
@@ -81,6 +82,9 @@ def _authenticate_socket(auth: object) -> None:
         require_subscription(therapist)
     except ApiError as error:
         raise exceptions.ConnectionRefusedError(error.code) from error
+    except OperationalError as error:
+        # Without a refusal the phone would wait for a reply and never retry.
+        raise exceptions.ConnectionRefusedError("unavailable") from error
     join_room(f"therapist:{therapist.id}")
 
 
