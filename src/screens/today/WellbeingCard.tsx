@@ -1,0 +1,109 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import type {AppointmentResponse} from '../../api/generated';
+import {Button} from '../../components/Button';
+import {Card, Divider} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {ProgressRing} from '../../components/ProgressRing';
+import {Skeleton} from '../../components/Skeleton';
+import {Row, Stack} from '../../components/Stack';
+import {Text} from '../../components/Text';
+import {showToast} from '../../components/toasts';
+import {useAdapters} from '../../context/AdaptersContext';
+import {useStyles} from '../../context/ThemeContext';
+import {useAppDispatch, usePractice} from '../../store/hooks';
+import {preferencesChanged} from '../../store/slices/preferences';
+import type {Theme} from '../../theme';
+import {describeDayLoad} from './dayLoad';
+
+const RING_SIZE = 64;
+
+/** `appointments` is undefined until the schedule has loaded. */
+export function WellbeingCard({
+  appointments,
+}: {
+  appointments?: AppointmentResponse[];
+}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const {clipboard} = useAdapters();
+  const {account} = usePractice();
+  const styles = useStyles(createStyles);
+
+  function copyBookingLink() {
+    clipboard.copyText(account.bookingUrl);
+    dispatch(preferencesChanged({hasSharedBookingLink: true}));
+    showToast(t('today.linkCopied'));
+  }
+
+  return (
+    <Card style={styles.card}>
+      {appointments ? (
+        <Gauge appointments={appointments} />
+      ) : (
+        <Skeleton height={RING_SIZE} />
+      )}
+      <Stack gap="xs">
+        <Divider />
+        <Row wrap gap="none" style={styles.actions}>
+          <Button
+            variant="text"
+            icon="link-variant"
+            label={t('today.shareLink')}
+            onPress={copyBookingLink}
+          />
+          <Button
+            variant="text"
+            icon="plus"
+            label={t('today.newAppointment')}
+            needsConnection
+            onPress={() => navigation.navigate('AppointmentForm')}
+          />
+        </Row>
+      </Stack>
+    </Card>
+  );
+}
+
+function Gauge({appointments}: {appointments: AppointmentResponse[]}) {
+  const {fraction, title, subtitle} = describeDayLoad(
+    appointments,
+    usePractice().limits,
+  );
+  return (
+    <Row accessible gap="lg">
+      <ProgressRing
+        progress={fraction ?? 0}
+        size={RING_SIZE}
+        strokeWidth={7}
+        color={(fraction ?? 0) > 1 ? 'warning' : 'accent'}
+        trackColor="primaryContainer">
+        {fraction === null ? (
+          <Icon name="heart-outline" color="primary" />
+        ) : (
+          <Text
+            variant="label"
+            weight="bold"
+            tabular
+            maxFontSizeMultiplier={
+              1.1
+            }>{`${Math.round(fraction * 100)}%`}</Text>
+        )}
+      </ProgressRing>
+      <Stack fill gap="none">
+        <Text weight="semibold">{title}</Text>
+        <Text variant="label" color="textSecondary">
+          {subtitle}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}
+
+const createStyles = ({spacing}: Theme) =>
+  StyleSheet.create({
+    card: {paddingBottom: spacing.xs},
+    actions: {justifyContent: 'space-around', marginHorizontal: -spacing.sm},
+  });
