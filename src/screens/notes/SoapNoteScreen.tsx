@@ -1,6 +1,52 @@
+import {useTranslation} from 'react-i18next';
 import {Header} from '../../components/Header';
+import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
+import type {ScreenProps} from '../../navigation/routes';
+import {useVisit, type Visit} from '../../store/queries';
+import {getNoteContent} from '../../store/slices/drafts';
+import {ConflictView} from './ConflictView';
+import {EditorView} from './EditorView';
+import {SignedNoteView} from './SignedNoteView';
+import {useNoteDraft} from './useNoteDraft';
 
-export function SoapNoteScreen() {
-  return <Screen header={<Header title="SoapNote" />} />;
+export function SoapNoteScreen({route}: ScreenProps<'SoapNote'>) {
+  const {t} = useTranslation();
+  const query = useVisit(route.params);
+  const visit = query.data;
+  // A note can be written without the client's record, but a signed one cannot be shown.
+  if (visit && (visit.record || visit.appointment.noteState !== 'signed')) {
+    return <OpenNote key={visit.appointment.id} visit={visit} />;
+  }
+  return (
+    <Screen header={<Header title={t('notes.title')} />}>
+      <QueryState query={{...query, data: undefined}}>{() => null}</QueryState>
+    </Screen>
+  );
+}
+
+function OpenNote({visit}: {visit: Visit}) {
+  const {editor, draft, note} = useNoteDraft(visit);
+  if (!draft) {
+    return null;
+  }
+  if (note?.signedAt) {
+    return (
+      <SignedNoteView
+        visit={visit}
+        note={note}
+        signedAt={note.signedAt}
+        draft={draft}
+      />
+    );
+  }
+  if (note && draft.conflictingNote) {
+    const versions = {
+      base: getNoteContent(draft.baseNote),
+      local: draft.content,
+      remote: getNoteContent(note),
+    };
+    return <ConflictView visit={visit} note={note} versions={versions} />;
+  }
+  return <EditorView visit={visit} editor={editor} />;
 }

@@ -1,0 +1,50 @@
+import type {Page} from '@playwright/test';
+import {openTab} from './app';
+import type {Practice} from './practice';
+
+/** A completed visit of Tom Whitfield's today, with an unsigned note. */
+export async function createDraftNote(practice: Practice, fields: object = {}) {
+  const appointment = await practice.createAppointment();
+  await practice.post(`/appointments/${appointment.id}/start`);
+  await practice.post(`/appointments/${appointment.id}/complete`);
+  return practice.post('/soap-notes', {
+    appointmentId: appointment.id,
+    subjective: 'Dull ache',
+    ...fields,
+  });
+}
+
+export async function openNotesTab(page: Page, clientName = 'Tom Whitfield') {
+  await openTab(page, 'Clients');
+  await page.getByPlaceholder('Search name').fill(clientName);
+  await page.getByRole('button', {name: clientName}).click();
+  await openTab(page, 'Notes');
+}
+
+export function openListedNote(page: Page, state: 'Draft' | 'Signed') {
+  return page
+    .getByRole('button', {name: new RegExp(`202\\d.*${state}`)})
+    .first()
+    .click();
+}
+
+export function getNoteField(page: Page, name: string) {
+  return page.getByRole('textbox', {name, exact: true});
+}
+
+export async function setPainScore(page: Page, name: string, score: number) {
+  const slider = page.getByRole('slider', {name, exact: true});
+  const {width, height} = (await slider.boundingBox())!;
+  await slider.click({
+    position: {x: (width * (score + 0.5)) / 11, y: height / 2},
+  });
+}
+
+/** Attaches a screenshot of the page as the photo. */
+export async function attachPhoto(page: Page, name: string) {
+  const buffer = await page.screenshot();
+  await page.getByRole('button', {name: 'Add file'}).click();
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', {name: 'Choose a photo'}).click();
+  await (await chooser).setFiles({name, mimeType: 'image/png', buffer});
+}
