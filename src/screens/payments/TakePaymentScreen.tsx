@@ -1,6 +1,157 @@
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+import type {PaymentMethod} from '../../api/generated';
+import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {showFormError} from '../../components/forms/showFormError';
 import {Header} from '../../components/Header';
+import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
+import {useIsOffline} from '../../context/OfflineContext';
+import type {ScreenProps} from '../../navigation/routes';
+import {useAppSelector, usePractice} from '../../store/hooks';
+import {getVisitIds, useVisit, type Visit} from '../../store/queries';
+import {formatAmount, formatExactMoney, parseAmount} from '../../utils/money';
+import {AmountCard, type AmountForm} from './AmountCard';
+import {AttemptBanner} from './AttemptBanner';
+import {MethodPicker} from './MethodPicker';
+import {PaymentQrCard} from './PaymentQrCard';
+import {usePaymentAttempt, type CardEntry} from './usePaymentAttempt';
 
-export function TakePaymentScreen() {
-  return <Screen header={<Header title="TakePayment" />} />;
+type Props = ScreenProps<'TakePayment'>;
+
+export function TakePaymentScreen({route, navigation}: Props) {
+  const {t} = useTranslation();
+  const visitQuery = useVisit(route.params);
+  return visitQuery.data ? (
+    <PaymentForm visit={visitQuery.data} navigation={navigation} />
+  ) : (
+    <Screen header={<Header title={t('payments.take.title')} />}>
+      <QueryState query={visitQuery}>{() => null}</QueryState>
+    </Screen>
+  );
+}
+
+function useInitialMethod(): PaymentMethod {
+  const {cardPaymentsEnabled} = usePractice();
+  const method =
+    useAppSelector(state => state.preferences.lastPaymentMethod) ?? 'card';
+  return method === 'card' && !cardPaymentsEnabled ? 'cash' : method;
+}
+
+function PaymentForm({
+  visit: {appointment, record},
+  navigation,
+}: {visit: Visit} & Pick<Props, 'navigation'>) {
+  const {t} = useTranslation();
+  const isOffline = useIsOffline();
+  const [method, setMethod] = useState(useInitialMethod());
+  const form = useForm<AmountForm>({
+    mode: 'onTouched',
+    defaultValues: {
+      amountPence: appointment.pricePence
+        ? formatAmount(appointment.pricePence)
+        : '',
+    },
+  });
+  const showPaidScreen = (paymentId: string) =>
+    navigation.replace('VisitDone', {...getVisitIds(appointment), paymentId});
+  const attempt = usePaymentAttempt(showPaidScreen);
+  const {payment, qrUrl} = attempt;
+  const amountPence = parseAmount(form.watch('amountPence')) ?? 0;
+  const amount = formatExactMoney(amountPence);
+  const earlierPayment = record?.payments.find(
+    ({id, appointmentId, status}) =>
+      appointmentId === appointment.id &&
+      status === 'paid' &&
+      id !== payment?.id,
+  );
+
+  function submitPayment(entry: CardEntry) {
+    Keyboard.dismiss();
+    return form.handleSubmit(() =>
+      attempt
+        .startPayment(
+          {appointmentId: appointment.id, amountPence, method},
+          entry,
+        )
+        .catch(error => showFormError(form, error)),
+    )();
+  }
+
+  const cardAction = payment?.status === 'failed' ? 'retry' : 'charge';
+  const action = method === 'card' ? cardAction : 'record';
+  const submitButtons = (
+    <>
+      {method === 'card' && !isOffline && (
+        <Button
+          variant="secondary"
+          label={t('payments.qr.show')}
+          disabled={form.formState.isSubmitting}
+          onPress={() => submitPayment('qr')}
+        />
+      )}
+      <Button
+        fill
+        needsConnection
+        label={t(`payments.take.${action}`, {amount})}
+        isBusy={form.formState.isSubmitting}
+        onPress={() => submitPayment('sheet')}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={t('payments.take.title')}
+          subtitle={`${appointment.clientName} · ${appointment.serviceName}`}
+        />
+      }
+      footer={
+        qrUrl ? (
+          <Button
+            fill
+            variant="secondary"
+            label={t('payments.qr.hide')}
+            onPress={attempt.hideQrCode}
+          />
+        ) : (
+          submitButtons
+        )
+      }>
+      <AttemptBanner attempt={attempt} />
+      {earlierPayment && appointment.paidPence > 0 && !qrUrl && (
+        <Banner
+          tone="success"
+          title={t('payments.take.alreadyPaid', {
+            amount: formatExactMoney(appointment.paidPence),
+          })}
+          message={t('payments.take.alreadyPaidHint')}
+          onPress={() => showPaidScreen(earlierPayment.id)}
+        />
+      )}
+      {qrUrl ? (
+        <PaymentQrCard
+          url={qrUrl}
+          amount={amount}
+          clientName={appointment.clientName}
+        />
+      ) : (
+        <>
+          <AmountCard
+            control={form.control}
+            caption={t('payments.take.treatment', {
+              service: appointment.serviceName,
+              duration: appointment.durationMin,
+            })}
+          />
+          <MethodPicker value={method} onChange={setMethod} />
+        </>
+      )}
+    </Screen>
+  );
 }

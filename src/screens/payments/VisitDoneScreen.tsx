@@ -1,6 +1,155 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useGetPaymentQuery, type RebookingOption} from '../../api/generated';
+import {Button} from '../../components/Button';
 import {Header} from '../../components/Header';
+import {Icon} from '../../components/Icon';
+import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
+import {Row} from '../../components/Stack';
+import {Text} from '../../components/Text';
+import {showToast} from '../../components/toasts';
+import {useStyles} from '../../context/ThemeContext';
+import {useNow} from '../../context/useNow';
+import type {ScreenProps} from '../../navigation/routes';
+import {useAppSelector} from '../../store/hooks';
+import {useVisit, type Visit} from '../../store/queries';
+import {selectAppointments} from '../../store/selectors';
+import type {Theme} from '../../theme';
+import {
+  formatDayAndTime,
+  formatDayMonth,
+  formatTime,
+  getLocalDate,
+} from '../../utils/dates';
+import {getFirstName} from '../../utils/names';
+import {RebookingCard} from './RebookingCard';
+import {useRebooking} from './useRebooking';
+import {VisitDoneBanner} from './VisitDoneBanner';
 
-export function VisitDoneScreen() {
-  return <Screen header={<Header title="VisitDone" />} />;
+export function VisitDoneScreen({route, navigation}: ScreenProps<'VisitDone'>) {
+  const visitQuery = useVisit(route.params);
+  const {paymentId} = route.params;
+  const {data: payment} = useGetPaymentQuery(paymentId ?? skipToken);
+  const visit = visitQuery.data;
+  return visit ? (
+    <VisitSummary
+      visit={visit}
+      banner={<VisitDoneBanner visit={visit} payment={payment} />}
+      onDone={() => navigation.popTo('Tabs', {screen: 'TodayTab'})}
+    />
+  ) : (
+    <Screen header={<Header />}>
+      <QueryState query={visitQuery}>{() => null}</QueryState>
+    </Screen>
+  );
 }
+
+function VisitSummary({
+  visit,
+  banner,
+  onDone,
+}: {
+  visit: Visit;
+  banner: ReactNode;
+  onDone(): void;
+}) {
+  const {t} = useTranslation();
+  const styles = useStyles(createStyles);
+  const rebooking = useRebooking(visit);
+  const {appointment} = visit;
+  const {selectedOption} = rebooking;
+
+  async function bookNextVisit(option: RebookingOption) {
+    await rebooking.bookOption(option);
+    showToast(
+      t('payments.done.booked', {
+        name: getFirstName(appointment.clientName),
+        time: formatDayAndTime(option.start),
+      }),
+    );
+    onDone();
+  }
+
+  // The banner scrolls with the content, because pinned it would fill a small phone.
+  return (
+    <Screen
+      header={null}
+      heroCard={
+        <View>
+          <View style={styles.banner}>{banner}</View>
+          <RebookingCard appointment={appointment} rebooking={rebooking} />
+        </View>
+      }
+      footer={
+        <>
+          <Button
+            fill
+            variant={selectedOption ? 'secondary' : 'primary'}
+            label={t('payments.done.backToToday')}
+            onPress={onDone}
+          />
+          {selectedOption && (
+            <Button
+              fill
+              needsConnection
+              label={t('payments.done.book', {
+                day: formatDayMonth(selectedOption.start),
+              })}
+              onPress={() => bookNextVisit(selectedOption)}
+            />
+          )}
+        </>
+      }>
+      <NextAppointment currentAppointmentId={appointment.id} />
+    </Screen>
+  );
+}
+
+function NextAppointment({
+  currentAppointmentId,
+}: {
+  currentAppointmentId: string;
+}) {
+  const {t} = useTranslation();
+  const styles = useStyles(createStyles);
+  const now = useNow();
+  const nextAppointment = useAppSelector(selectAppointments).find(
+    ({id, status, start, end}) =>
+      id !== currentAppointmentId &&
+      status === 'booked' &&
+      Date.parse(end) > now &&
+      getLocalDate(start) === getLocalDate(now),
+  );
+  return (
+    <Row style={styles.nextAppointment}>
+      <Icon name="coffee-outline" size={20} />
+      <Text variant="label" color="textSecondary" style={styles.shrink}>
+        {nextAppointment
+          ? t('payments.done.nextAppointment', {
+              time: formatTime(nextAppointment.start),
+            })
+          : t('payments.done.noMoreAppointments')}
+      </Text>
+    </Row>
+  );
+}
+
+const CARD_OVERLAP = 56;
+
+const createStyles = ({colors, spacing, radii}: Theme) =>
+  StyleSheet.create({
+    banner: {
+      marginHorizontal: -spacing.lg,
+      marginBottom: -CARD_OVERLAP,
+      paddingHorizontal: spacing.lg,
+      paddingBottom: CARD_OVERLAP + spacing.md,
+      borderBottomLeftRadius: radii.header,
+      borderBottomRightRadius: radii.header,
+      backgroundColor: colors.header,
+    },
+    nextAppointment: {justifyContent: 'center', padding: spacing.md},
+    shrink: {flexShrink: 1},
+  });
