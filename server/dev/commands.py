@@ -1,6 +1,7 @@
 """Flask commands that the npm scripts call."""
 
 import json
+import os
 from pathlib import Path
 
 import click
@@ -9,9 +10,10 @@ import psycopg
 import redis
 from flask import Blueprint, current_app
 
-from dev.config import get_data_directory
-from dev.databases import create_database_if_missing, drop_database
+from dev.config import build_dev_config, get_data_directory
+from dev.databases import build_database_url, create_database_if_missing, drop_database
 from dev.seed.accounts import seed_accounts
+from handspan.app import create_app
 from handspan.core.config import get_config
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
@@ -59,3 +61,17 @@ def write_openapi(check: bool) -> None:
         OPENAPI_PATH.write_text(document)
     elif OPENAPI_PATH.read_text() != document:
         raise click.ClickException("openapi.json is out of date: run `npm run generate`.")
+
+
+@blueprint.cli.command("check-migrations")
+def check_migrations() -> None:
+    """Fail if the models differ from what the migrations create. It uses a temporary database."""
+    database_url = build_database_url(get_config().database_url, f"handspan_check_{os.getpid()}")
+    create_database_if_missing(database_url)
+    try:
+        config = build_dev_config(database_url=database_url)
+        with create_app(config, current_app.extensions["adapters"]).app_context():
+            flask_migrate.upgrade()
+            flask_migrate.check()
+    finally:
+        drop_database(database_url)

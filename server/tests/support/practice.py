@@ -9,7 +9,7 @@ from flask import Flask
 from flask.testing import FlaskClient
 
 from handspan.accounts.models import Therapist
-from handspan.accounts.practice_scope import enter_practice, open_practice
+from handspan.accounts.practice_scope import open_practice
 from handspan.accounts.registration import NewAccount, create_therapist
 from handspan.core.database import db
 from handspan.scheduling.models import Location, LocationType, OpeningHours, Service
@@ -18,14 +18,11 @@ PASSWORD = "correct horse battery"
 
 
 @dataclass
-class Practice:
+class EmptyPractice:
     app: Flask
     api: FlaskClient
     token: str
     therapist: Therapist
-    clinic_location: Location
-    home_visit_location: Location
-    service: Service
 
     @contextmanager
     def open(self):
@@ -34,21 +31,35 @@ class Practice:
             yield therapist
 
 
-def create_practice(app, display_name="Maya Ellis"):
+@dataclass
+class Practice(EmptyPractice):
+    clinic_location: Location
+    home_visit_location: Location
+    service: Service
+
+
+def create_empty_practice(app, display_name="Maya Ellis"):
     email = f"{uuid.uuid4().hex[:8]}@example.com"
     with app.app_context():
         account = NewAccount(email=email, password=PASSWORD, display_name=display_name)
         therapist = create_therapist(account)
-        enter_practice(therapist)
-        clinic = _build_location("Walcot Clinic", LocationType.CLINIC, 0, "14 Walcot Street, Bath")
-        home_visit = _build_location("Home visit", LocationType.HOME, 30, None)
-        service = Service(name="Sports massage", duration_min=60, price_pence=5500)
-        db.session.add_all([clinic, home_visit, service])
         db.session.commit()
     api = app.test_client()
     token = api.post("/auth/sign-in", json={"email": email, "password": PASSWORD}).json["token"]
     api.environ_base["HTTP_AUTHORIZATION"] = f"Bearer {token}"
-    return Practice(app, api, token, therapist, clinic, home_visit, service)
+    return EmptyPractice(app, api, token, therapist)
+
+
+def create_practice(app, display_name="Maya Ellis"):
+    practice = create_empty_practice(app, display_name)
+    with practice.open():
+        clinic = _build_location("Walcot Clinic", LocationType.CLINIC, 0, "14 Walcot Street, Bath")
+        home_visit = _build_location("Home visit", LocationType.HOME, 30, None)
+        service = Service(name="Sports massage", duration_min=60, price_pence=5500)
+        db.session.add_all([clinic, home_visit, service])
+    return Practice(
+        **vars(practice), clinic_location=clinic, home_visit_location=home_visit, service=service
+    )
 
 
 def update_therapist(practice, **attributes):
