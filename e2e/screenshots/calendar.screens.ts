@@ -1,0 +1,92 @@
+import type {Page} from '@playwright/test';
+import {
+  disconnectServer,
+  getVisibleText,
+  openTab,
+  pressButton,
+  signIn,
+} from '../support/app';
+import {test} from '../support/fixtures';
+import {createAccount} from '../support/practice';
+import {captureScreen} from '../support/screenshots';
+
+const LONG_NAME =
+  'Alexandrina Featherstonehaugh-Cholmondeley of Upper Swainswick';
+
+async function openCalendar(page: Page, account: Parameters<typeof signIn>[1]) {
+  await signIn(page, account);
+  await openTab(page, 'Calendar');
+}
+
+async function chooseAddAction(page: Page, name: string) {
+  await pressButton(page, 'Add to your calendar');
+  await pressButton(page, name);
+}
+
+test('calendar', async ({page, sampleAccount}) => {
+  await sampleAccount.post('/busy-blocks', {
+    start: '2027-01-12T12:00:00Z',
+    end: '2027-01-12T13:00:00Z',
+    label: 'Dentist',
+  });
+  await openCalendar(page, sampleAccount);
+  await captureScreen(page, 'calendar-day');
+  await openTab(page, 'Week');
+  await captureScreen(page, 'calendar-week');
+  await pressButton(page, 'January: go to a date');
+  await captureScreen(page, 'calendar-month');
+  await disconnectServer(page);
+  await pressButton(page, 'Previous month');
+  await pressButton(page, 'Tuesday 8 December');
+  await getVisibleText(page, 'Try again').last().waitFor();
+  await captureScreen(page, 'calendar-offline');
+});
+
+test('appointment form', async ({page, practice}) => {
+  const client = await practice.createClient({
+    name: LONG_NAME,
+    phone: '07700 900123',
+    address: '3 Mill Lane, Bath',
+  });
+  await practice.createAppointment({time: '12:00', clientId: client.id});
+  await practice.patch('/limits', {maxMinutesPerDay: 120});
+  await openCalendar(page, practice);
+  await chooseAddAction(page, 'New appointment');
+  await page.getByRole('textbox', {name: 'Client'}).fill('alex');
+  await captureScreen(page, 'appointment-form-search');
+  await pressButton(page, /07700 900123/);
+  await page.getByRole('radio', {name: '14:00'}).click();
+  await captureScreen(page, 'appointment-form-times');
+  await pressButton(page, 'Location: Walcot Clinic');
+  await page.getByRole('radio', {name: 'Home visit'}).click();
+  await captureScreen(page, 'appointment-form-address');
+  await pressButton(page, 'Another time');
+  await page.getByLabel('Start time').fill('13:00');
+  await getVisibleText(
+    page,
+    'This goes beyond your limits',
+  ).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'appointment-form-conflict');
+  await pressButton(page, /^Book /);
+  await getVisibleText(page, 'Override your limits?').waitFor();
+  await captureScreen(page, 'appointment-form-override');
+});
+
+test('time off', async ({page, sampleAccount}) => {
+  await openCalendar(page, sampleAccount);
+  await chooseAddAction(page, 'See all time off');
+  await captureScreen(page, 'time-off-list');
+  await pressButton(page, 'Add time off');
+  await pressButton(page, 'Save');
+  await getVisibleText(page, 'Move or cancel').waitFor();
+  await captureScreen(page, 'time-off-conflict');
+});
+
+test('an empty practice', async ({page, request}) => {
+  await openCalendar(page, await createAccount(request));
+  await chooseAddAction(page, 'New appointment');
+  await captureScreen(page, 'appointment-form-setup');
+  await pressButton(page, 'Back');
+  await chooseAddAction(page, 'See all time off');
+  await captureScreen(page, 'time-off-empty');
+});

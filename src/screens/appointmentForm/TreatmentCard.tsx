@@ -1,0 +1,144 @@
+import {useEffect} from 'react';
+import {useFormState, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import type {AppointmentResponse} from '../../api/generated';
+import {LOCATION_ICONS} from '../../components/AppointmentChips';
+import {Card} from '../../components/Card';
+import {SelectField} from '../../components/forms/SelectField';
+import {FormTextField} from '../../components/forms/TextField';
+import {usePractice} from '../../store/hooks';
+import {useClientRecord} from '../../store/queries';
+import {formatMoney} from '../../utils/money';
+import {changeValues, type AppointmentFormControls} from './appointmentValues';
+
+interface TreatmentCardProps {
+  form: AppointmentFormControls;
+  appointment: AppointmentResponse | undefined;
+  /** False once the visit has begun, when only its address can change. */
+  isMovable: boolean;
+}
+
+/** The service, the location and, away from a clinic, the address. */
+export function TreatmentCard({
+  form,
+  appointment,
+  isMovable,
+}: TreatmentCardProps) {
+  const {t} = useTranslation();
+  const practice = usePractice();
+  const {control} = form;
+  const {errors} = useFormState({control, name: ['serviceId', 'locationId']});
+  const [clientId, serviceId, locationId] = useWatch({
+    control,
+    name: ['clientId', 'serviceId', 'locationId'],
+  });
+
+  // An appointment keeps the terms that it was booked on, even if they have since been withdrawn.
+  const services = practice.services
+    .map(service =>
+      service.id === appointment?.serviceId
+        ? {
+            ...service,
+            active: true,
+            durationMin: appointment.durationMin,
+            pricePence: appointment.pricePence,
+          }
+        : service,
+    )
+    .filter(({active}) => active);
+  const locations = practice.locations
+    .map(location =>
+      location.id === appointment?.locationId
+        ? {...location, active: true, type: appointment.locationType}
+        : location,
+    )
+    .filter(({active}) => active);
+  const serviceOptions = services.map(
+    ({id, name, durationMin, pricePence}) => ({
+      value: id,
+      label: name,
+      description: `${t('common.minutes', {count: durationMin})} · ${formatMoney(pricePence)}`,
+    }),
+  );
+  const locationType =
+    locations.find(({id}) => id === locationId)?.type ?? 'clinic';
+  const isAway = locationType !== 'clinic';
+
+  if (!isMovable && !isAway) {
+    return null;
+  }
+  return (
+    <Card>
+      {isMovable && (
+        <>
+          <SelectField
+            label={t('appointmentForm.service')}
+            icon="spa-outline"
+            options={serviceOptions}
+            value={serviceId}
+            hint={
+              serviceOptions.find(({value}) => value === serviceId)?.description
+            }
+            error={errors.serviceId?.message}
+            onChange={value => changeValues(form, {serviceId: value})}
+          />
+          <SelectField
+            label={t('appointmentForm.location')}
+            icon={LOCATION_ICONS[locationType]}
+            options={locations.map(({id, name, type, address}) => ({
+              value: id,
+              label: name,
+              description: address ?? undefined,
+              icon: LOCATION_ICONS[type],
+            }))}
+            value={locationId}
+            error={errors.locationId?.message}
+            onChange={value => changeValues(form, {locationId: value})}
+          />
+        </>
+      )}
+      {isAway && (
+        <>
+          {!!clientId && <AddressPrefill form={form} clientId={clientId} />}
+          <FormTextField
+            control={control}
+            name="address"
+            multiline
+            icon="map-marker-outline"
+            label={t('appointmentForm.address')}
+            autoCapitalize="words"
+          />
+          <FormTextField
+            control={control}
+            name="accessNotes"
+            multiline
+            icon="key-outline"
+            label={t('appointmentForm.accessNotes')}
+            placeholder={t('appointmentForm.accessNotesPlaceholder')}
+          />
+        </>
+      )}
+    </Card>
+  );
+}
+
+/** Fills an empty address from the client's record once that has loaded. */
+function AddressPrefill({
+  form,
+  clientId,
+}: {
+  form: AppointmentFormControls;
+  clientId: string;
+}) {
+  const client = useClientRecord(clientId).data?.client;
+  const {getValues, setValue} = form;
+  const address = client?.address;
+  const accessNotes = client?.accessNotes;
+  useEffect(() => {
+    if (address && !getValues('address')) {
+      setValue('address', address);
+      setValue('accessNotes', getValues('accessNotes') || (accessNotes ?? ''));
+    }
+  }, [getValues, setValue, address, accessNotes]);
+  return null;
+}
