@@ -33,7 +33,7 @@ export function SessionSwitch() {
     case 'signed_in':
       return (
         <Provider store={session.store}>
-          <SignedInApp isRestored={session.isRestored} />
+          <SignedInApp />
         </Provider>
       );
   }

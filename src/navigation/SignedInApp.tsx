@@ -19,12 +19,12 @@ import {RootNavigator} from './RootNavigator';
 import type {Routes} from './routes';
 import {useDeepLinks} from './useDeepLinks';
 
-export function SignedInApp({isRestored}: {isRestored: boolean}) {
+export function SignedInApp() {
   const isOffline = useAppSelector(selectIsOffline);
   return (
     <OfflineContext value={isOffline}>
       <BackgroundWork />
-      <LockGate isRestored={isRestored}>
+      <LockGate>
         <ConfirmProvider>
           <Navigation />
           <ToastHost />

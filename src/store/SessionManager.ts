@@ -5,6 +5,7 @@ import {createRequestSender} from '../api/http';
 import {setTimeZone} from '../utils/dates';
 import {createStore, type SessionStore} from './createStore';
 import {draftsRemoved, isDraftUnsent, listDrafts} from './slices/drafts';
+import {ownerVerified} from './slices/lock';
 import {EncryptedStorage} from './storage/EncryptedStorage';
 import type {SessionEndReason} from './types';
 
@@ -15,12 +16,7 @@ export type SessionState =
   | {status: 'loading'}
   | {status: 'storage_error'}
   | {status: 'signed_out'; reason?: SessionEndReason}
-  | {
-      status: 'signed_in';
-      store: SessionStore['store'];
-      /** True if the session was restored at launch, and false if a password was just typed. */
-      isRestored: boolean;
-    };
+  | {status: 'signed_in'; store: SessionStore['store']};
 
 interface ActiveSession extends SessionStore {
   token: string;
@@ -133,7 +129,11 @@ export class SessionManager {
     });
     setTimeZone(store.getState().practice.account.timezone);
     this.session = {store, persistor, token, cache, retained};
-    this.setState({status: 'signed_in', store, isRestored});
+    if (!isRestored) {
+      // The password that was just typed also opens the lock.
+      store.dispatch(ownerVerified());
+    }
+    this.setState({status: 'signed_in', store});
   }
 
   private async wipeSession(

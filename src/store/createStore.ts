@@ -7,6 +7,7 @@ import {createRequestSender, type SendRequest} from '../api/http';
 import {createSerialTask} from '../utils/serialTask';
 import {directorySlice} from './slices/directory';
 import {draftsSlice} from './slices/drafts';
+import {lockSlice} from './slices/lock';
 import {practiceSlice} from './slices/practice';
 import {preferencesSlice} from './slices/preferences';
 import {queueSlice} from './slices/queue';
@@ -68,6 +69,7 @@ export async function createStore({
       api: baseApi.reducer,
       directory: directorySlice.reducer,
       drafts,
+      lock: lockSlice.reducer,
       practice: persistedPractice,
       preferences,
       queue,

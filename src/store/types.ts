@@ -4,6 +4,7 @@ import type {baseApi} from '../api/baseApi';
 import type {SendRequest} from '../api/http';
 import type {directorySlice} from './slices/directory';
 import type {draftsSlice} from './slices/drafts';
+import type {lockSlice} from './slices/lock';
 import type {practiceSlice} from './slices/practice';
 import type {preferencesSlice} from './slices/preferences';
 import type {queueSlice} from './slices/queue';
@@ -16,6 +17,7 @@ export interface RootState {
   api: ReturnType<typeof baseApi.reducer>;
   directory: ReturnType<typeof directorySlice.reducer>;
   drafts: ReturnType<typeof draftsSlice.reducer>;
+  lock: ReturnType<typeof lockSlice.reducer>;
   practice: ReturnType<typeof practiceSlice.reducer>;
   preferences: ReturnType<typeof preferencesSlice.reducer>;
   queue: ReturnType<typeof queueSlice.reducer>;

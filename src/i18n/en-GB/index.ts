@@ -6,6 +6,7 @@ import {calendarSync} from './calendarSync';
 import {clientImport} from './clientImport';
 import {clients} from './clients';
 import {common} from './common';
+import {device} from './device';
 import {files} from './files';
 import {intake} from './intake';
 import {liveSession} from './liveSession';
@@ -28,6 +29,7 @@ export const enGB = {
   clientImport,
   clients,
   common,
+  device,
   files,
   intake,
   liveSession,
