@@ -42,6 +42,7 @@ export const intake = {
     copied: 'Link copied',
     replace: 'Replace link',
     replaceHint: 'If it went to the wrong person',
+    replaceConfirm: 'Replace',
     replaced: 'Link replaced',
     replaceTitle: 'Replace the current link?',
     replaceMessage:

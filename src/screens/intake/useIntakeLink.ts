@@ -41,7 +41,7 @@ export function useIntakeLink(record: ClientRecord, appointmentId?: string) {
         message: t('intake.send.replaceMessage', {
           name: getFirstName(client.name),
         }),
-        confirmLabel: t('intake.send.replace'),
+        confirmLabel: t('intake.send.replaceConfirm'),
       })
     );
   }

@@ -1,0 +1,109 @@
+import type {Page} from '@playwright/test';
+import {
+  disconnectServer,
+  getVisibleText,
+  openTab,
+  pressButton,
+  signIn,
+} from '../support/app';
+import {SERVER_URL} from '../support/environment';
+import {test} from '../support/fixtures';
+import {
+  completeIntakeForm,
+  visitIntakePages,
+  waitForEmailedLink,
+} from '../support/intake';
+import {captureScreen} from '../support/screenshots';
+
+const LONG_NAME =
+  'Alexandrina Featherstonehaugh-Cholmondeley of Upper Slaughter';
+
+async function openIntakeTab(page: Page, clientName: string) {
+  await openTab(page, 'Clients');
+  await page.getByPlaceholder(/^Search/).fill(clientName);
+  await pressButton(page, new RegExp(clientName));
+  await openTab(page, 'Intake');
+}
+
+async function captureSection(page: Page, text: string | RegExp, name: string) {
+  await getVisibleText(page, text)
+    .first()
+    .evaluate(element => element.scrollIntoView());
+  await captureScreen(page, name);
+}
+
+test('the client’s pages', async ({page, practice}) => {
+  await visitIntakePages(page, practice, name =>
+    captureScreen(page, `intake-page-${name}`, {fullPage: true}),
+  );
+});
+
+test('the invitation', async ({page, request, practice}) => {
+  const email = `tom.${practice.id}@example.com`;
+  const client = await practice.createClient({email});
+  await practice.post('/intake-forms', {clientId: client.id});
+  await waitForEmailedLink(request, email);
+  await page.goto(`${SERVER_URL}/dev/mail?recipient=${email}`);
+  await page.goto(
+    SERVER_URL + (await page.getByTitle('Message').getAttribute('src')),
+  );
+  await captureScreen(page, 'intake-email');
+});
+
+test('a completed form, and the therapist’s own questions', async ({
+  page,
+  sampleAccount,
+}) => {
+  await signIn(page, sampleAccount);
+  await openIntakeTab(page, 'Tom Whitfield');
+  await captureScreen(page, 'intake-tab');
+  await pressButton(page, /Completed 9 Jan 2027/);
+  await captureScreen(page, 'intake-form');
+  await captureSection(page, 'At the moment', 'intake-form-health');
+  await captureSection(page, 'Your consent', 'intake-form-consent');
+  await pressButton(page, 'Send a new form');
+  await captureScreen(page, 'intake-send');
+  await pressButton(page, /Your own questions/);
+  await pressButton(page, 'Add a question');
+  await page
+    .getByRole('textbox', {name: 'Question'})
+    .fill('Music during your massage?');
+  await page.getByRole('radio', {name: 'Choice'}).click();
+  await page.getByLabel('Choice 1').fill('Piano');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'intake-question-form');
+  await page.getByLabel('Choice 2').fill('Silence');
+  await pressButton(page, 'Save');
+  await getVisibleText(page, 'Piano, Silence').waitFor();
+  await captureScreen(page, 'intake-questions');
+});
+
+test('a client with a long name, no email address and no form', async ({
+  page,
+  context,
+  practice,
+}) => {
+  await practice.createClient({name: LONG_NAME});
+  await signIn(page, practice);
+  await openIntakeTab(page, LONG_NAME);
+  await captureScreen(page, 'intake-tab-empty');
+  await pressButton(page, 'Send intake form');
+  await pressButton(page, /Show QR code/);
+  await page.getByRole('img', {name: 'QR code'}).waitFor();
+  await captureScreen(page, 'intake-qr-code');
+  const clientPage = await context.newPage();
+  await completeIntakeForm(
+    clientPage,
+    (await practice.get('/intake-forms')).items[0].url,
+  );
+  await clientPage.close();
+  await getVisibleText(page, 'has finished').waitFor();
+  await captureScreen(page, 'intake-qr-code-finished');
+  await pressButton(page, 'Close');
+  await pressButton(page, /Copy link/);
+  await getVisibleText(page, 'Waiting for').waitFor();
+  await disconnectServer(page);
+  await captureScreen(page, 'intake-send-offline');
+  await pressButton(page, /Your own questions/);
+  await captureScreen(page, 'intake-questions-offline');
+});
