@@ -33,7 +33,10 @@ export default defineConfig({
     permissions: ['clipboard-read', 'clipboard-write'],
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
-    launchOptions: {executablePath: findChromium(), args: ['--lang=en-GB']},
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--lang=en-GB', '--disable-gpu'],
+    },
   },
   webServer: [
     {

@@ -14,7 +14,10 @@ const LONG_NAME = 'Alexandria Wilhelmina Featherstonehaugh-Cholmondeley-Smythe';
 test('the day', async ({page, sampleAccount}) => {
   await signIn(page, sampleAccount);
   await captureScreen(page, 'today');
-  await page.getByRole('button', {name: /Siobhán O’Neill/}).click();
+  await page
+    .getByRole('button', {name: /Siobhán O’Neill/})
+    .first()
+    .click();
   await captureScreen(page, 'appointment-home-visit');
   await pressButton(page, 'Cancel appointment');
   await captureScreen(page, 'appointment-cancel');

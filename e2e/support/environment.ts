@@ -18,11 +18,14 @@ export const SERVER_ENVIRONMENT = {
   PREVIEW_PORT: String(previewPort),
 };
 
+/** Prefers the headless shell, which opens a page several times faster than the full browser. */
 export function findChromium(): string {
   try {
     return (
       process.env.CHROMIUM_PATH ??
-      execSync('command -v chromium || command -v chromium-browser')
+      execSync(
+        'command -v chromium-headless-shell || command -v chromium || command -v chromium-browser',
+      )
         .toString()
         .trim()
     );
