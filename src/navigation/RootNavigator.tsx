@@ -3,6 +3,7 @@ import {ChangePasswordScreen} from '../screens/account/ChangePasswordScreen';
 import {ExportPracticeScreen} from '../screens/account/ExportPracticeScreen';
 import {DeleteAccountScreen} from '../screens/account/DeleteAccountScreen';
 import {AppointmentFormScreen} from '../screens/appointmentForm/AppointmentFormScreen';
+import {CalendarConnectScreen} from '../screens/calendarSync/CalendarConnectScreen';
 import {CalendarSyncScreen} from '../screens/calendarSync/CalendarSyncScreen';
 import {ImportClientsScreen} from '../screens/clientImport/ImportClientsScreen';
 import {ClientFormScreen} from '../screens/clients/ClientFormScreen';
@@ -41,6 +42,7 @@ export function RootNavigator() {
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {DETAIL_SCREENS}
+      <Stack.Screen name="CalendarConnect" component={CalendarConnectScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
       <Stack.Screen name="ExportPractice" component={ExportPracticeScreen} />

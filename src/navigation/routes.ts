@@ -1,5 +1,6 @@
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {CalendarProviderId} from '../screens/calendarSync/providers';
 import type {VisitIds} from '../store/queries';
 
 export type ClientTab = 'visits' | 'notes' | 'intake' | 'payments' | 'details';
@@ -64,6 +65,7 @@ export type Routes = {
   Phrases: undefined;
   NotificationSettings: undefined;
   CalendarSync: undefined;
+  CalendarConnect: {providerId: CalendarProviderId};
   Account: undefined;
   ChangePassword: undefined;
   ExportPractice: undefined;

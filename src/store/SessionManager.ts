@@ -7,7 +7,7 @@ import {createStore, type SessionStore} from './createStore';
 import {draftsRemoved, isDraftUnsent, listDrafts} from './slices/drafts';
 import {ownerVerified} from './slices/lock';
 import {EncryptedStorage} from './storage/EncryptedStorage';
-import type {SessionEndReason} from './types';
+import type {AppThunk, SessionEndReason} from './types';
 
 // Its absence marks a reinstalled app, whose keychain can still hold a token.
 const SESSION_KEY = 'session';
@@ -23,6 +23,13 @@ interface ActiveSession extends SessionStore {
   cache: EncryptedStorage;
   retained: EncryptedStorage;
 }
+
+// Not a mutation, since the sync that follows a mutation would use the revoked token.
+const sendAccountDeletion: AppThunk<Promise<void>> = (
+  _dispatch,
+  _getState,
+  {sendRequest},
+) => sendRequest({method: 'DELETE', url: '/account'});
 
 /** Starts and ends sessions. Each has its own store, so no state passes between therapists. */
 export class SessionManager {
@@ -85,6 +92,16 @@ export class SessionManager {
       this.cleanup = this.wipeSession(session, reason);
       await this.cleanup;
     }
+  }
+
+  /** Deletes the account on the server, then all that this phone holds for it. */
+  async deleteAccount(): Promise<void> {
+    const {store, retained} = this.session!;
+    await store.dispatch(sendAccountDeletion);
+    await this.endSession('account_deleted');
+    // A concurrent request can end the session as `token_refused` first, which keeps unsent work.
+    await this.cleanup;
+    await retained.clear();
   }
 
   private async readSession(): Promise<void> {

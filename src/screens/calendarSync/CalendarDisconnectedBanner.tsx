@@ -1,3 +1,27 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {useGetCalendarStatusQuery} from '../../api/generated';
+import {Banner} from '../../components/Banner';
+import {inferProviderId} from './providers';
+
 export function CalendarDisconnectedBanner() {
-  return null;
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {data: status} = useGetCalendarStatusQuery();
+  if (!status?.needsReconnect) {
+    return null;
+  }
+  return (
+    <Banner
+      tone="error"
+      icon="calendar-alert"
+      title={t('calendarSync.disconnected')}
+      message={t('calendarSync.disconnectedMessage')}
+      onPress={() =>
+        navigation.navigate('CalendarConnect', {
+          providerId: inferProviderId(status),
+        })
+      }
+    />
+  );
 }

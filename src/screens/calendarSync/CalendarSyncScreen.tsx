@@ -1,6 +1,130 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {
+  useGetCalendarStatusQuery,
+  useSyncCalendarMutation,
+  type CalendarConnectionKind,
+  type CalendarStatus,
+} from '../../api/generated';
+import {Button} from '../../components/Button';
+import {Card, ListCard, SectionTitle} from '../../components/Card';
 import {Header} from '../../components/Header';
+import {ListRow} from '../../components/ListRow';
+import {PointList} from '../../components/PointList';
+import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
+import {showToast} from '../../components/toasts';
+import {useAppDispatch} from '../../store/hooks';
+import {refreshPractice} from '../../store/sync/syncPractice';
+import {storeCalendarStatus} from './calendarStatus';
+import {ConnectionDetails} from './ConnectionDetails';
+import {FeedSection} from './FeedSection';
+import {inferProviderId, listProviderIds, PROVIDERS} from './providers';
 
 export function CalendarSyncScreen() {
-  return <Screen header={<Header title="CalendarSync" />} />;
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const query = useGetCalendarStatusQuery();
+  return (
+    <Screen
+      header={<Header title={t('calendarSync.title')} />}
+      footer={query.data?.kind && <PrimaryButton status={query.data} />}
+      onRefresh={() => dispatch(refreshPractice())}>
+      <QueryState query={query}>
+        {status => (
+          <>
+            {status.kind ? (
+              <ConnectionDetails status={status} kind={status.kind} />
+            ) : (
+              <ProviderChoice />
+            )}
+            {/* A CalDAV calendar already has the appointments, but a live feed must stay revocable. */}
+            {(status.kind !== 'caldav' || !!status.feedUrl) && (
+              <FeedSection feedUrl={status.feedUrl} />
+            )}
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
+
+function PrimaryButton({status}: {status: CalendarStatus}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const [syncCalendar] = useSyncCalendarMutation();
+
+  async function syncNow() {
+    const newStatus = await syncCalendar().unwrap();
+    dispatch(storeCalendarStatus(newStatus));
+    if (!newStatus.error) {
+      showToast(t('calendarSync.status.synced'));
+    }
+  }
+
+  return status.needsReconnect ? (
+    <Button
+      fill
+      needsConnection
+      label={t('calendarSync.status.reconnect')}
+      onPress={() =>
+        navigation.navigate('CalendarConnect', {
+          providerId: inferProviderId(status),
+        })
+      }
+    />
+  ) : (
+    <Button
+      fill
+      needsConnection
+      icon="sync"
+      label={t('calendarSync.status.syncNow')}
+      onPress={syncNow}
+    />
+  );
+}
+
+function ProviderChoice() {
+  const {t} = useTranslation();
+  return (
+    <>
+      <Card title={t('calendarSync.intro.title')}>
+        <PointList
+          points={[
+            {
+              icon: 'calendar-check-outline',
+              text: t('calendarSync.intro.busyTimes'),
+            },
+            {
+              icon: 'shield-lock-outline',
+              text: t('calendarSync.intro.privacy'),
+            },
+          ]}
+        />
+      </Card>
+      <SectionTitle>{t('calendarSync.twoWay')}</SectionTitle>
+      <ProviderList kind="caldav" />
+      <SectionTitle>{t('calendarSync.byLink')}</SectionTitle>
+      <ProviderList kind="ical_url" />
+    </>
+  );
+}
+
+function ProviderList({kind}: {kind: CalendarConnectionKind}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      {listProviderIds(kind).map(providerId => (
+        <ListRow
+          key={providerId}
+          needsConnection
+          icon={PROVIDERS[providerId].icon}
+          title={t(`calendarSync.providers.${providerId}.name`)}
+          onPress={() => navigation.navigate('CalendarConnect', {providerId})}
+        />
+      ))}
+    </ListCard>
+  );
 }

@@ -1,0 +1,73 @@
+import {useNavigation} from '@react-navigation/native';
+import type {PropsWithChildren} from 'react';
+import {
+  useFormState,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useAppDispatch} from '../../store/hooks';
+import {syncPractice} from '../../store/sync/syncPractice';
+import {Button} from '../Button';
+import {Header} from '../Header';
+import {Screen} from '../Screen';
+import {showToast} from '../toasts';
+import {showFormError} from './showFormError';
+import {useDiscardGuard} from './useDiscardGuard';
+
+interface FormScreenProps<
+  Values extends FieldValues,
+  Output,
+> extends PropsWithChildren {
+  title: string;
+  form: UseFormReturn<Values, unknown, Output>;
+  saveLabel?: string;
+  savedMessage?: string;
+  onSave(values: Output): Promise<unknown>;
+}
+
+/** A form with a pinned Save button. It goes back once the phone's copy includes the change. */
+export function FormScreen<Values extends FieldValues, Output>({
+  title,
+  form,
+  saveLabel,
+  savedMessage,
+  onSave,
+  children,
+}: FormScreenProps<Values, Output>) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const {isDirty} = useFormState({control: form.control});
+  const allowLeaving = useDiscardGuard(isDirty);
+
+  const submitForm = form.handleSubmit(async values => {
+    try {
+      await onSave(values);
+    } catch (error) {
+      showFormError(form, error);
+      return;
+    }
+    allowLeaving();
+    await dispatch(syncPractice());
+    showToast(savedMessage ?? t('common.saved'));
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  });
+
+  return (
+    <Screen
+      header={<Header title={title} />}
+      footer={
+        <Button
+          fill
+          needsConnection
+          label={saveLabel ?? t('common.save')}
+          onPress={submitForm}
+        />
+      }>
+      {children}
+    </Screen>
+  );
+}

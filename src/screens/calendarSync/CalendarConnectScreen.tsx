@@ -1,0 +1,166 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import {
+  api,
+  useConnectCalendarMutation,
+  useDiscoverCalendarsMutation,
+  type ExternalCalendar,
+  type NewCalendarConnection,
+} from '../../api/generated';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {showFormError} from '../../components/forms/showFormError';
+import {FormTextField} from '../../components/forms/TextField';
+import {useDiscardGuard} from '../../components/forms/useDiscardGuard';
+import {Header} from '../../components/Header';
+import {PointList} from '../../components/PointList';
+import {Screen} from '../../components/Screen';
+import {showToast} from '../../components/toasts';
+import type {ScreenProps} from '../../navigation/routes';
+import {useAppDispatch} from '../../store/hooks';
+import {CalendarChoice} from './CalendarChoice';
+import {storeCalendarStatus} from './calendarStatus';
+import {PROVIDERS} from './providers';
+
+const STEP_ICONS = [
+  'numeric-1-circle-outline',
+  'numeric-2-circle-outline',
+  'numeric-3-circle-outline',
+] as const;
+const VERBATIM_INPUT = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  autoComplete: 'off',
+} as const;
+
+export function CalendarConnectScreen({
+  navigation,
+  route,
+}: ScreenProps<'CalendarConnect'>) {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {providerId} = route.params;
+  const provider = PROVIDERS[providerId];
+  const isCaldav = provider.kind === 'caldav';
+  // When reconnecting, this holds the revoked connection's address, user name and calendar.
+  const {data: status} = api.endpoints.getCalendarStatus.useQueryState();
+  const [discoverCalendars] = useDiscoverCalendarsMutation();
+  const [connectCalendar] = useConnectCalendarMutation();
+  const [calendars, setCalendars] = useState<ExternalCalendar[]>();
+  const minCredentialLength = isCaldav ? 1 : 0;
+  const schema = z.object({
+    url: z.string().trim().min(1, t('calendarSync.connect.urlRequired')),
+    username: z
+      .string()
+      .trim()
+      .min(minCredentialLength, t('calendarSync.connect.usernameRequired')),
+    password: z
+      .string()
+      .trim()
+      .min(minCredentialLength, t('calendarSync.connect.passwordRequired')),
+  });
+  const form = useForm({
+    mode: 'onTouched',
+    defaultValues: {
+      url: status?.url ?? provider.url ?? '',
+      username: status?.username ?? '',
+      password: '',
+    },
+    resolver: zodResolver(schema),
+  });
+  const {control} = form;
+  const allowLeaving = useDiscardGuard(form.formState.isDirty);
+
+  async function saveConnection(connection: NewCalendarConnection) {
+    dispatch(storeCalendarStatus(await connectCalendar(connection).unwrap()));
+    showToast(t('calendarSync.connect.connected'));
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  const submitForm = form.handleSubmit(async account => {
+    try {
+      if (isCaldav) {
+        setCalendars((await discoverCalendars(account).unwrap()).items);
+      } else {
+        await saveConnection({url: account.url});
+      }
+    } catch (error) {
+      showFormError(form, error);
+    }
+  });
+
+  if (calendars) {
+    return (
+      <CalendarChoice
+        calendars={calendars}
+        previousName={status?.calendarName}
+        onConnect={calendarUrl =>
+          saveConnection({...form.getValues(), calendarUrl})
+        }
+        onChangeAccount={() => setCalendars(undefined)}
+      />
+    );
+  }
+  return (
+    <Screen
+      header={
+        <Header
+          title={t(`calendarSync.providers.${providerId}.name`)}
+          subtitle={t(`calendarSync.status.${provider.kind}`)}
+        />
+      }
+      footer={
+        <Button
+          fill
+          needsConnection
+          label={t(`calendarSync.connect.${isCaldav ? 'continue' : 'connect'}`)}
+          onPress={submitForm}
+        />
+      }>
+      <Card title={t('calendarSync.connect.help')}>
+        <PointList
+          points={t(`calendarSync.providers.${providerId}.steps`, {
+            returnObjects: true,
+          }).map((text, index) => ({icon: STEP_ICONS[index], text}))}
+        />
+      </Card>
+      <Card>
+        <FormTextField
+          {...VERBATIM_INPUT}
+          control={control}
+          name="url"
+          label={t(`calendarSync.connect.${isCaldav ? 'url' : 'link'}`)}
+          hint={isCaldav ? undefined : t('calendarSync.connect.linkHint')}
+          placeholder="https://"
+          icon="link-variant"
+          inputMode="url"
+        />
+        {isCaldav && (
+          <>
+            <FormTextField
+              {...VERBATIM_INPUT}
+              control={control}
+              name="username"
+              label={t('calendarSync.connect.username')}
+              icon="account-outline"
+              inputMode="email"
+            />
+            <FormTextField
+              {...VERBATIM_INPUT}
+              secureTextEntry
+              control={control}
+              name="password"
+              label={t('calendarSync.connect.password')}
+              hint={t('calendarSync.connect.passwordHint')}
+              icon="key-outline"
+            />
+          </>
+        )}
+      </Card>
+    </Screen>
+  );
+}
