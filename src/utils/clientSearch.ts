@@ -64,7 +64,9 @@ export function searchClients(
   query: string,
 ): IndexedClient[] {
   if (PHONE_QUERY.test(query)) {
-    const digits = query.replace(/\(0\)|\D/g, '').replace(/^0044/, '44');
+    const digits = query
+      .replace(/\(0\)|\D/g, '')
+      .replace(/^00(?=[1-9]\d{2})/, '');
     return index.filter(({phoneDigits}) => phoneDigits.includes(digits));
   }
   const terms = normalizeSearchText(query).split(' ');

@@ -22,7 +22,7 @@ export const clients = {
   },
   empty: {
     title: 'No clients yet — add one or share your booking link',
-    message: 'Moving from another system? Bring your list with you.',
+    message: 'Already have a client list? Import it.',
     all: {
       title: 'Everyone is archived',
       message: 'Find them under Archived, or add a new client.',
@@ -32,7 +32,7 @@ export const clients = {
       message: 'Clients with an appointment coming up appear here.',
     },
     notSeenLately: {
-      title: 'No one has drifted away',
+      title: 'No one is overdue a visit',
       message:
         'Clients appear here 3 months after their last visit, unless they’ve booked again.',
     },
@@ -152,6 +152,7 @@ export const clients = {
     title: 'Alerts',
     add: 'Add alert',
     none: 'No open alerts',
+    noIntake: 'They haven’t completed an intake form yet.',
     noneMessage:
       'Alerts come from intake forms, or you can add your own. They show before and during every visit.',
     fromIntake: 'From intake form, {{date}}',
@@ -210,9 +211,9 @@ export const clients = {
     emptyMessage: 'This is your only client.',
     added: 'added {{date}}',
     born: 'Born {{date}}',
-    reviewTitle: 'Whose details come first?',
+    reviewTitle: 'Which is the main record?',
     explanation:
-      'Visits, notes, forms, alerts, payments and files from both go into one record. Where details differ, the others are kept in its notes.',
+      'Visits, notes, forms, alerts, payments and files from both go into one record. Where details differ, the main record’s are used and the others are kept in its notes.',
     differentDob:
       'The dates of birth differ. Check that this is the same person.',
     warning: 'A merge can’t be undone.',
@@ -221,8 +222,8 @@ export const clients = {
   },
   deletion: {
     title: 'Delete client',
-    keepUntil: 'Records like these are usually kept until {{date}}',
-    retentionEnded: 'The usual time to keep these records ended on {{date}}',
+    keepUntil: 'Usually kept until {{date}}',
+    retentionEnded: 'Usually kept until {{date}}, which has passed',
     adultRule:
       'UK therapists commonly keep records for 8 years after the last treatment, which was on {{date}}. Check your insurer’s terms.',
     childRule:
@@ -243,9 +244,9 @@ export const clients = {
     fileCount_one: '1 file',
     fileCount_other: '{{count}} files',
     upcoming_one:
-      '1 appointment is still to come. They won’t be told, so cancel it first if they should be.',
+      'They’re booked in, and deleting won’t tell them. Cancel the appointment first to let them know.',
     upcoming_other:
-      '{{count}} appointments are still to come. They won’t be told, so cancel those first if they should be.',
+      'They’re booked in {{count}} times, and deleting won’t tell them. Cancel those appointments first to let them know.',
     alternatives: 'Before you delete',
     archiveInstead: 'Archive instead',
     confirmTitle: 'Delete {{name}}?',

@@ -43,7 +43,7 @@ export function ClientAlertsScreen({
             }>
             {openAlerts.length === 0 && (
               <EmptyState
-                icon="shield-check-outline"
+                icon="shield-outline"
                 title={t('clients.alerts.none')}
                 message={t('clients.alerts.noneMessage')}
               />

@@ -89,18 +89,21 @@ function ArchivedBanner({record}: {record: ClientRecord}) {
   );
 }
 
-function AlertsSummary({record: {client, alerts}}: {record: ClientRecord}) {
+function AlertsSummary({record}: {record: ClientRecord}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {client, alerts, intakeForms} = record;
+  const hasHealthHistory = intakeForms.some(form => form.completedAt);
   const openAlerts = () =>
     navigation.navigate('ClientAlerts', {clientId: client.id});
   return listOpenAlerts(alerts).length > 0 ? (
     <AlertBanner alerts={alerts} onPress={openAlerts} />
   ) : (
     <Banner
-      tone="primary"
-      icon="shield-check-outline"
+      tone={hasHealthHistory ? 'primary' : 'neutral'}
+      icon={hasHealthHistory ? 'shield-check-outline' : 'shield-outline'}
       title={t('clients.alerts.none')}
+      message={hasHealthHistory ? undefined : t('clients.alerts.noIntake')}
       onPress={openAlerts}
     />
   );

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {
   useReopenAlertMutation,
   useResolveAlertMutation,
@@ -7,13 +8,15 @@ import {
 } from '../../../api/generated';
 import {useAlertDetails} from '../../../components/AlertBanner';
 import {Button} from '../../../components/Button';
-import {Card} from '../../../components/Card';
+import {Card, Divider} from '../../../components/Card';
 import {useConfirm} from '../../../components/ConfirmDialog';
 import type {IconName} from '../../../components/Icon';
 import {IconCircle} from '../../../components/IconCircle';
 import {Row, Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 import {showToast} from '../../../components/toasts';
+import {useStyles} from '../../../context/ThemeContext';
+import type {Theme} from '../../../theme';
 import {formatDate} from '../../../utils/dates';
 
 export const LEVEL_ICONS: Record<AlertLevel, IconName> = {
@@ -30,6 +33,7 @@ interface AlertCardProps {
 
 export function AlertCard({alert, onEdit}: AlertCardProps) {
   const {t} = useTranslation();
+  const styles = useStyles(createStyles);
   const confirm = useConfirm();
   const details = useAlertDetails()(alert);
   const [resolveAlert] = useResolveAlertMutation();
@@ -60,8 +64,8 @@ export function AlertCard({alert, onEdit}: AlertCardProps) {
   }
 
   return (
-    <Card>
-      <Row gap="md">
+    <Card style={styles.card}>
+      <Row gap="md" style={styles.summary}>
         <IconCircle
           icon={LEVEL_ICONS[level]}
           tone={resolvedAt ? 'neutral' : 'error'}
@@ -82,6 +86,7 @@ export function AlertCard({alert, onEdit}: AlertCardProps) {
           </Text>
         </Stack>
       </Row>
+      <Divider />
       {resolvedAt ? (
         <Button
           needsConnection
@@ -112,3 +117,9 @@ export function AlertCard({alert, onEdit}: AlertCardProps) {
     </Card>
   );
 }
+
+const createStyles = ({spacing}: Theme) =>
+  StyleSheet.create({
+    card: {gap: spacing.xs, paddingBottom: spacing.xs},
+    summary: {alignItems: 'flex-start', paddingBottom: spacing.sm},
+  });

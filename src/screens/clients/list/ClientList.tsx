@@ -7,6 +7,7 @@ import {useAction} from '../../../components/useAction';
 import {useStyles, useTheme} from '../../../context/ThemeContext';
 import type {Theme} from '../../../theme';
 import {ClientRow} from './ClientRow';
+import {ListCell} from './ListCell';
 import type {ClientSection} from './sections';
 
 const FLOATING_BUTTON_CLEARANCE = 88;
@@ -66,6 +67,7 @@ export function ClientList({
           <ClientRow {...item} todayDate={todayDate} onSelect={onSelect} />
         )
       }
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
