@@ -5,7 +5,7 @@ import type {
 } from '../src/api/generated';
 import {buildClient, CLIENT_ID, NOW} from './factories';
 import {createFakePhone, type FakePhone} from './fakePhone';
-import {launchSignedInApp, pressControl} from './renderApp';
+import {advanceTime, launchSignedInApp, pressControl} from './renderApp';
 import {findById} from './serverRoutes';
 
 export function buildDirectoryEntry(
@@ -72,4 +72,6 @@ export async function openDefaultClient(phone: FakePhone): Promise<void> {
 export async function chooseClientAction(name: RegExp): Promise<void> {
   await pressControl('More');
   await pressControl(name);
+  // The action starts only once the menu has closed.
+  await advanceTime();
 }
