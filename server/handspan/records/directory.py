@@ -2,14 +2,18 @@
 
 import uuid
 from collections.abc import Callable
+from datetime import datetime
+from itertools import starmap
 
-from sqlalchemy import ColumnElement, exists, func, select
+from sqlalchemy import ColumnElement, func, select
 from sqlalchemy.orm import InstrumentedAttribute
 
+from handspan.appointments.outstanding import IS_OUTSTANDING
+from handspan.appointments.schemas import PaymentState
+from handspan.appointments.summaries import PAYMENT_STATE
 from handspan.clients.models import Alert, Client
 from handspan.core.clock import get_now
 from handspan.core.database import db
-from handspan.payments.models import Payment, PaymentStatus
 from handspan.records.schemas import DirectoryEntry, DirectoryPage
 from handspan.scheduling.models import Appointment, AppointmentStatus
 
@@ -19,10 +23,6 @@ DIRECTORY_PAGE_SIZE = 5_000
 ClientFilter = Callable[[InstrumentedAttribute[uuid.UUID]], ColumnElement[bool]]
 
 _IS_COMPLETED = Appointment.status == AppointmentStatus.COMPLETED
-_IS_SETTLED = exists().where(
-    Payment.appointment_id == Appointment.id,
-    Payment.status.in_((PaymentStatus.PAID, PaymentStatus.REFUNDED)),
-)
 
 
 def _build_upcoming_condition() -> ColumnElement[bool]:
@@ -54,7 +54,11 @@ def load_directory_entries(client_filter: ClientFilter) -> list[DirectoryEntry]:
     )
     amounts_due = (
         select(Appointment.client_id, func.sum(Appointment.price_pence).label("due_pence"))
-        .where(client_filter(Appointment.client_id), _IS_COMPLETED, ~_IS_SETTLED)
+        .where(
+            client_filter(Appointment.client_id),
+            IS_OUTSTANDING,
+            PAYMENT_STATE == PaymentState.UNPAID,
+        )
         .group_by(Appointment.client_id)
         .subquery()
     )
@@ -84,18 +88,30 @@ def load_directory_entries(client_filter: ClientFilter) -> list[DirectoryEntry]:
         .order_by(Client.id)
         .limit(DIRECTORY_PAGE_SIZE)
     )
-    return [
-        DirectoryEntry(
-            id=row.id,
-            name=Client.name.decrypt(row.id, row.name_enc),
-            email=Client.email.decrypt(row.id, row.email_enc),
-            phone=Client.phone.decrypt(row.id, row.phone_enc),
-            created_at=row.created_at,
-            archived_at=row.archived_at,
-            last_visit_at=row.last_visit_at,
-            next_visit_at=row.next_visit_at,
-            alert_count=row.alert_count or 0,
-            due_pence=row.due_pence or 0,
-        )
-        for row in rows
-    ]
+    return list(starmap(_build_entry, rows))
+
+
+def _build_entry(
+    client_id: uuid.UUID,
+    name_enc: bytes,
+    email_enc: bytes | None,
+    phone_enc: bytes | None,
+    created_at: datetime,
+    archived_at: datetime | None,
+    last_visit_at: datetime | None,
+    next_visit_at: datetime | None,
+    due_pence: int | None,
+    alert_count: int | None,
+) -> DirectoryEntry:
+    return DirectoryEntry(
+        id=client_id,
+        name=Client.name.decrypt(client_id, name_enc),
+        email=Client.email.decrypt(client_id, email_enc),
+        phone=Client.phone.decrypt(client_id, phone_enc),
+        created_at=created_at,
+        archived_at=archived_at,
+        last_visit_at=last_visit_at,
+        next_visit_at=next_visit_at,
+        alert_count=alert_count or 0,
+        due_pence=due_pence or 0,
+    )
