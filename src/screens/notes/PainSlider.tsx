@@ -8,7 +8,7 @@ import type {Theme} from '../../theme';
 const MAX_SCORE = 10;
 const SCORES = Array.from({length: MAX_SCORE + 1}, (_, score) => score);
 const DRAG_THRESHOLD = 8;
-const THUMB_SIZE = 34;
+const THUMB_SIZE = 32;
 const TRACK_HEIGHT = 26;
 const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 

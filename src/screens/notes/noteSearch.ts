@@ -72,7 +72,10 @@ export function listExcerptWords(
   {passages}: NoteEntry,
   terms: string[],
 ): string[] {
-  const words = passages.join(' · ').split(' ');
+  const words = passages
+    .map(text => text.replace(/\.$/, ''))
+    .join('. ')
+    .split(' ');
   const matchIndex = words.findIndex(word => isMatchingWord(word, terms));
   const startIndex = Math.max(matchIndex - EXCERPT_LEAD_WORD_COUNT, 0);
   const excerpt = words.slice(startIndex, startIndex + EXCERPT_WORD_COUNT);
