@@ -36,13 +36,17 @@ test('a swipe, an empty slot and a new client make a booking', async ({
   ).toBeVisible();
 });
 
-test('acceptance check 5: the app asks to override the daily limit', async ({
+test('acceptance check 5: a full day is hidden from clients, and the app asks to override', async ({
   page,
   practice,
 }) => {
   await practice.patch('/limits', {maxAppointmentsPerDay: 2});
   const {clientId} = await practice.createAppointment({time: '10:00'});
   await practice.createAppointment({time: '12:00', clientId});
+  const slots = await page.request.get(`${practice.bookingUrl}/slots`, {
+    params: {serviceId: practice.service.id, locationId: practice.clinic.id},
+  });
+  expect((await slots.json()).days[0].date).toBe('2027-01-13');
   await signIn(page, practice);
   await openTab(page, 'Calendar');
 
@@ -60,6 +64,23 @@ test('acceptance check 5: the app asks to override the daily limit', async ({
   ).toBeVisible();
   const {items} = await practice.get('/appointments');
   expect(items[0].limitOverride).toBe(true);
+});
+
+test('an appointment is moved over its own time', async ({page, practice}) => {
+  await practice.createAppointment({time: '11:30'});
+  await signIn(page, practice);
+  await openTab(page, 'Calendar');
+
+  await pressButton(page, /^Tom Whitfield, Tue 12 Jan, 11:30/);
+  await pressButton(page, /Move or edit/);
+  await page.getByRole('radio', {name: '11:45'}).click();
+  await pressButton(page, 'Save changes');
+  await expect(getVisibleText(page, 'Appointment saved')).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await expect(
+    page.getByRole('button', {name: /^Tom Whitfield, Tue 12 Jan, 11:45–12:45/}),
+  ).toBeVisible();
 });
 
 test('time off is refused over an appointment, then saved and removed', async ({

@@ -1,17 +1,15 @@
+import {StyleSheet} from 'react-native';
 import {isApiError} from '../api/errors';
 import type {Conflict} from '../api/generated';
 import {Banner} from './Banner';
+import {Stack} from './Stack';
+import {Text} from './Text';
 
 /** The scheduling conflicts that a 409 lists; none for any other error. */
 export function getConflicts(error: unknown): Conflict[] {
   return (
     (isApiError<{conflicts?: Conflict[]}>(error) && error.body?.conflicts) || []
   );
-}
-
-export function formatConflicts(conflicts: Conflict[]): string {
-  const prefix = conflicts.length > 1 ? '• ' : '';
-  return conflicts.map(({message}) => prefix + message).join('\n');
 }
 
 /** It renders nothing without conflicts. */
@@ -29,6 +27,16 @@ export function ConflictBanner({
     ? 'warning'
     : 'error';
   return (
-    <Banner tone={tone} title={title} message={formatConflicts(conflicts)} />
+    <Banner tone={tone} title={title}>
+      <Stack gap="sm" style={styles.list}>
+        {conflicts.map(({message}, index) => (
+          <Text key={index} variant="label" color={tone}>
+            {message}
+          </Text>
+        ))}
+      </Stack>
+    </Banner>
   );
 }
+
+const styles = StyleSheet.create({list: {paddingTop: 4}});

@@ -1,7 +1,6 @@
 """Builds AppointmentResponse objects, with their derived states, in one SQL statement."""
 
 import uuid
-from datetime import timedelta
 from typing import Any
 
 from sqlalchemy import ColumnElement, Row, UnaryExpression, bindparam, case, exists, func, select
@@ -16,12 +15,10 @@ from handspan.clients.models import Alert, Client
 from handspan.core.clock import get_now
 from handspan.core.database import db
 from handspan.core.errors import NotFoundError
-from handspan.intake.models import IntakeForm, IntakeStatus
+from handspan.intake.models import FORM_VALIDITY, IntakeForm, IntakeStatus
 from handspan.payments.models import Payment, PaymentStatus
 from handspan.scheduling.models import Appointment, AppointmentStatus, BusyBlock
 from handspan.soap_notes.models import SoapNote
-
-_INTAKE_VALIDITY = timedelta(days=365)
 
 NOTE_STATE = func.coalesce(
     select(case((SoapNote.signed_at.is_(None), NoteState.DRAFT), else_=NoteState.SIGNED))
@@ -110,7 +107,7 @@ def list_appointment_responses(
     now = get_now()
     rows = db.session.execute(
         _QUERY.where(*conditions).order_by(*order).limit(limit),
-        {"now": now, "intake_cutoff": now - _INTAKE_VALIDITY},
+        {"now": now, "intake_cutoff": now - FORM_VALIDITY},
     )
     return [_build_response(row) for row in rows]
 

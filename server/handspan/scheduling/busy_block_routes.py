@@ -86,5 +86,5 @@ def _validate_interval(block: BusyBlock) -> None:
     ]
     if violations:
         raise build_conflict_error(
-            "appointment_overlap", "Move or cancel the appointments in this time first.", violations
+            "appointment_overlap", "Move or cancel what’s booked first.", violations
         )

@@ -50,7 +50,13 @@ function AppointmentCreator(prefills: NonNullable<Routes['AppointmentForm']>) {
   const {services, locations} = usePractice();
   const today = getLocalDate(useNow());
   const serviceId = chooseActiveId(services, prefills.serviceId);
-  const locationId = chooseActiveId(locations, prefills.locationId);
+  const clinic = locations.find(
+    ({type, active}) => type === 'clinic' && active,
+  );
+  const locationId = chooseActiveId(
+    locations,
+    prefills.locationId ?? clinic?.id,
+  );
   if (serviceId && locationId) {
     const {clientId = '', date = today, time = ''} = prefills;
     return (

@@ -8,7 +8,7 @@ import {
   type NewAppointment,
 } from '../../api/generated';
 import {useConfirm} from '../../components/ConfirmDialog';
-import {formatConflicts, getConflicts} from '../../components/ConflictBanner';
+import {getConflicts} from '../../components/ConflictBanner';
 import {useAppDispatch} from '../../store/hooks';
 import {syncPractice} from '../../store/sync/syncPractice';
 import {
@@ -60,7 +60,9 @@ export function useSaveAppointment(
       }
       const isConfirmed = await confirm({
         title: t('appointmentForm.conflicts.overrideTitle'),
-        message: formatConflicts(getConflicts(error)),
+        message: getConflicts(error)
+          .map(({message}) => message)
+          .join('\n\n'),
         confirmLabel: t('appointmentForm.conflicts.overrideConfirm'),
         cancelLabel: t('appointmentForm.conflicts.overrideCancel'),
       });

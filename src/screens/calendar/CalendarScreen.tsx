@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useMemo, useRef, useState} from 'react';
 import {RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import type {BusyBlockResponse} from '../../api/generated';
@@ -35,6 +35,9 @@ import {TimeGrid} from './TimeGrid';
 import {useWeekSchedule} from './useWeekSchedule';
 import {WeekStrip} from './WeekStrip';
 
+/** How much of the day stays in view above the current time when the calendar opens. */
+const NOW_SCROLL_MARGIN = 200;
+
 export function CalendarScreen({navigation}: ScreenProps<'Calendar'>) {
   const {t} = useTranslation();
   const {colors} = useTheme();
@@ -51,6 +54,9 @@ export function CalendarScreen({navigation}: ScreenProps<'Calendar'>) {
   const [openSheet, setOpenSheet] = useState<'month' | 'add' | 'event'>();
   const [externalBlock, setExternalBlock] = useState<BusyBlockResponse>();
 
+  const scrollRef = useRef<ScrollView>(null);
+  const hasScrolledToNow = useRef(false);
+
   const date = chosenDate ?? today;
   const weekDates = useMemo(() => listWeekDates(date), [date]);
   const visibleDates = view === 'day' ? [date] : weekDates;
@@ -63,6 +69,16 @@ export function CalendarScreen({navigation}: ScreenProps<'Calendar'>) {
   const closeSheet = () => setOpenSheet(undefined);
   const selectDate = (newDate: string) =>
     setChosenDate(newDate === today ? null : newDate);
+
+  function scrollToNowOnce(top: number) {
+    if (!hasScrolledToNow.current) {
+      hasScrolledToNow.current = true;
+      scrollRef.current?.scrollTo({
+        y: Math.max(top - NOW_SCROLL_MARGIN, 0),
+        animated: false,
+      });
+    }
+  }
 
   function openItem(item: CalendarItem) {
     if (isAppointment(item)) {
@@ -125,6 +141,7 @@ export function CalendarScreen({navigation}: ScreenProps<'Calendar'>) {
         </View>
       )}
       <ScrollView
+        ref={scrollRef}
         style={styles.scrollView}
         contentContainerStyle={styles.content}
         refreshControl={
@@ -148,6 +165,7 @@ export function CalendarScreen({navigation}: ScreenProps<'Calendar'>) {
                 navigation.navigate('AppointmentForm', {date: slotDate, time})
               }
               onItemPress={openItem}
+              onNowLayout={scrollToNowOnce}
             />
           )}
         </QueryState>

@@ -89,7 +89,7 @@ export function EntryCard({entry, frame, isCompact, onPress}: EntryCardProps) {
               style={styles.compactTitle}>
               {isAppointment(item) ? getFirstName(title) : title}
             </Text>
-            {icon && hasTwoLines && (
+            {icon && (hasTwoLines || tone === 'error') && (
               <Icon name={icon} size={14} color={foreground} />
             )}
           </>

@@ -25,6 +25,8 @@ interface TimeGridProps {
   onSwipe(direction: number): void;
   onSlotPress(date: string, time: string): void;
   onItemPress(item: CalendarItem): void;
+  /** Receives the distance of the current time from the top of the grid. */
+  onNowLayout(top: number): void;
 }
 
 /** The hours down the side, with a column for each of `days`. */
@@ -35,6 +37,7 @@ export function TimeGrid({
   onSwipe,
   onSlotPress,
   onItemPress,
+  onNowLayout,
 }: TimeGridProps) {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
@@ -89,6 +92,7 @@ export function TimeGrid({
         <View
           accessible
           role="img"
+          onLayout={event => onNowLayout(event.nativeEvent.layout.y)}
           aria-label={t('calendar.currentTime', {time: formatTime(now)})}
           style={[styles.nowLine, {top: getFrame(minute, minute).top}]}
         />
