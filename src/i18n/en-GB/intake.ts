@@ -125,7 +125,7 @@ export const intake = {
     kind: 'Type of answer',
     options: 'Choices',
     option: 'Choice {{number}}',
-    optionRequired: 'Type this choice, or remove it.',
+    optionRequired: 'Fill in this choice.',
     optionRepeated: 'Each choice must be different.',
     addOption: 'Add a choice',
     removeOption: 'Remove choice {{number}}',
