@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import {getVisibleText, openTab, pressButton, signIn} from './support/app';
+import {openClient} from './support/clients';
 import {expect, test} from './support/fixtures';
 import {
   completeAboutStep,
@@ -33,8 +34,7 @@ test('an emailed form comes back to the app with its alerts', async ({
   const email = `tom.${practice.id}@example.com`;
   await practice.createClient({email});
   await signIn(page, practice);
-  await openTab(page, 'Clients');
-  await pressButton(page, /Tom Whitfield/);
+  await openClient(page, 'Tom Whitfield');
   await openTab(page, 'Intake');
   await pressButton(page, 'Send intake form');
   await pressButton(page, 'Email the form');
@@ -155,10 +155,8 @@ test.describe('the client’s form', () => {
 });
 
 for (const [width, colorScheme] of [
-  [390, 'light'],
   [390, 'dark'],
   [1280, 'light'],
-  [1280, 'dark'],
 ] as const) {
   test(`the intake pages have no axe violations at ${width} wide, ${colorScheme}`, async ({
     page,

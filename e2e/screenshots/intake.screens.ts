@@ -6,6 +6,7 @@ import {
   pressButton,
   signIn,
 } from '../support/app';
+import {openClient} from '../support/clients';
 import {SERVER_URL} from '../support/environment';
 import {test} from '../support/fixtures';
 import {
@@ -19,9 +20,7 @@ const LONG_NAME =
   'Alexandrina Featherstonehaugh-Cholmondeley of Upper Slaughter';
 
 async function openIntakeTab(page: Page, clientName: string) {
-  await openTab(page, 'Clients');
-  await page.getByPlaceholder(/^Search/).fill(clientName);
-  await pressButton(page, new RegExp(clientName));
+  await openClient(page, clientName);
   await openTab(page, 'Intake');
 }
 
