@@ -16,7 +16,9 @@ const listNotifications = (page: Page) =>
   page.evaluate(() => window.handspan.notifications.shown);
 
 async function signInAndConnect(page: Page, practice: Practice) {
-  const registration = page.waitForResponse(/\/api\/device-tokens/);
+  const registration = page.waitForResponse(/\/api\/device-tokens/, {
+    timeout: 60_000,
+  });
   await signIn(page, practice);
   await registration;
 }

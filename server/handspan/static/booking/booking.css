@@ -46,6 +46,9 @@
 .button {
   text-align: center;
 }
+.action-bar .button {
+  padding-inline: 8px;
+}
 .button-row {
   display: flex;
   flex-wrap: wrap;
