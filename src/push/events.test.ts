@@ -24,7 +24,7 @@ test('a booking shows a notification that links to its appointment', async () =>
     {
       id: 'event-1',
       title: 'New booking',
-      body: 'Tom Whitfield · Sports massage · Tue 12 Jan, 10:00',
+      body: 'Tom Whitfield · Tue 12 Jan, 10:00 · Sports massage',
       url: 'handspan://clients/c1/appointments/a1',
     },
   ]);
@@ -50,7 +50,7 @@ test('with the lock on, a notification omits the client’s name', async () => {
   await announceEvent(phone, phone.addEvent());
 
   expect(phone.notifications.shown[0]?.body).toBe(
-    'Sports massage · Tue 12 Jan, 10:00',
+    'Tue 12 Jan, 10:00 · Sports massage',
   );
 });
 

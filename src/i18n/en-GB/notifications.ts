@@ -11,8 +11,8 @@ export const notifications = {
     booking_cancelled: 'Booking cancelled',
     intake_completed: 'Intake form completed',
   },
-  appointment: '{{serviceName}} · {{time}}',
-  moved: 'Now {{time}} (was {{previousTime}})',
+  appointment: '{{time}} · {{serviceName}}',
+  moved: 'Now {{time}}\nWas {{previousTime}}',
   readyToReview: 'Ready for you to review',
   summary: {
     title: '{{count}} updates from your clients',
@@ -46,7 +46,7 @@ export const notifications = {
       'While Handspan is closed, your phone decides when it can check for news, so a notification can be late. The email doesn’t wait.',
     lockNote: 'Your app lock is on, so notifications leave out client names.',
     reminders: 'Appointment reminders',
-    remindersDetail: 'Emailed 24 hours before each visit',
+    remindersDetail: 'Emailed 24 hours before',
     clientsNote:
       'Clients with an email address always get a confirmation, and a message if their appointment is moved or cancelled.',
   },

@@ -70,7 +70,7 @@ describe('the list', () => {
     await openList();
 
     expect(
-      screen.getByText('Now Tue 12 Jan, 10:00 (was Thu 14 Jan, 15:30)'),
+      screen.getByText('Now Tue 12 Jan, 10:00 Was Thu 14 Jan, 15:30'),
     ).toBeVisible();
   });
 
