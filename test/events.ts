@@ -28,11 +28,12 @@ export function createPhoneWithEvents(pageSize = 50) {
       unreadCount: events.filter(event => !event.readAt).length,
     };
   });
-  phone.server.addRoute<ReadPosition>('POST /events/read', ({body}) =>
+  phone.server.addRoute<ReadPosition>('POST /events/read', ({body}) => {
     events
       .filter(event => event.sequenceNumber <= body.throughSequenceNumber)
-      .forEach(event => (event.readAt ??= NOW)),
-  );
+      .forEach(event => (event.readAt ??= NOW));
+    return null;
+  });
   phone.server.addRoute('POST /device-tokens', () => null);
 
   function addEvent(fields: Partial<EventResponse> = {}): EventResponse {
