@@ -1,7 +1,5 @@
-import uuid
 from datetime import timedelta
 
-from handspan.media.deletion import schedule_client_file_deletion
 from handspan.media.tasks import delete_pending_files
 from tests.support.media import list_stored_objects, raise_store_outage, upload_file
 from tests.support.times import DEFAULT_NOW
@@ -33,10 +31,8 @@ def test_task_removes_only_the_deleted_file(app, practice, adapters):
     assert practice.api.get(kept_path).status_code == 200
 
 
-def test_task_removes_the_objects_of_a_scheduled_client(app, practice, adapters):
-    client_id = upload_file(practice).json["clientId"]
-    with practice.open():
-        schedule_client_file_deletion(uuid.UUID(client_id))
+def test_deleting_a_client_removes_their_objects(app, practice, adapters):
+    practice.api.delete(f"/clients/{upload_file(practice).json['clientId']}")
 
     run_deletion_task(app)
 
