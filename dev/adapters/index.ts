@@ -39,6 +39,7 @@ export const previewControls = {
   ...lockStandIns,
   push,
   sharing,
+  storage,
   widget,
 };
 

@@ -15,6 +15,7 @@ import {useAppSelector} from '../store/hooks';
 import {selectIsOffline} from '../store/selectors';
 import {useAutomaticSync} from '../store/sync/useAutomaticSync';
 import {useWidgetUpdates} from '../widget/useWidgetUpdates';
+import {ErrorBoundary} from './ErrorBoundary';
 import {RootNavigator} from './RootNavigator';
 import type {Routes} from './routes';
 import {useDeepLinks} from './useDeepLinks';
@@ -26,7 +27,9 @@ export function SignedInApp() {
       <BackgroundWork />
       <LockGate>
         <ConfirmProvider>
-          <Navigation />
+          <ErrorBoundary>
+            <Navigation />
+          </ErrorBoundary>
           <ToastHost />
         </ConfirmProvider>
       </LockGate>

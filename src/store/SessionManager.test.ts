@@ -251,3 +251,17 @@ test('an action whose response was lost is resent with the same Idempotency-Key'
     first.headers['Idempotency-Key'],
   );
 });
+
+test('an action that the server keeps failing does not hold up drafts', async () => {
+  const phone = createPhone();
+  const manager = await signInWithUnsentDraft(phone);
+  await dispatch(manager, recordSessionAction('start', appointment));
+  phone.server.addRoute('POST /appointments/:id/start', () => {
+    throw new ServerError(500, {code: 'internal_server_error', message: ''});
+  });
+  phone.server.isReachable = true;
+
+  await dispatch(manager, syncPractice());
+
+  expect(phone.server.data.soapNotes).toHaveLength(1);
+});

@@ -15,6 +15,10 @@ export const signIn = {
       'Your records are safe. Sign in again once your subscription is active.',
     signOut: 'Sign out',
   },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your records and notes are safe.',
+  },
   storageError: {
     title: 'Handspan can’t read this phone’s storage',
     message:

@@ -1,13 +1,15 @@
+import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {BrandedScreen} from '../../components/BrandedScreen';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
+import type {IconName} from '../../components/Icon';
 import {Logo} from '../../components/Logo';
 import {useSessionManager} from '../../context/SessionContext';
 import {useStyles} from '../../context/ThemeContext';
-import type {Theme} from '../../theme';
+import type {Theme, Tone} from '../../theme';
 
 export function LaunchScreen() {
   const styles = useStyles(createStyles);
@@ -22,20 +24,15 @@ export function InactiveScreen() {
   const {t} = useTranslation();
   const sessionManager = useSessionManager();
   return (
-    <BrandedScreen>
-      <Card>
-        <EmptyState
-          icon="pause-circle-outline"
-          tone="warning"
-          title={t('signIn.inactive.title')}
-          message={t('signIn.inactive.message')}
-        />
-        <Button
-          label={t('signIn.inactive.signOut')}
-          onPress={() => sessionManager.endSession('signed_out')}
-        />
-      </Card>
-    </BrandedScreen>
+    <StatusScreen
+      icon="pause-circle-outline"
+      tone="warning"
+      messageKey="inactive">
+      <Button
+        label={t('signIn.inactive.signOut')}
+        onPress={() => sessionManager.endSession('signed_out')}
+      />
+    </StatusScreen>
   );
 }
 
@@ -43,18 +40,45 @@ export function StorageErrorScreen() {
   const {t} = useTranslation();
   const sessionManager = useSessionManager();
   return (
+    <StatusScreen
+      icon="database-alert-outline"
+      tone="error"
+      messageKey="storageError">
+      <Button
+        label={t('common.tryAgain')}
+        onPress={sessionManager.restoreSession}
+      />
+    </StatusScreen>
+  );
+}
+
+export function CrashScreen({onRetry}: {onRetry(): void}) {
+  const {t} = useTranslation();
+  return (
+    <StatusScreen icon="alert-circle-outline" tone="error" messageKey="crash">
+      <Button label={t('common.tryAgain')} onPress={onRetry} />
+    </StatusScreen>
+  );
+}
+
+interface StatusScreenProps extends PropsWithChildren {
+  icon: IconName;
+  tone: Tone;
+  messageKey: 'inactive' | 'storageError' | 'crash';
+}
+
+function StatusScreen({icon, tone, messageKey, children}: StatusScreenProps) {
+  const {t} = useTranslation();
+  return (
     <BrandedScreen>
       <Card>
         <EmptyState
-          icon="database-alert-outline"
-          tone="error"
-          title={t('signIn.storageError.title')}
-          message={t('signIn.storageError.message')}
+          icon={icon}
+          tone={tone}
+          title={t(`signIn.${messageKey}.title`)}
+          message={t(`signIn.${messageKey}.message`)}
         />
-        <Button
-          label={t('common.tryAgain')}
-          onPress={sessionManager.restoreSession}
-        />
+        {children}
       </Card>
     </BrandedScreen>
   );

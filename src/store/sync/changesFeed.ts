@@ -6,6 +6,7 @@ import type {
 } from '../../api/generated';
 import {directoryReceived} from '../slices/directory';
 import {draftsRemoved, isDraftUnsent, listDrafts} from '../slices/drafts';
+import {refusalDismissed} from '../slices/queue';
 import {statusChanged} from '../slices/status';
 import type {AppThunk} from '../types';
 import {getRecordKey} from './clientRecords';
@@ -150,7 +151,7 @@ function storeChanges(
         values[getRecordKey(clientId)] = record;
       } else if (!entry) {
         await cache.removeItem(getRecordKey(clientId));
-        dispatch(removeDraftsOfDeletedClient(clientId));
+        dispatch(removeWorkOfDeletedClient(clientId));
       }
     }
     await cache.setJson(values);
@@ -158,8 +159,8 @@ function storeChanges(
   };
 }
 
-/** A merge also deletes a client but keeps their visits, so only a refused draft is removed. */
-function removeDraftsOfDeletedClient(clientId: string): AppThunk {
+/** A merge also deletes a client but keeps their visits, so an unsent draft stays until it is refused. */
+function removeWorkOfDeletedClient(clientId: string): AppThunk {
   return (dispatch, getState) => {
     const drafts = listDrafts(getState().drafts).filter(
       draft =>
@@ -167,5 +168,8 @@ function removeDraftsOfDeletedClient(clientId: string): AppThunk {
         (draft.refusalMessage !== null || !isDraftUnsent(draft)),
     );
     dispatch(draftsRemoved(drafts.map(draft => draft.appointmentId)));
+    getState()
+      .queue.refused.filter(action => action.clientId === clientId)
+      .forEach(action => dispatch(refusalDismissed(action.id)));
   };
 }

@@ -1,4 +1,4 @@
-import {isApiError} from '../../api/errors';
+import {isApiError, isUnreachableError, type ApiError} from '../../api/errors';
 import {
   addTagTypes,
   api,
@@ -52,23 +52,29 @@ export function checkSubscription(): AppThunk<Promise<void>> {
 }
 
 const runSync: AppThunk<Promise<void>> = async dispatch => {
-  try {
-    await dispatch(sendQueuedActions());
-    await dispatch(sendDrafts());
-    dispatch(api.util.invalidateTags([...addTagTypes]));
-    await Promise.all([
-      dispatch(pullWorkingSet),
-      dispatch(refreshOpenRecords()),
-    ]);
-    dispatch(statusChanged({syncError: null}));
-    // A first download can take minutes, so it must not hold up the next sync.
-    dispatch(pullChanges());
-  } catch (error) {
-    if (!isApiError(error)) {
-      throw error;
+  let syncError: ApiError | null = null;
+  // A step that the server keeps failing must not hold up the steps after it.
+  for (const runStep of [sendQueuedActions(), sendDrafts(), pullLatestData]) {
+    try {
+      await dispatch(runStep);
+    } catch (error) {
+      if (!isApiError(error)) {
+        throw error;
+      }
+      syncError = error;
+      if (isUnreachableError(error)) {
+        break;
+      }
     }
-    dispatch(statusChanged({syncError: error}));
   }
+  dispatch(statusChanged({syncError}));
+};
+
+const pullLatestData: AppThunk<Promise<void>> = async dispatch => {
+  await Promise.all([dispatch(pullWorkingSet), dispatch(refreshOpenRecords())]);
+  dispatch(api.util.invalidateTags([...addTagTypes]));
+  // A first download can take minutes, so it must not hold up the next sync.
+  dispatch(pullChanges());
 };
 
 const pullWorkingSet: AppThunk<Promise<void>> = async (
