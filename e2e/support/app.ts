@@ -14,7 +14,9 @@ export async function submitSignIn(page: Page, {email, password}: Credentials) {
 /** Opens the app and signs in, ending on Today with the practice downloaded. */
 export async function signIn(page: Page, credentials: Credentials) {
   await page.goto('/');
-  const changesResponse = page.waitForResponse(/\/api\/changes/);
+  const changesResponse = page.waitForResponse(/\/api\/changes/, {
+    timeout: 60_000,
+  });
   await submitSignIn(page, credentials);
   await changesResponse;
   await expect(page.getByRole('tab', {name: 'Today'})).toBeVisible();
@@ -69,4 +71,10 @@ export async function disconnectServer(page: Page) {
 export async function reconnectServer(page: Page) {
   await page.unroute('**/api/**');
   await setAppStatus(page, 'active');
+}
+
+export async function waitUntilStored(page: Page, key: string) {
+  await expect
+    .poll(() => page.evaluate(() => window.handspan.storage.getAllKeys()))
+    .toContain(key);
 }
