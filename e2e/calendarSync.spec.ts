@@ -1,0 +1,77 @@
+import {getVisibleText, openTab, pressButton, signIn} from './support/app';
+import {openClinicTimes} from './support/booking';
+import {SERVER_URL} from './support/environment';
+import {expect, test} from './support/fixtures';
+import {TODAY} from './support/practice';
+import {
+  connectWorkCalendar,
+  DEV_CALENDAR_URL,
+  fillField,
+  openSetting,
+  revokeCalendar,
+  submitCalendarAccount,
+} from './support/settings';
+
+test('acceptance check 9: calendar sync', async ({
+  page,
+  context,
+  request,
+  practice,
+}) => {
+  const bookingPage = await context.newPage();
+  const findSlot = (time: string) =>
+    bookingPage.getByRole('button', {name: time, exact: true});
+  await openClinicTimes(bookingPage, practice);
+  await pressButton(bookingPage, 'Tuesday 12 January');
+  await expect(findSlot('14:00')).toBeVisible();
+  await signIn(page, practice);
+  await openSetting(page, 'Calendar sync');
+  await pressButton(page, 'Another CalDAV calendar');
+  await submitCalendarAccount(page, practice.email, 'app-password');
+  await connectWorkCalendar(page);
+
+  await request.post(`${SERVER_URL}/dev/calendar/events`, {
+    data: {
+      username: practice.email,
+      start: `${TODAY}T14:00:00Z`,
+      end: `${TODAY}T15:00:00Z`,
+    },
+  });
+  await pressButton(page, 'Sync now');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Calendar');
+
+  await expect(
+    page.getByRole('button', {
+      name: /^Busy, .*14:00–15:00, From your calendar/,
+    }),
+  ).toBeVisible();
+  await openClinicTimes(bookingPage, practice);
+  await pressButton(bookingPage, 'Tuesday 12 January');
+  await expect(findSlot('15:00')).toBeVisible();
+  await expect(findSlot('14:00')).toBeHidden();
+});
+
+test('a revoked calendar is reconnected from Today', async ({
+  page,
+  request,
+  practice,
+}) => {
+  await practice.post('/calendar/connect', {
+    url: DEV_CALENDAR_URL,
+    username: practice.email,
+    password: 'old-password',
+    calendarUrl: `${DEV_CALENDAR_URL}/work/`,
+  });
+  await revokeCalendar(request, practice.email);
+  await practice.post('/calendar/sync');
+  await signIn(page, practice);
+
+  await pressButton(page, /^Calendar disconnected — reconnect/);
+  await fillField(page, 'App password', 'new-password');
+  await pressButton(page, 'Continue');
+  await connectWorkCalendar(page);
+
+  await expect(getVisibleText(page, 'No appointments today')).toBeVisible();
+  await expect(getVisibleText(page, 'Calendar disconnected')).toBeHidden();
+});

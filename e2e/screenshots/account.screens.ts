@@ -1,0 +1,30 @@
+import {getVisibleText, pressButton, signIn} from '../support/app';
+import {test} from '../support/fixtures';
+import {captureScreen} from '../support/screenshots';
+import {openSetting} from '../support/settings';
+
+test('account', async ({page, practice}) => {
+  await signIn(page, practice);
+  await openSetting(page, 'Account');
+  await captureScreen(page, 'account');
+  await pressButton(page, 'Change password');
+  await captureScreen(page, 'account-password');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, /^Delete account/);
+  await captureScreen(page, 'account-delete');
+  await pressButton(page, 'Export your practice');
+  await pressButton(page, 'Prepare export');
+  await getVisibleText(page, 'Your export is ready').waitFor({timeout: 60_000});
+  await captureScreen(page, 'account-export');
+});
+
+test('forgotten password', async ({page}) => {
+  await page.goto('/');
+  await page.getByLabel('Email').fill('maya@example.com');
+  await pressButton(page, 'Forgot password?');
+  await captureScreen(page, 'account-reset');
+  await pressButton(page, 'Email me a link');
+  await getVisibleText(page, 'Check your email').waitFor();
+  await captureScreen(page, 'account-reset-sent');
+});
