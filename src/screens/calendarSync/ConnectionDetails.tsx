@@ -80,7 +80,9 @@ export function ConnectionDetails({status, kind}: ConnectionDetailsProps) {
           message={status.warnings.join('\n')}
         />
       )}
-      <Footnote>{t(`calendarSync.status.notes.${kind}`)}</Footnote>
+      {state !== 'revoked' && (
+        <Footnote>{t(`calendarSync.status.notes.${kind}`)}</Footnote>
+      )}
       <DisconnectCard kind={kind} />
     </>
   );

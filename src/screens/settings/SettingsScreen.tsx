@@ -141,7 +141,9 @@ function ProfileCard({onPress}: {onPress(): void}) {
         <Row gap="lg">
           <Avatar name={displayName} size={60} />
           <Stack fill gap="none">
-            <Text variant="title">{displayName}</Text>
+            <Text variant="title" numberOfLines={2}>
+              {displayName}
+            </Text>
             <Text variant="label" color="textSecondary">
               {practiceName}
             </Text>

@@ -147,5 +147,5 @@ const createStyles = ({spacing, sizes}: Theme) =>
     times: {flex: 1},
     error: {paddingBottom: spacing.sm},
     removeButton: {marginRight: -spacing.md},
-    actions: {justifyContent: 'space-between', marginHorizontal: -spacing.sm},
+    actions: {justifyContent: 'space-between'},
   });
