@@ -87,11 +87,13 @@ export const payments = {
     refundHint: 'Returns the full amount',
     refundTitle: 'Refund {{amount}}?',
     refundMessage: 'It goes back to {{name}}’s card. This can’t be undone.',
+    refundConfirm: 'Refund {{amount}}',
     markRefunded: 'Mark as refunded',
     markRefundedHint: 'You gave the money back',
     markRefundedTitle: 'Mark {{amount}} as refunded?',
     markRefundedMessage:
       'This only updates your records, so return the money to {{name}} yourself. It can’t be undone.',
+    markRefundedConfirm: 'Record refund',
     refunded: '{{amount}} refunded',
     mistake: 'Entered by mistake',
     mistakeHint: 'No money changed hands',

@@ -33,7 +33,7 @@ export function CorrectionsCard({
       message: t(`payments.detail.${refundKey}Message`, {
         name: getFirstName(clientName),
       }),
-      confirmLabel: t(`payments.detail.${refundKey}`),
+      confirmLabel: t(`payments.detail.${refundKey}Confirm`, {amount}),
       isDestructive: true,
     });
     if (isConfirmed) {

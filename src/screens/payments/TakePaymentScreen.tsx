@@ -134,10 +134,10 @@ function PaymentForm({
           onPress={() => showPaidScreen(earlierPayment.id)}
         />
       )}
-      {qrUrl ? (
+      {payment && qrUrl ? (
         <PaymentQrCard
           url={qrUrl}
-          amount={amount}
+          amount={formatExactMoney(payment.amountPence)}
           clientName={appointment.clientName}
         />
       ) : (
