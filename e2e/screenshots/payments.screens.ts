@@ -64,9 +64,8 @@ test('take payment offline, with a long name', async ({page, practice}) => {
 });
 
 test('payment history and takings', async ({page, sampleAccount}) => {
-  const {unpaid} = await sampleAccount.get('/takings');
   await signIn(page, sampleAccount);
-  await openClientPayments(page, unpaid.latestVisits[0].clientName);
+  await openClientPayments(page, 'Adaeze Okafor');
   await getVisibleText(page, 'Total paid').waitFor();
   await captureScreen(page, 'payment-client-tab');
 
@@ -81,6 +80,8 @@ test('payment history and takings', async ({page, sampleAccount}) => {
   await openTakings(page);
   await pressButton(page, 'Previous period');
   await getVisibleText(page, 'By method').waitFor();
+  await page.getByRole('img', {name: /^Mon 4 Jan/}).click();
+  await getVisibleText(page, /^\w+ \d+ Jan: £\d+$/).waitFor();
   await captureScreen(page, 'takings-week');
 
   await openTab(page, 'Month');

@@ -20,7 +20,6 @@ export async function openTakePayment(
 
 export async function openClientPayments(page: Page, name: string) {
   await openTab(page, 'Clients');
-  await page.getByPlaceholder(/^Search/).fill(name);
   await pressButton(page, new RegExp(name));
   await openTab(page, 'Payments');
 }

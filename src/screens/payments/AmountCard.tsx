@@ -95,7 +95,8 @@ export function AmountCard({
         role={fieldState.error ? 'alert' : undefined}
         variant="label"
         align="center"
-        color={fieldState.error ? 'error' : 'textSecondary'}>
+        color={fieldState.error ? 'error' : 'textSecondary'}
+        style={styles.caption}>
         {fieldState.error?.message ?? caption}
       </Text>
     </Card>
@@ -104,7 +105,12 @@ export function AmountCard({
 
 const createStyles = ({colors, spacing, typography}: Theme) =>
   StyleSheet.create({
-    card: {alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xl},
+    card: {
+      alignItems: 'center',
+      gap: spacing.xs,
+      paddingVertical: spacing.xl,
+      paddingHorizontal: 0,
+    },
     amount: {maxWidth: '100%'},
     inputFrame: {flexShrink: 1},
     sizingText: {opacity: 0, paddingRight: CARET_WIDTH},
@@ -119,5 +125,6 @@ const createStyles = ({colors, spacing, typography}: Theme) =>
       outlineWidth: 0,
       outlineStyle: 'solid',
     },
-    editButton: {marginRight: -spacing.lg},
+    editButton: {marginRight: -spacing.md},
+    caption: {paddingHorizontal: spacing.lg},
   });

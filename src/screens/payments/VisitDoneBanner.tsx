@@ -103,5 +103,5 @@ const createStyles = ({spacing}: Theme) =>
     },
     closeButton: {position: 'absolute', top: spacing.sm, left: -spacing.sm},
     text: {alignSelf: 'stretch'},
-    buttons: {justifyContent: 'center'},
+    buttons: {justifyContent: 'center', marginHorizontal: -spacing.md},
   });
