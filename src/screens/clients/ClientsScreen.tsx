@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {TabHeader} from '../../components/Header';
@@ -25,7 +25,7 @@ export function ClientsScreen({navigation}: ScreenProps<'Clients'>) {
   const todayDate = getLocalDate(useNow());
   const [filter, setFilter] = useState<ClientFilter>('all');
   const [typedText, setTypedText] = useState('');
-  const searchText = useDeferredValue(typedText.trim());
+  const searchText = typedText.trim();
 
   const clients = useMemo(
     () => selectClients(directory.data ?? [], filter, searchText, todayDate),
@@ -62,7 +62,7 @@ export function ClientsScreen({navigation}: ScreenProps<'Clients'>) {
         variant="label"
         color="onHeader"
         aria-label={t('clients.count', {count: clients.length})}>
-        {clients.length.toLocaleString('en-GB')}
+        {clients.length}
       </Text>
       <IconButton
         icon="tray-arrow-down"

@@ -1,4 +1,4 @@
-import {useCallback, useDeferredValue, useMemo, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ClientRecord} from '../../api/generated';
 import {BottomSheet} from '../../components/BottomSheet';
@@ -36,7 +36,7 @@ function DuplicatePicker({record}: {record: ClientRecord}) {
   const [typedText, setTypedText] = useState('');
   const [otherClientId, setOtherClientId] = useState<string>();
   const [isReviewOpen, setIsReviewOpen] = useState(false);
-  const searchText = useDeferredValue(typedText.trim());
+  const searchText = typedText.trim();
   const {client} = record;
 
   const sections = useMemo(() => {

@@ -1,19 +1,9 @@
-import {useLayoutEffect, useRef} from 'react';
 import {View, type ViewProps} from 'react-native';
 
 /**
- * Passes each layout event to the cell's current handler. An event can arrive after a search has
- * shortened the list, and FlashList's earlier handler then throws on its out-of-range index.
+ * A FlashList cell without its layout handler, which throws if an event arrives after a search has
+ * shortened the list. A row changes size only when the list renders, and the list measures it then.
  */
-export function ListCell({onLayout, ...props}: ViewProps) {
-  const currentHandler = useRef(onLayout);
-  useLayoutEffect(() => {
-    currentHandler.current = onLayout;
-    return () => {
-      currentHandler.current = undefined;
-    };
-  }, [onLayout]);
-  return (
-    <View {...props} onLayout={event => currentHandler.current?.(event)} />
-  );
+export function ListCell(props: ViewProps) {
+  return <View {...props} onLayout={undefined} />;
 }
