@@ -67,6 +67,8 @@ def create_app(config: Config, adapters: Adapters) -> APIFlask:
     app.config.update(
         build_database_settings(config),
         SECRET_KEY=config.secret_key.get_secret_value(),
+        # Tokens travel in a header, so they need no CSRF claim.
+        JWT_COOKIE_CSRF_PROTECT=False,
         RATELIMIT_ENABLED=config.ratelimit_enabled,
         RATELIMIT_STORAGE_URI=config.redis_url,
     )

@@ -1,5 +1,6 @@
 """Builds the application with the production adapters, from the environment's settings."""
 
+import gc
 import logging.config
 
 from apiflask import APIFlask
@@ -25,4 +26,8 @@ def create_production_app() -> APIFlask:
         card_processor=load_card_processor(config),
         calendar_provider=create_calendar_provider(),
     )
-    return create_app(config, adapters)
+    app = create_app(config, adapters)
+    # What start-up created lives for ever, so later collections need not traverse it.
+    gc.collect()
+    gc.freeze()
+    return app

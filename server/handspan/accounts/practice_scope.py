@@ -3,6 +3,7 @@
 import uuid
 from collections.abc import Iterator
 from contextlib import contextmanager
+from typing import TypeVarTuple
 
 from sqlalchemy import Select, select
 
@@ -15,8 +16,10 @@ from handspan.core.scope import Scope, get_scope, set_scope
 _THERAPIST_KEY = "therapist"
 _LOCKING_TRANSACTION_KEY = "locking_transaction"
 
+_ColumnsT = TypeVarTuple("_ColumnsT")
 
-def add_therapist_lock(query: Select[Therapist]) -> Select[Therapist]:
+
+def add_therapist_lock(query: Select[*_ColumnsT]) -> Select[*_ColumnsT]:
     """Lock the selected therapist's row FOR NO KEY UPDATE.
 
     Every write transaction takes this lock before any other. That serialises a practice's writes,

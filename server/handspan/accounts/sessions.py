@@ -3,21 +3,31 @@
 import uuid
 from datetime import timedelta
 
+import jwt
 from blinker import Signal
-from flask_jwt_extended import create_access_token, decode_token
-from flask_jwt_extended.exceptions import JWTExtendedException
-from jwt import PyJWTError
-from sqlalchemy import ColumnElement, delete, select
+from flask_jwt_extended import create_access_token
+from sqlalchemy import ColumnElement, bindparam, delete, select
 
 from handspan.accounts.models import AuthSession, SubscriptionStatus, Therapist
 from handspan.accounts.passwords import hash_password, verify_password
 from handspan.accounts.practice_scope import add_therapist_lock, enter_practice
 from handspan.core.clock import get_now
+from handspan.core.config import get_config
 from handspan.core.database import db, run_after_commit
 from handspan.core.errors import ApiError
 
 SESSION_LIFETIME = timedelta(days=30)
 _LAST_USE_RESOLUTION = timedelta(minutes=10)
+_LIVE_SESSION_QUERY = (
+    select(Therapist, AuthSession)
+    .join_from(Therapist, AuthSession)
+    .where(
+        AuthSession.id == bindparam("session_id"),
+        AuthSession.last_used_at > bindparam("cutoff"),
+        Therapist.deleted_at.is_(None),
+    )
+)
+_LOCKING_LIVE_SESSION_QUERY = add_therapist_lock(_LIVE_SESSION_QUERY)
 
 # Sent after the commit with `session_ids`, so that their sockets can be disconnected.
 sessions_revoked = Signal()
@@ -45,27 +55,21 @@ def create_session(email: str, password: str) -> str:
 
 
 def decode_session_id(token: str) -> uuid.UUID:
+    """Verify with PyJWT, because Flask-JWT-Extended's `decode_token` parses a token three times."""
     try:
-        return uuid.UUID(decode_token(token)["sub"])
-    except (PyJWTError, JWTExtendedException) as error:
+        claims = jwt.decode(token, get_config().secret_key.get_secret_value(), ["HS256"])
+        return uuid.UUID(claims["sub"])
+    except jwt.PyJWTError as error:
         raise SessionRefusedError from error
 
 
 def enter_session(session_id: uuid.UUID, *, lock: bool) -> Therapist:
     """Enter the practice of a live session, and extend that session's lifetime."""
     now = get_now()
-    query = (
-        select(Therapist)
-        .join(AuthSession)
-        .where(
-            AuthSession.id == session_id,
-            AuthSession.last_used_at > now - SESSION_LIFETIME,
-            Therapist.deleted_at.is_(None),
-        )
-    )
-    if lock:
-        query = add_therapist_lock(query)
-    row = db.session.execute(query.add_columns(AuthSession)).one_or_none()
+    row = db.session.execute(
+        _LOCKING_LIVE_SESSION_QUERY if lock else _LIVE_SESSION_QUERY,
+        {"session_id": session_id, "cutoff": now - SESSION_LIFETIME},
+    ).one_or_none()
     if row is None:
         raise SessionRefusedError
     therapist: Therapist = row.Therapist

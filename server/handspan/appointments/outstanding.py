@@ -10,16 +10,15 @@ from sqlalchemy.orm import Session
 
 from handspan.appointments.schemas import NoteState, PaymentState
 from handspan.appointments.summaries import NOTE_STATE, PAYMENT_STATE
-from handspan.core.database import db
+from handspan.core.database import db, inline_enum
 from handspan.payments.models import Payment
 from handspan.scheduling.models import Appointment, AppointmentStatus
 from handspan.soap_notes.models import SoapNote
 
 _STALE_APPOINTMENT_IDS_KEY = "stale_appointment_ids"
 
-# The status is inlined so that a prepared statement can still use the partial index.
 IS_OUTSTANDING = and_(
-    Appointment.status == literal(AppointmentStatus.COMPLETED.value, literal_execute=True),
+    Appointment.status == inline_enum(AppointmentStatus.COMPLETED),
     not_(Appointment.is_settled),
 )
 

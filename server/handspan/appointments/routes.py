@@ -22,17 +22,24 @@ from handspan.appointments.summaries import (
     NEWEST_FIRST,
     get_appointment_response,
     list_appointment_responses,
+    select_appointment_responses,
 )
 from handspan.appointments.today import build_today
 from handspan.clients.models import Client
 from handspan.core.scope import get_or_404
 from handspan.scheduling.conflicts import CONFLICT_RESPONSES
 from handspan.scheduling.inputs import DateRangeQuery
-from handspan.scheduling.intervals import build_appointment_overlap, list_busy_blocks
+from handspan.scheduling.intervals import (
+    APPOINTMENT_OVERLAPS_RANGE,
+    build_range_parameters,
+    list_busy_blocks,
+)
 from handspan.scheduling.models import Appointment, Location, Service
 
 blueprint = AuthenticatedBlueprint("appointments", __name__)
 BLUEPRINTS = [blueprint, transition_routes.blueprint]
+
+_SCHEDULE_QUERY = select_appointment_responses(APPOINTMENT_OVERLAPS_RANGE)
 
 
 @blueprint.get("/today")
@@ -48,7 +55,9 @@ def get_schedule(query_data: DateRangeQuery) -> dict[str, object]:
     """Get the appointments, of any status, and the busy blocks that overlap a range of dates."""
     start, end = query_data.get_interval()
     return {
-        "appointments": list_appointment_responses(build_appointment_overlap(start, end)),
+        "appointments": list_appointment_responses(
+            _SCHEDULE_QUERY, **build_range_parameters(start, end)
+        ),
         "busy_blocks": list_busy_blocks(start, end),
     }
 
@@ -69,7 +78,8 @@ def list_appointments(query_data: AppointmentQuery) -> AppointmentList:
         last = get_or_404(Appointment, query_data.cursor)
         conditions.append(tuple_(Appointment.start, Appointment.id) < (last.start, last.id))
     limit = query_data.limit
-    responses = list_appointment_responses(*conditions, order=NEWEST_FIRST, limit=limit + 1)
+    query = select_appointment_responses(*conditions, order=NEWEST_FIRST)
+    responses = list_appointment_responses(query.limit(limit + 1))
     next_cursor = str(responses[limit - 1].id) if len(responses) > limit else None
     return AppointmentList(items=responses[:limit], next_cursor=next_cursor)
 

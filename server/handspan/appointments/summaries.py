@@ -3,7 +3,7 @@
 import uuid
 from typing import Any
 
-from sqlalchemy import ColumnElement, Row, UnaryExpression, bindparam, case, exists, func, select
+from sqlalchemy import ColumnElement, Select, UnaryExpression, bindparam, case, exists, func, select
 
 from handspan.appointments.schemas import (
     AppointmentResponse,
@@ -13,28 +13,44 @@ from handspan.appointments.schemas import (
 )
 from handspan.clients.models import Alert, Client
 from handspan.core.clock import get_now
-from handspan.core.database import db
+from handspan.core.database import db, inline_enum
 from handspan.core.errors import NotFoundError
 from handspan.intake.models import FORM_VALIDITY, IntakeForm, IntakeStatus
 from handspan.payments.models import Payment, PaymentStatus
-from handspan.scheduling.models import Appointment, AppointmentStatus, BusyBlock
+from handspan.scheduling.models import (
+    Appointment,
+    AppointmentStatus,
+    BusyBlock,
+    compute_duration_min,
+)
 from handspan.soap_notes.models import SoapNote
 
 NOTE_STATE = func.coalesce(
-    select(case((SoapNote.signed_at.is_(None), NoteState.DRAFT), else_=NoteState.SIGNED))
+    select(
+        case(
+            (SoapNote.signed_at.is_(None), inline_enum(NoteState.DRAFT)),
+            else_=inline_enum(NoteState.SIGNED),
+        )
+    )
     .where(SoapNote.appointment_id == Appointment.id)
     .correlate(Appointment)
     .scalar_subquery(),
-    NoteState.NONE,
+    inline_enum(NoteState.NONE),
 )
 
 PAYMENT_STATE = (
     select(
         case(
-            (func.bool_or(Payment.status == PaymentStatus.PAID), PaymentState.PAID),
-            (func.bool_or(Payment.status == PaymentStatus.REFUNDED), PaymentState.REFUNDED),
-            (Appointment.price_pence == 0, PaymentState.FREE),
-            else_=PaymentState.UNPAID,
+            (
+                func.bool_or(Payment.status == inline_enum(PaymentStatus.PAID)),
+                inline_enum(PaymentState.PAID),
+            ),
+            (
+                func.bool_or(Payment.status == inline_enum(PaymentStatus.REFUNDED)),
+                inline_enum(PaymentState.REFUNDED),
+            ),
+            (Appointment.price_pence == 0, inline_enum(PaymentState.FREE)),
+            else_=inline_enum(PaymentState.UNPAID),
         )
     )
     .where(Payment.appointment_id == Appointment.id)
@@ -44,20 +60,27 @@ PAYMENT_STATE = (
 
 _PAID_PENCE = (
     select(func.coalesce(func.sum(Payment.amount_pence), 0))
-    .where(Payment.appointment_id == Appointment.id, Payment.status == PaymentStatus.PAID)
+    .where(
+        Payment.appointment_id == Appointment.id, Payment.status == inline_enum(PaymentStatus.PAID)
+    )
     .scalar_subquery()
 )
 
 _INTAKE_STATE = (
     select(
         case(
-            (func.max(IntakeForm.completed_at) > bindparam("intake_cutoff"), IntakeState.DONE),
             (
-                func.max(IntakeForm.expires_at).filter(IntakeForm.status == IntakeStatus.SENT)
-                > bindparam("now"),
-                IntakeState.SENT,
+                func.max(IntakeForm.completed_at) > bindparam("intake_cutoff"),
+                inline_enum(IntakeState.DONE),
             ),
-            else_=IntakeState.MISSING,
+            (
+                func.max(IntakeForm.expires_at).filter(
+                    IntakeForm.status == inline_enum(IntakeStatus.SENT)
+                )
+                > bindparam("now"),
+                inline_enum(IntakeState.SENT),
+            ),
+            else_=inline_enum(IntakeState.MISSING),
         )
     )
     .where(IntakeForm.client_id == Appointment.client_id)
@@ -72,7 +95,9 @@ _ALERT_COUNT = (
 
 _HAS_CLASH = case(
     (
-        Appointment.status.in_((AppointmentStatus.BOOKED, AppointmentStatus.IN_SESSION)),
+        Appointment.status.in_(
+            [inline_enum(AppointmentStatus.BOOKED), inline_enum(AppointmentStatus.IN_SESSION)]
+        ),
         exists().where(
             BusyBlock.therapist_id == Appointment.therapist_id,
             BusyBlock.end > Appointment.start,
@@ -82,9 +107,20 @@ _HAS_CLASH = case(
     else_=False,
 )
 
+_COLUMN_FIELD_NAMES = [
+    name for name in AppointmentResponse.model_fields if name in Appointment.__table__.columns
+]
+_ENCRYPTED_FIELDS = {
+    "note": Appointment.note,
+    "address": Appointment.address,
+    "access_notes": Appointment.access_notes,
+    "booking_phone": Appointment.booking_phone,
+}
+# Columns rather than entities, which cost several times as much to load.
 _QUERY = select(
-    Appointment,
-    select(Client.name_enc).where(Client.id == Appointment.client_id).label("client_name_enc"),
+    *(getattr(Appointment, name) for name in _COLUMN_FIELD_NAMES),
+    *(getattr(Appointment, f"{name}_enc").label(name) for name in _ENCRYPTED_FIELDS),
+    select(Client.name_enc).where(Client.id == Appointment.client_id).label("client_name"),
     NOTE_STATE.label("note_state"),
     PAYMENT_STATE.label("payment_state"),
     _PAID_PENCE.label("paid_pence"),
@@ -92,35 +128,43 @@ _QUERY = select(
     _ALERT_COUNT.label("alert_count"),
     _HAS_CLASH.label("has_clash"),
 )
-_STORED_FIELD_NAMES = [
-    name for name in AppointmentResponse.model_fields if hasattr(Appointment, name)
-]
 OLDEST_FIRST = (Appointment.start.asc(), Appointment.id.asc())
 NEWEST_FIRST = (Appointment.start.desc(), Appointment.id.desc())
 
+ResponseQuery = Select[*tuple[Any, ...]]
+
+
+def select_appointment_responses(
+    *conditions: ColumnElement[bool], order: tuple[UnaryExpression[Any], ...] = OLDEST_FIRST
+) -> ResponseQuery:
+    return _QUERY.where(*conditions).order_by(*order)
+
+
+_BY_ID_QUERY = select_appointment_responses(Appointment.id == bindparam("appointment_id"))
+
 
 def list_appointment_responses(
-    *conditions: ColumnElement[bool],
-    order: tuple[UnaryExpression[Any], ...] = OLDEST_FIRST,
-    limit: int | None = None,
+    query: ResponseQuery, **parameters: object
 ) -> list[AppointmentResponse]:
+    """Execute a `query` from `select_appointment_responses`, with its bound `parameters`."""
     now = get_now()
-    rows = db.session.execute(
-        _QUERY.where(*conditions).order_by(*order).limit(limit),
-        {"now": now, "intake_cutoff": now - FORM_VALIDITY},
+    result = db.session.execute(
+        query, {"now": now, "intake_cutoff": now - FORM_VALIDITY, **parameters}
     )
-    return [_build_response(row) for row in rows]
+    field_names = list(result.keys())
+    return [_build_response(dict(zip(field_names, row, strict=True))) for row in result.all()]
 
 
 def get_appointment_response(appointment_id: uuid.UUID) -> AppointmentResponse:
-    responses = list_appointment_responses(Appointment.id == appointment_id)
+    responses = list_appointment_responses(_BY_ID_QUERY, appointment_id=appointment_id)
     if not responses:
         raise NotFoundError
     return responses[0]
 
 
-def _build_response(row: Row[*tuple[Any, ...]]) -> AppointmentResponse:
-    appointment: Appointment = row.Appointment
-    fields = {name: getattr(appointment, name) for name in _STORED_FIELD_NAMES}
-    fields["client_name"] = Client.name.decrypt(appointment.client_id, row.client_name_enc)
-    return AppointmentResponse.model_validate(row._asdict() | fields)
+def _build_response(fields: dict[str, Any]) -> AppointmentResponse:
+    for name, field in _ENCRYPTED_FIELDS.items():
+        fields[name] = field.decrypt(fields["id"], fields[name])
+    fields["client_name"] = Client.name.decrypt(fields["client_id"], fields["client_name"])
+    fields["duration_min"] = compute_duration_min(fields["start"], fields["end"])
+    return AppointmentResponse.model_validate(fields)

@@ -3,7 +3,7 @@
 import uuid
 from collections.abc import Sequence
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from handspan.accounts.models import SubscriptionStatus, Therapist
 from handspan.accounts.practice_scope import add_therapist_lock, enter_practice
@@ -14,15 +14,18 @@ from handspan.core.scope import get_or_404
 from handspan.scheduling.availability import SlotRequest, get_booking_dates, list_free_slots
 from handspan.scheduling.models import Location, Service
 
+_SLUG_QUERY = select(Therapist).where(
+    Therapist.booking_slug == bindparam("slug"), Therapist.deleted_at.is_(None)
+)
+_LOCKING_SLUG_QUERY = add_therapist_lock(_SLUG_QUERY)
+
 
 def enter_practice_by_slug(slug: str, *, lock: bool) -> Therapist:
     # PostgreSQL rejects NUL in a parameter.
     if "\x00" in slug:
         raise NotFoundError
-    query = select(Therapist).where(
-        Therapist.booking_slug == slug.lower(), Therapist.deleted_at.is_(None)
-    )
-    therapist = db.session.scalar(add_therapist_lock(query) if lock else query)
+    query = _LOCKING_SLUG_QUERY if lock else _SLUG_QUERY
+    therapist = db.session.scalar(query, {"slug": slug.lower()})
     if therapist is None:
         raise NotFoundError
     enter_practice(therapist, is_locked=lock)

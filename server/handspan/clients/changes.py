@@ -12,6 +12,11 @@ from handspan.clients.models import Client, ClientChange, ClientOwned
 from handspan.core.database import db
 
 _CHANGED_CLIENT_IDS_KEY = "changed_client_ids"
+_INSERT_STATEMENT = insert(ClientChange)
+_UPSERT_STATEMENT = _INSERT_STATEMENT.on_conflict_do_update(
+    index_elements=[ClientChange.client_id],
+    set_={"sequence_number": _INSERT_STATEMENT.excluded.sequence_number},
+)
 
 
 def mark_clients_changed(client_ids: Iterable[uuid.UUID]) -> None:
@@ -38,14 +43,7 @@ def _append_changes_to_feed(session: Session) -> None:
         {"therapist_id": therapist.id, "client_id": client_id, "sequence_number": sequence_number}
         for sequence_number, client_id in enumerate(client_ids, therapist.change_counter + 1)
     ]
-    statement = insert(ClientChange)
-    session.execute(
-        statement.on_conflict_do_update(
-            index_elements=[ClientChange.client_id],
-            set_={"sequence_number": statement.excluded.sequence_number},
-        ),
-        rows,
-    )
+    session.execute(_UPSERT_STATEMENT, rows)
     therapist.change_counter += len(rows)
 
 

@@ -3,7 +3,7 @@
 import re
 import unicodedata
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from handspan.clients.models import Client
 from handspan.core.database import db
@@ -13,6 +13,9 @@ _APOSTROPHES = re.compile("[\u2018\u2019\u02bc\u00b4`]")
 _COMBINING_ACCENTS = re.compile("[\u0300-\u036f]")
 # These letters have no Unicode decomposition into a base letter and an accent.
 _STROKED_LETTERS = str.maketrans("łøđ", "lod")
+_NAMESAKES_QUERY = (
+    select(Client).where(Client.name_hash == bindparam("name_hash")).order_by(Client.created_at)
+)
 
 
 def normalize_name(name: str) -> str:
@@ -30,5 +33,4 @@ def set_client_name(client: Client, name: str) -> None:
 
 
 def find_clients_by_name(name: str) -> list[Client]:
-    query = select(Client).where(Client.name_hash == compute_name_hash(name))
-    return list(db.session.scalars(query.order_by(Client.created_at)))
+    return list(db.session.scalars(_NAMESAKES_QUERY, {"name_hash": compute_name_hash(name)}))

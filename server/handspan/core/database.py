@@ -7,7 +7,16 @@ from datetime import datetime
 from typing import Any, ClassVar
 
 from flask_sqlalchemy import SQLAlchemy
-from sqlalchemy import DateTime, Enum, MetaData, Text, event, make_url
+from sqlalchemy import (
+    ColumnElement,
+    DateTime,
+    Enum,
+    MetaData,
+    Text,
+    event,
+    literal_column,
+    make_url,
+)
 from sqlalchemy.orm import DeclarativeBase, Mapped, Session, mapped_column
 
 from handspan.core.config import Config
@@ -62,10 +71,16 @@ def build_database_settings(config: Config) -> dict[str, object]:
             "pool_pre_ping": True,
             "connect_args": {
                 "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-                "options": "-c timezone=UTC",
+                # JIT compilation takes longer than any of these queries.
+                "options": "-c timezone=UTC -c jit=off",
             },
         },
     }
+
+
+def inline_enum(member: enum.StrEnum) -> ColumnElement[str]:
+    """Write `member` into the SQL text, so that a prepared statement can use a partial index."""
+    return literal_column(f"'{member.value}'", Text())
 
 
 def run_after_commit(callback: Callable[[], None]) -> None:

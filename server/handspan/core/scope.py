@@ -3,8 +3,9 @@
 import uuid
 from dataclasses import dataclass
 from typing import TypeVar
+from weakref import WeakKeyDictionary
 
-from sqlalchemy import ForeignKey, event
+from sqlalchemy import Executable, ForeignKey, Uuid, bindparam, event
 from sqlalchemy.orm import Mapped, ORMExecuteState, Session, mapped_column, with_loader_criteria
 
 from handspan.core.database import Entity, db
@@ -45,6 +46,21 @@ class TherapistOwned:
     )
 
 
+def _get_scoped_therapist_id() -> uuid.UUID:
+    scope = find_scope()
+    return scope.therapist_id if scope else uuid.UUID(int=0)
+
+
+# Its value is read at each execution, so a filtered statement belongs to no therapist.
+_THERAPIST_ID = bindparam("scope_therapist_id", type_=Uuid(), callable_=_get_scoped_therapist_id)
+_SCOPE_FILTER = with_loader_criteria(
+    TherapistOwned, lambda model: model.therapist_id == _THERAPIST_ID, include_aliases=True
+)
+# SQLAlchemy traverses each new statement object to find its compiled form. Keeping the filtered
+# copy for as long as the original lives spares a module-level statement that traversal.
+_filtered_statements: WeakKeyDictionary[Executable, Executable] = WeakKeyDictionary()
+
+
 @event.listens_for(Session, "do_orm_execute")
 def _restrict_to_scope(state: ORMExecuteState) -> None:
     """Filter by the scope's therapist. Without a scope, no owned row matches.
@@ -56,13 +72,9 @@ def _restrict_to_scope(state: ORMExecuteState) -> None:
         return
     if state.execution_options.get("all_therapists"):
         return
-    scope = state.session.info.get(_SCOPE_KEY)
-    therapist_id = scope.therapist_id if scope else uuid.UUID(int=0)
-    state.statement = state.statement.options(
-        with_loader_criteria(
-            TherapistOwned, lambda model: model.therapist_id == therapist_id, include_aliases=True
-        )
-    )
+    if state.statement not in _filtered_statements:
+        _filtered_statements[state.statement] = state.statement.options(_SCOPE_FILTER)
+    state.statement = _filtered_statements[state.statement]
 
 
 EntityT = TypeVar("EntityT", bound=Entity)

@@ -2,12 +2,12 @@
 
 from datetime import date
 
-from sqlalchemy import func, literal, select
+from sqlalchemy import func, select
 
 from handspan.accounts.practice_scope import get_therapist
 from handspan.clients.models import Client
 from handspan.core.clock import get_instant, get_local_date, get_now
-from handspan.core.database import db
+from handspan.core.database import db, inline_enum
 from handspan.payments.ledger import list_daily_totals, list_ledger_entries
 from handspan.payments.models import RECEIVED_STATUSES, Payment, PaymentMethod
 from handspan.payments.periods import DateRange, compute_date_range, split_into_buckets
@@ -86,7 +86,7 @@ def _summarize_unpaid_visits() -> UnpaidVisits:
         .join(Client, Client.id == Appointment.client_id)
         .where(
             # These two conditions select the partial index, which needs the status inlined.
-            Appointment.status == literal(AppointmentStatus.COMPLETED.value, literal_execute=True),
+            Appointment.status == inline_enum(AppointmentStatus.COMPLETED),
             ~Appointment.is_settled,
             Appointment.price_pence > 0,
             ~received_payment.exists(),

@@ -3,9 +3,13 @@
 import uuid
 from collections.abc import Collection
 
-from sqlalchemy import BindParameter, Select, bindparam, select
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, select
 
-from handspan.appointments.summaries import NEWEST_FIRST, list_appointment_responses
+from handspan.appointments.summaries import (
+    NEWEST_FIRST,
+    list_appointment_responses,
+    select_appointment_responses,
+)
 from handspan.clients.models import Alert, Client, ClientOwned
 from handspan.core.database import db
 from handspan.core.errors import NotFoundError
@@ -16,26 +20,29 @@ from handspan.records.schemas import ClientRecord
 from handspan.scheduling.models import Appointment
 from handspan.soap_notes.models import SoapNote
 
-_CLIENT_IDS: BindParameter[list[uuid.UUID]] = bindparam("client_ids", expanding=True)
+_ANY_CLIENT_ID = any_(bindparam("client_ids", type_=ARRAY(Uuid)))
+_APPOINTMENTS_QUERY = select_appointment_responses(
+    Appointment.client_id == _ANY_CLIENT_ID, order=NEWEST_FIRST
+)
 _CLIENTS_WITH_ALERTS_QUERY = (
     select(Client, Alert)
     .outerjoin(Alert, Alert.client_id == Client.id)
-    .where(Client.id.in_(_CLIENT_IDS))
+    .where(Client.id == _ANY_CLIENT_ID)
     .order_by(Alert.created_at.desc(), Alert.id)
 )
 _QUERIES_BY_PART: dict[str, Select[ClientOwned]] = {
     "soap_notes": select(SoapNote)
     .join(Appointment, Appointment.id == SoapNote.appointment_id)
-    .where(SoapNote.client_id.in_(_CLIENT_IDS))
+    .where(SoapNote.client_id == _ANY_CLIENT_ID)
     .order_by(*NEWEST_FIRST),
     "intake_forms": select(IntakeForm)
-    .where(IntakeForm.client_id.in_(_CLIENT_IDS))
+    .where(IntakeForm.client_id == _ANY_CLIENT_ID)
     .order_by(IntakeForm.sent_at.desc(), IntakeForm.id),
     "payments": select(Payment)
-    .where(Payment.client_id.in_(_CLIENT_IDS))
+    .where(Payment.client_id == _ANY_CLIENT_ID)
     .order_by(Payment.created_at.desc(), Payment.id),
     "files": select(MediaFile)
-    .where(MediaFile.client_id.in_(_CLIENT_IDS))
+    .where(MediaFile.client_id == _ANY_CLIENT_ID)
     .order_by(MediaFile.created_at.desc(), MediaFile.id),
 }
 
@@ -52,9 +59,7 @@ def load_client_records(client_ids: Collection[uuid.UUID]) -> list[ClientRecord]
         clients[client.id] = client
         if alert is not None:
             parts[client.id]["alerts"].append(alert)
-    for appointment in list_appointment_responses(
-        Appointment.client_id.in_(client_ids), order=NEWEST_FIRST
-    ):
+    for appointment in list_appointment_responses(_APPOINTMENTS_QUERY, **parameters):
         parts[appointment.client_id]["appointments"].append(appointment)
     for name, query in _QUERIES_BY_PART.items():
         for row in db.session.scalars(query, parameters):

@@ -10,8 +10,12 @@ from sqlalchemy import select
 
 from handspan.accounts.practice_scope import get_therapist
 from handspan.core.clock import get_instant, get_local_date, get_now
-from handspan.core.database import db
-from handspan.scheduling.intervals import build_appointment_overlap, list_busy_blocks
+from handspan.core.database import db, inline_enum
+from handspan.scheduling.intervals import (
+    APPOINTMENT_OVERLAPS_RANGE,
+    build_range_parameters,
+    list_busy_blocks,
+)
 from handspan.scheduling.limits import load_limits
 from handspan.scheduling.models import (
     OCCUPYING_STATUSES,
@@ -27,6 +31,16 @@ MIN_BOOKING_NOTICE = timedelta(hours=2)
 BOOKING_WINDOW = timedelta(days=60)
 _DAY = timedelta(days=1)
 _MINUTE = timedelta(minutes=1)
+_OCCUPYING_APPOINTMENTS_QUERY = select(
+    Appointment.id,
+    Appointment.start,
+    Appointment.end,
+    Appointment.location_type,
+    Appointment.travel_buffer_min,
+).where(
+    APPOINTMENT_OVERLAPS_RANGE,
+    Appointment.status.in_([inline_enum(status) for status in OCCUPYING_STATUSES]),
+)
 
 
 @dataclass(frozen=True)
@@ -174,20 +188,12 @@ class _Availability:
     def _load_appointments(
         self, request: SlotRequest, range_start: datetime, range_end: datetime
     ) -> None:
-        query = select(
-            Appointment.id,
-            Appointment.start,
-            Appointment.end,
-            Appointment.location_type,
-            Appointment.travel_buffer_min,
-        ).where(
-            build_appointment_overlap(range_start, range_end),
-            Appointment.status.in_(OCCUPYING_STATUSES),
-        )
+        query = _OCCUPYING_APPOINTMENTS_QUERY
         if request.moved_appointment:
             query = query.where(Appointment.id != request.moved_appointment.id)
+        rows = db.session.execute(query, build_range_parameters(range_start, range_end)).all()
         break_min, own_travel_min = self._limits.min_break_min, request.travel_min
-        for row_id, start, end, location_type, buffer_min in db.session.execute(query).all():
+        for row_id, start, end, location_type, buffer_min in rows:
             travel_min = max(own_travel_min, _get_travel_min(location_type, buffer_min))
             gap_code = ConflictCode.TRAVEL_TIME if travel_min > break_min else ConflictCode.BREAK
             gap_min = max(travel_min, break_min)

@@ -13,7 +13,7 @@ from handspan.core.scope import get_or_404
 from handspan.scheduling.availability import Violation
 from handspan.scheduling.conflicts import CONFLICT_RESPONSES, build_conflict_error
 from handspan.scheduling.inputs import BusyBlockPatch, BusyBlockQuery, NewBusyBlock
-from handspan.scheduling.intervals import build_appointment_overlap
+from handspan.scheduling.intervals import APPOINTMENT_OVERLAPS_RANGE, build_range_parameters
 from handspan.scheduling.models import OCCUPYING_STATUSES, Appointment, BusyBlock, BusyBlockSource
 from handspan.scheduling.schemas import BusyBlockList, BusyBlockResponse, ConflictCode
 
@@ -73,12 +73,10 @@ def _validate_interval(block: BusyBlock) -> None:
         raise InvalidInputError({"end": "The end must be after the start."})
     appointment_ids = db.session.scalars(
         select(Appointment.id)
-        .where(
-            build_appointment_overlap(block.start, block.end),
-            Appointment.status.in_(OCCUPYING_STATUSES),
-        )
+        .where(APPOINTMENT_OVERLAPS_RANGE, Appointment.status.in_(OCCUPYING_STATUSES))
         .order_by(Appointment.start)
-        .limit(_MAX_LISTED_CONFLICT_COUNT)
+        .limit(_MAX_LISTED_CONFLICT_COUNT),
+        build_range_parameters(block.start, block.end),
     )
     violations = [
         Violation(ConflictCode.APPOINTMENT_OVERLAP, entity_id=appointment_id)

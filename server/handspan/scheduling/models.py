@@ -100,6 +100,10 @@ class AppointmentSource(enum.StrEnum):
     BOOKING_PAGE = "booking_page"
 
 
+def compute_duration_min(start: datetime, end: datetime) -> int:
+    return int((end - start).total_seconds()) // 60
+
+
 class Appointment(ClientOwned, Entity):
     __tablename__ = "appointments"
     __table_args__ = (
@@ -175,7 +179,7 @@ class Appointment(ClientOwned, Entity):
 
     @property
     def duration_min(self) -> int:
-        return int((self.end - self.start).total_seconds()) // 60
+        return compute_duration_min(self.start, self.end)
 
 
 class BusyBlockSource(enum.StrEnum):
