@@ -19,6 +19,8 @@ from handspan.accounts.models import SubscriptionStatus
 from tests.support.booking import build_booking_body, build_booking_path, post_booking
 from tests.support.practice import update_therapist
 
+pytestmark = pytest.mark.xdist_group("sockets")
+
 TIMEOUT_SECONDS = 20
 REDIS_CLIENT_NAME = f"socket-test-{os.getpid()}"
 CONNECT_PACKET, DISCONNECT_PACKET, EVENT_PACKET, REFUSAL_PACKET = "40", "41", "42", "44"
