@@ -13,7 +13,6 @@ from pydantic import (
     StrictBool,
     StrictInt,
     ValidationInfo,
-    WithJsonSchema,
     field_validator,
 )
 
@@ -21,26 +20,22 @@ from handspan.accounts.practice_scope import get_therapist
 from handspan.core.clock import get_instant
 from handspan.core.schemas import Instant, LocalDate, Name, OptionalShortText, PatchSchema, Schema
 from handspan.scheduling.models import MAX_DURATION_MIN, LocationType
+from handspan.scheduling.schemas import TIME_PATTERN, WallClockTime
 
 MAX_DATE_RANGE_DAYS = 400
 _MAX_PRICE_PENCE = 500_000
 _MAX_OPENING_INTERVAL_COUNT = 70
-_TIME_PATTERN = r"^([01][0-9]|2[0-3]):[0-5][0-9]$"
 # The default of a patch field that may be omitted but may not be null.
 _OMITTED: Any = Field(default_factory=lambda: None)
 
 
 def _require_time_format(value: object) -> object:
-    if not isinstance(value, str) or not re.fullmatch(_TIME_PATTERN, value):
+    if not isinstance(value, str) or not re.fullmatch(TIME_PATTERN, value):
         raise ValueError("Enter a time like 09:00.")
     return value
 
 
-_Time = Annotated[
-    time,
-    BeforeValidator(_require_time_format),
-    WithJsonSchema({"type": "string", "pattern": _TIME_PATTERN}),
-]
+_Time = Annotated[WallClockTime, BeforeValidator(_require_time_format)]
 
 
 class NewOpeningInterval(Schema):

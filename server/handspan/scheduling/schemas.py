@@ -3,12 +3,19 @@ import uuid
 from datetime import datetime, time
 from typing import Annotated
 
-from pydantic import PlainSerializer
+from pydantic import PlainSerializer, WithJsonSchema
 
 from handspan.core.schemas import Schema
 from handspan.scheduling.models import BusyBlockSource, LocationType
 
-WallClockTime = Annotated[time, PlainSerializer(lambda value: f"{value:%H:%M}", when_used="json")]
+TIME_PATTERN = r"^([01][0-9]|2[0-3]):[0-5][0-9]$"
+
+# JSON Schema's "time" format would require seconds and an offset.
+WallClockTime = Annotated[
+    time,
+    PlainSerializer(lambda value: f"{value:%H:%M}", when_used="json"),
+    WithJsonSchema({"type": "string", "pattern": TIME_PATTERN}),
+]
 
 
 class OpeningInterval(Schema):
