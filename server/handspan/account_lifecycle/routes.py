@@ -1,3 +1,4 @@
+from itertools import chain
 from typing import Any
 
 from flask import Response
@@ -23,6 +24,7 @@ from handspan.accounts.authentication import AuthenticatedBlueprint, get_session
 from handspan.core.blueprints import JsonBlueprint
 from handspan.core.errors import ApiError
 from handspan.core.rate_limits import limiter
+from handspan.media.storage import report_store_outage
 
 blueprint = AuthenticatedBlueprint("account_lifecycle", __name__)
 reset_blueprint = JsonBlueprint("password_reset", __name__)
@@ -77,7 +79,10 @@ def download_practice_export() -> Response:
     if export is None or export.status is not ExportStatus.READY:
         raise ApiError(404, "export_not_ready", "There’s no export to download. Start a new one.")
     parts = ExportStorage(export).read_parts(export.part_count)
-    response = Response(parts, mimetype="application/zip")
+    # Read before the status is sent, so that an outage is an error and not an empty download.
+    with report_store_outage():
+        first_part = next(parts)
+    response = Response(chain([first_part], parts), mimetype="application/zip")
     response.headers.set("Content-Length", export.byte_count)
     response.headers.set(
         "Content-Disposition", "attachment", filename=build_export_filename(export)

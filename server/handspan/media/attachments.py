@@ -1,8 +1,6 @@
 """Adding, reading and removing the files of a client's record."""
 
 import uuid
-from collections.abc import Iterator
-from contextlib import contextmanager
 from datetime import timedelta
 from pathlib import PureWindowsPath
 
@@ -10,7 +8,7 @@ from handspan.accounts.idempotency import find_stored_response
 from handspan.accounts.practice_scope import lock_therapist
 from handspan.clients.models import Client
 from handspan.core.database import db
-from handspan.core.errors import ConflictError, NotFoundError, ServiceUnavailableError
+from handspan.core.errors import ConflictError, NotFoundError
 from handspan.core.schemas import MAX_NAME_LENGTH
 from handspan.core.scope import get_or_404
 from handspan.media.content import FileContent, sanitize_upload
@@ -18,6 +16,7 @@ from handspan.media.deletion import schedule_file_deletion
 from handspan.media.files import read_file_content, write_file_content
 from handspan.media.models import MediaFile
 from handspan.media.schemas import NewMediaFile
+from handspan.media.storage import report_store_outage
 from handspan.scheduling.models import Appointment
 
 ABANDONED_UPLOAD_LIFETIME = timedelta(hours=1)
@@ -40,7 +39,7 @@ def add_attachment(upload: NewMediaFile) -> MediaFile:
         content_type=content.content_type,
         byte_count=len(content.data),
     )
-    with _report_store_outage():
+    with report_store_outage():
         write_file_content(media_file, content.data)
 
     lock_therapist()
@@ -54,7 +53,7 @@ def add_attachment(upload: NewMediaFile) -> MediaFile:
 
 
 def read_attachment(media_file: MediaFile) -> bytes:
-    with _report_store_outage():
+    with report_store_outage():
         return read_file_content(media_file)
 
 
@@ -76,13 +75,3 @@ def _build_filename(uploaded_name: str, content: FileContent) -> str:
     """Drop directories and control characters, and give the extension of the stored format."""
     stem = "".join(filter(str.isprintable, PureWindowsPath(uploaded_name).stem)).strip()
     return (stem[: MAX_NAME_LENGTH - len(content.extension)] or "File") + content.extension
-
-
-@contextmanager
-def _report_store_outage() -> Iterator[None]:
-    try:
-        yield
-    except OSError as error:
-        raise ServiceUnavailableError(
-            "file_store_unavailable", "Files are unavailable just now. Try again shortly."
-        ) from error

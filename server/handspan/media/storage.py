@@ -1,8 +1,12 @@
 """The interface to the file store. Callers encrypt content before storing it."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from typing import Protocol
 
 from flask import current_app
+
+from handspan.core.errors import ServiceUnavailableError
 
 
 class FileStorage(Protocol):
@@ -19,3 +23,13 @@ class FileStorage(Protocol):
 def get_file_storage() -> FileStorage:
     storage: FileStorage = current_app.extensions["adapters"].file_storage
     return storage
+
+
+@contextmanager
+def report_store_outage() -> Iterator[None]:
+    try:
+        yield
+    except OSError as error:
+        raise ServiceUnavailableError(
+            "file_store_unavailable", "Files are unavailable just now. Try again shortly."
+        ) from error

@@ -172,3 +172,12 @@ def test_new_export_replaces_a_finished_one(practice):
     expected_id = practice.api.post("/account/export").json["id"]
 
     assert get_export(practice)["id"] == expected_id
+
+
+def test_download_during_a_store_outage_is_reported_as_unavailable(practice, adapters):
+    build_export(practice)
+    adapters.file_storage.get_object = Mock(side_effect=OSError)
+
+    response = practice.api.get("/account/export/download")
+
+    assert (response.status_code, response.json["code"]) == (503, "file_store_unavailable")
