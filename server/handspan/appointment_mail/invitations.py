@@ -7,6 +7,7 @@ from icalendar import Calendar, Event
 from handspan.accounts.practice_scope import get_therapist
 from handspan.appointment_mail.manage_links import build_manage_url
 from handspan.core.clock import get_now
+from handspan.core.formatting import format_single_line
 from handspan.mail.mailer import Attachment
 from handspan.scheduling.models import Appointment, AppointmentStatus
 
@@ -39,7 +40,8 @@ def _build_event(appointment: Appointment, address: str | None) -> Event:
     event.add("dtstart", appointment.start.astimezone(UTC))
     event.add("dtend", appointment.end.astimezone(UTC))
     event.add("summary", f"{appointment.service_name} with {get_therapist().display_name}")
-    event.add("location", ", ".join(filter(None, [appointment.location_name, address])))
+    location_lines = [appointment.location_name, *(address or "").splitlines()]
+    event.add("location", ", ".join(filter(None, map(format_single_line, location_lines))))
     if appointment.status is AppointmentStatus.CANCELLED:
         event.add("status", "CANCELLED")
     else:

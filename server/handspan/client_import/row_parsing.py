@@ -12,6 +12,7 @@ from handspan.client_import.dates import parse_birth_date
 from handspan.client_import.schemas import ImportField, ImportProblem
 from handspan.client_import.tables import Row
 from handspan.clients.schemas import NewClient
+from handspan.core.formatting import format_single_line
 from handspan.core.phones import normalize_phone
 from handspan.core.schemas import (
     MAX_LONG_TEXT_LENGTH,
@@ -60,7 +61,7 @@ class _RowParser:
         else:
             # Beside a "Surname" column, "Name" holds only the given name.
             parts = full_names[:1] + last_names
-        return " ".join(" ".join(parts).split())
+        return format_single_line(" ".join(parts))
 
     def read_email(self) -> str | None:
         emails = self._parse_cells(ImportField.EMAIL, lambda _column, text: _parse_emails(text))

@@ -1,6 +1,14 @@
 """UK formats for pages, e-mails and documents. Pass datetimes in the therapist's time zone."""
 
+import re
 from datetime import date, datetime
+
+_SPACES_AND_CONTROL_CHARACTERS = re.compile(r"[\s\x00-\x1f\x7f-\x9f]+")
+
+
+def format_single_line(text: str) -> str:
+    """Replace each run of whitespace and control characters with one space."""
+    return _SPACES_AND_CONTROL_CHARACTERS.sub(" ", text).strip()
 
 
 def format_money(amount_pence: int) -> str:

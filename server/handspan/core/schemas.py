@@ -14,6 +14,7 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
+from handspan.core.formatting import format_single_line
 from handspan.core.phones import normalize_phone
 
 MAX_NAME_LENGTH = 200
@@ -53,10 +54,6 @@ def _require_text(text: str) -> str:
     return text
 
 
-def _collapse_whitespace(text: str) -> str:
-    return " ".join(text.split())
-
-
 def _convert_blank_to_none(value: object) -> object:
     return None if isinstance(value, str) and not value.strip() else value
 
@@ -69,9 +66,11 @@ def _require_supported_year(value: date) -> date:
 
 def normalize_email(text: str) -> str:
     try:
-        return validate_email(text.strip(), check_deliverability=False).normalized.lower()
+        # The mailer cannot send to a local part that is not ASCII.
+        address = validate_email(text.strip(), allow_smtputf8=False, check_deliverability=False)
     except EmailNotValidError as error:
         raise ValueError("Enter an email address like name@example.com.") from error
+    return address.normalized.lower()
 
 
 NoNul = AfterValidator(_reject_nul)
@@ -82,7 +81,7 @@ Name = Annotated[
     str,
     StringConstraints(max_length=MAX_NAME_LENGTH),
     NoNul,
-    AfterValidator(_collapse_whitespace),
+    AfterValidator(format_single_line),
     Required,
 ]
 ShortText = Annotated[

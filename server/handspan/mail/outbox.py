@@ -8,6 +8,7 @@ from flask import render_template
 from sqlalchemy import delete
 
 from handspan.core.database import db
+from handspan.core.formatting import format_single_line
 from handspan.mail.mailer import Attachment, MailMessage
 from handspan.mail.models import OutboxMessage
 
@@ -35,7 +36,7 @@ def queue_mail(
         recipient=recipient,
         sender_name=sender_name,
         reply_to=reply_to,
-        subject=" ".join(subject.split()),
+        subject=format_single_line(subject),
         text_body=render_template(f"{template_name}.txt", **template_context),
         html_body=render_template(f"{template_name}.html", **template_context),
         attachments=list(attachments),

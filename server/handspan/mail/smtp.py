@@ -2,14 +2,16 @@
 
 import smtplib
 import ssl
-from contextlib import ExitStack
+from contextlib import ExitStack, closing, suppress
 from email import policy
 from email.header import Header
 
 import flask_mail
+from email_validator import validate_email
 from flask import current_app
 
 from handspan.core.config import Config
+from handspan.core.formatting import format_single_line
 from handspan.mail.mailer import MailMessage
 
 SMTP_TIMEOUT_SECONDS = 15
@@ -33,8 +35,8 @@ class SmtpMailer:
             # Always encoded, so that a name that imitates an encoded word is not decoded.
             subject=Header(message.subject, "utf-8", header_name="Subject").encode(linesep="\r\n"),
             sender=self._config.mail_sender,
-            recipients=[message.recipient],
-            reply_to=message.reply_to,
+            recipients=[_encode_domain(message.recipient)],
+            reply_to=message.reply_to and _encode_domain(message.reply_to),
             body=message.text_body,
             html=message.html_body,
             attachments=[
@@ -44,9 +46,15 @@ class SmtpMailer:
             extra_headers={"Auto-Submitted": "auto-generated"},
         )
         # The constructor would join this pair unquoted, letting the name supply another address.
-        smtp_message.sender = (" ".join(message.sender_name.split()), self._config.mail_sender)
+        smtp_message.sender = (format_single_line(message.sender_name), self._config.mail_sender)
         smtp_message.msgId = message_id
         return smtp_message
+
+
+def _encode_domain(address: str) -> str:
+    """Flask-Mail would use IDNA 2003, which maps "faß.de" to a different domain, "fass.de"."""
+    validated_address = validate_email(address, allow_smtputf8=False, check_deliverability=False)
+    return str(validated_address.ascii_email)
 
 
 class _VerbatimHeaderMessage(flask_mail.Message):
@@ -63,6 +71,12 @@ class _VerifiedConnection(flask_mail.Connection):
         super().__init__(mail)
         self._config = config
         self._timeout_seconds = timeout_seconds
+
+    def __exit__(self, *_exception_details: object) -> None:
+        # A failed QUIT must not cause a retry of a message that the server has accepted.
+        if self.host is not None:
+            with closing(self.host), suppress(OSError):
+                self.host.quit()
 
     def configure_host(self) -> smtplib.SMTP:
         config = self._config

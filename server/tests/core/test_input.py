@@ -23,6 +23,7 @@ def test_phone_is_stored_in_e164_format(practice, phone, expected):
     [
         ("phone", "07700 90012"),
         ("email", "ann@"),
+        ("email", "zoë@example.com"),
         ("name", " "),
         ("name", "A" * 201),
         ("name", "Ann\x00"),
@@ -51,3 +52,9 @@ def test_browser_gets_an_html_page_for_an_unknown_path(anonymous_api):
     response = anonymous_api.get("/missing", headers={"Accept": "text/html,*/*;q=0.8"})
 
     assert "We can’t find that page" in response.text
+
+
+def test_control_characters_in_a_name_become_spaces(practice):
+    response = practice.api.post("/clients", json={"name": "Ann\x1b\r\nLee\x7f"})
+
+    assert response.json["name"] == "Ann Lee"

@@ -163,3 +163,24 @@ def test_attachment_keeps_its_bytes(practice, start_server):
 
     [part] = inbox.parse_message().iter_attachments()
     assert (part.get_filename(), part.get_content()) == ("a.pdf", b"%PDF\xff\x00")
+
+
+def test_international_domain_is_encoded_with_idna_2008(practice, start_server):
+    inbox = start_server()
+
+    send_message(practice, recipient="tom@faß.example", reply_to="maya@faß.example")
+
+    assert inbox.envelopes[0].rcpt_tos == ["tom@xn--fa-hia.example"]
+    assert inbox.parse_message()["Reply-To"] == "maya@xn--fa-hia.example"
+
+
+def test_accepted_message_is_not_retried_if_the_server_then_disconnects(practice, start_server):
+    async def disconnect(server, _session, _envelope):
+        server.transport.abort()
+
+    inbox = start_server()
+    inbox.handle_QUIT = disconnect
+
+    send_message(practice)
+
+    assert (len(inbox.envelopes), count_queued_messages(practice)) == (1, 0)
