@@ -6,9 +6,10 @@ from importlib.util import find_spec
 from pathlib import Path
 
 from apiflask import APIFlask
-from flask import Response
+from flask import Response, current_app
 from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
+from sqlalchemy.exc import DBAPIError
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 import handspan.clients.changes  # noqa: F401 (registers the session listeners)
@@ -20,7 +21,7 @@ from handspan.core.error_responses import register_error_handlers
 from handspan.core.formatting import TEMPLATE_FILTERS
 from handspan.core.openapi import configure_openapi
 from handspan.core.rate_limits import limiter
-from handspan.core.request_limits import apply_body_limit
+from handspan.core.request_limits import DepthLimitedJsonProvider, apply_body_limit
 from handspan.mail.mailer import Mailer
 from handspan.media.storage import FileStorage
 from handspan.notifications.sockets import configure_sockets
@@ -73,6 +74,7 @@ def create_app(config: Config, adapters: Adapters) -> APIFlask:
         RATELIMIT_STORAGE_URI=config.redis_url,
     )
     app.jinja_env.filters.update(TEMPLATE_FILTERS)
+    app.json = DepthLimitedJsonProvider(app)
     app.before_request(apply_body_limit)
     register_request_log(app)
     register_response_headers(app)
@@ -105,8 +107,13 @@ def _load_feature(app: APIFlask, package: str) -> None:
 
 def _end_transaction(response: Response) -> Response:
     """One request is one transaction. It commits before the response is sent, or not at all."""
-    if response.status_code < 400:
-        db.session.commit()
-    else:
+    try:
+        if response.status_code < 400:
+            db.session.commit()
+        else:
+            db.session.rollback()
+    except DBAPIError as error:
+        # Flask applies no specific error handler to an exception from an after-request function.
         db.session.rollback()
+        return current_app.make_response(current_app.handle_user_exception(error))
     return response

@@ -1,12 +1,14 @@
 """Maps every exception to a response, in one place."""
 
 import logging
+import re
 
 from apiflask import APIFlask, HTTPError
 from flask import jsonify, render_template, request
 from flask.typing import ResponseReturnValue
 from psycopg.errors import ExclusionViolation
 from sqlalchemy.exc import IntegrityError, OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
 from handspan.core.errors import (
@@ -20,6 +22,7 @@ from handspan.core.errors import (
 logger = logging.getLogger(__name__)
 
 BYTES_PER_MEGABYTE = 1024 * 1024
+_PYDANTIC_MAX_LENGTH_MESSAGE = re.compile(r"String should have at most (\d+) characters")
 _MESSAGES_BY_STATUS = {
     400: "That request couldn’t be read.",
     404: NotFoundError().message,
@@ -34,6 +37,7 @@ def register_error_handlers(app: APIFlask) -> None:
     app.register_error_handler(HTTPException, _handle_http_exception)
     app.register_error_handler(IntegrityError, _handle_integrity_error)
     app.register_error_handler(OperationalError, _handle_database_outage)
+    app.register_error_handler(PoolTimeoutError, _handle_database_outage)
 
 
 def build_error_response(error: ApiError) -> ResponseReturnValue:
@@ -44,11 +48,17 @@ def build_error_response(error: ApiError) -> ResponseReturnValue:
 
 def _handle_validation_error(error: HTTPError) -> ResponseReturnValue:
     fields = {
-        field_path: messages[0].removeprefix("Value error, ")
+        field_path: _reword_validation_message(messages[0])
         for messages_by_field in error.detail.values()
         for field_path, messages in messages_by_field.items()
     }
     return build_error_response(InvalidInputError(fields))
+
+
+def _reword_validation_message(message: str) -> str:
+    if match := _PYDANTIC_MAX_LENGTH_MESSAGE.fullmatch(message):
+        return f"That is too long. The limit is {int(match[1]):,} characters."
+    return message.removeprefix("Value error, ")
 
 
 def _handle_http_exception(error: HTTPException) -> ResponseReturnValue:
@@ -67,8 +77,8 @@ def _handle_integrity_error(error: IntegrityError) -> ResponseReturnValue:
     return build_error_response(ConflictError("slot_taken", "That time was just taken"))
 
 
-def _handle_database_outage(error: OperationalError) -> ResponseReturnValue:
-    logger.error("database operation failed: %s", type(error.orig).__name__)
+def _handle_database_outage(error: OperationalError | PoolTimeoutError) -> ResponseReturnValue:
+    logger.error("database operation failed: %s", type(error.__cause__ or error).__name__)
     return build_error_response(
         ServiceUnavailableError("unavailable", "Handspan is unavailable. Try again shortly.")
     )

@@ -1,14 +1,25 @@
-"""Request body size limits."""
+"""Limits on the size and nesting depth of a request body."""
 
 from collections.abc import Callable
-from typing import TypeVar
+from typing import Any, TypeVar
 
 from flask import current_app, request
+from flask.json.provider import DefaultJSONProvider
 
 DEFAULT_MAX_BODY_BYTES = 1024 * 1024
 _MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 ViewT = TypeVar("ViewT", bound=Callable[..., object])
+
+
+class DepthLimitedJsonProvider(DefaultJSONProvider):
+    """Reports nesting beyond the recursion limit as malformed JSON, which is a 400."""
+
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        try:
+            return super().loads(s, **kwargs)
+        except RecursionError as error:
+            raise ValueError("JSON nesting exceeds the recursion limit") from error
 
 
 def allow_upload(max_file_bytes: int) -> Callable[[ViewT], ViewT]:
