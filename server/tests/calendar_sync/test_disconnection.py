@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 from sqlalchemy import func, select
 
+from handspan.account_lifecycle.tasks import destroy_deleted_accounts
 from handspan.calendar_sync.connecting import find_current_connection
 from handspan.calendar_sync.disconnection import remove_external_events, start_disconnection
 from handspan.calendar_sync.models import CalendarConnection
@@ -14,6 +15,7 @@ from tests.support.calendars import (
     run_due_syncs,
     sync_calendar,
 )
+from tests.support.exports import run_tasks
 from tests.support.factories import create_appointment
 from tests.support.times import DEFAULT_NOW
 
@@ -133,3 +135,24 @@ def test_removal_without_connection_leaves_other_practices(
         remove_external_events()
 
     assert len(list_uids(server)) == 2
+
+
+def test_account_deletion_removes_only_pushed_events(app, connected_practice, server):
+    assert len(list_uids(server)) == 2
+    connected_practice.api.delete("/account")
+
+    run_tasks(app, destroy_deleted_accounts)
+
+    assert list_uids(server) == ["dentist"]
+
+
+def test_account_deletion_removes_events_after_an_outage(app, connected_practice, server, clock):
+    server.respond_with(status=503)
+    connected_practice.api.delete("/account")
+    run_tasks(app, destroy_deleted_accounts)
+    server.restore()
+    clock.set_now(DEFAULT_NOW + timedelta(minutes=1))
+
+    run_tasks(app, destroy_deleted_accounts)
+
+    assert list_uids(server) == ["dentist"]
