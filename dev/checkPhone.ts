@@ -1,5 +1,8 @@
 /** Checks as much of the phone builds as can be checked without Xcode or the Android SDK. */
-import {parse as parseXcodeProject} from '@bacons/xcode/json';
+import {
+  parse as parseXcodeProject,
+  type PBXFileReference,
+} from '@bacons/xcode/json';
 import assert from 'node:assert/strict';
 import {execFile} from 'node:child_process';
 import fs from 'node:fs';
@@ -52,6 +55,8 @@ async function checkBundle(platform: string): Promise<void> {
     '--entry-file=index.js',
     '--dev=false',
     '--minify=false',
+    // The two platforms already build in parallel, and each extra worker must load Babel again.
+    '--max-workers=1',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${bundlePath}.map`,
   ]);
@@ -123,11 +128,11 @@ function checkXcodeProject(): void {
     readText('ios/Handspan.xcodeproj/project.pbxproj'),
   );
   const referencedFiles = Object.values(objects!)
-    .flatMap(object =>
-      object.isa === 'PBXFileReference' && object.sourceTree === '<group>'
-        ? [object.path!]
-        : [],
+    .filter(
+      (object): object is PBXFileReference => object.isa === 'PBXFileReference',
     )
+    .filter(reference => reference.sourceTree === '<group>')
+    .map(reference => reference.path!)
     .filter(filename => !filename.startsWith('Target Support Files/'))
     .map(filename => path.join('ios', filename));
   for (const filename of referencedFiles) {
@@ -167,6 +172,6 @@ async function checkPhone(): Promise<void> {
 }
 
 checkPhone().catch(error => {
-  console.error(error);
+  console.error(error.message);
   process.exitCode = 1;
 });
