@@ -15,7 +15,9 @@ from handspan.accounts.sessions import revoke_sessions
 from handspan.calendar_sync.disconnection import remove_external_events
 from handspan.core.clock import get_now
 from handspan.core.database import db
+from handspan.core.errors import ConflictError, ServiceUnavailableError
 from handspan.mail.models import OutboxMessage
+from handspan.payments.card_payments import cancel_card_payments
 
 logger = logging.getLogger(__name__)
 
@@ -34,6 +36,7 @@ def close_account() -> None:
 
 def destroy_account(therapist_id: uuid.UUID) -> None:
     """Remove the external events, then every row with the data key, and queue every file."""
+    _close_card_sheets(therapist_id)
     with open_practice(therapist_id):
         deletion = db.session.scalars(select(AccountDeletion)).one()
         if deletion.attempt_count < len(CALENDAR_RETRY_DELAYS):
@@ -48,3 +51,12 @@ def destroy_account(therapist_id: uuid.UUID) -> None:
         schedule_object_deletion(f"{therapist_id}/")
         db.session.execute(delete(Therapist).where(Therapist.id == therapist_id))
     logger.info("account %s destroyed", therapist_id)
+
+
+def _close_card_sheets(therapist_id: uuid.UUID) -> None:
+    """Best effort: a processor outage must not delay the deletion."""
+    try:
+        with open_practice(therapist_id):
+            cancel_card_payments()
+    except (ConflictError, ServiceUnavailableError):
+        logger.warning("card sheets of account %s could not be closed", therapist_id)

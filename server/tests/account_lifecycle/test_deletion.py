@@ -13,6 +13,7 @@ from tests.support.exports import build_export, create_attachment, list_stored_f
 from tests.support.factories import create_client
 from tests.support.mail import deliver_mail, queue_message
 from tests.support.notes import create_signed_note
+from tests.support.payments import create_payment, get_processor_status, simulate_processor_outage
 
 
 @pytest.fixture
@@ -114,3 +115,22 @@ def test_storage_outage_does_not_delay_destruction_of_the_data_key(practice, ada
     run_tasks(practice.app, destroy_deleted_accounts, delete_pending_files)
 
     assert list_populated_tables(practice.app) == ["pending_file_deletions"]
+
+
+def test_destruction_closes_open_card_sheets(practice):
+    payment = create_payment(practice)
+    practice.api.delete("/account")
+
+    run_tasks(practice.app, destroy_deleted_accounts)
+
+    assert get_processor_status(practice, payment) == "cancelled"
+
+
+def test_processor_outage_does_not_delay_destruction(practice):
+    create_payment(practice)
+    simulate_processor_outage(practice)
+    practice.api.delete("/account")
+
+    run_tasks(practice.app, destroy_deleted_accounts)
+
+    assert "therapists" not in list_populated_tables(practice.app)
