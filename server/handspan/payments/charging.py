@@ -7,7 +7,7 @@ from sqlalchemy import select
 from handspan.accounts.practice_scope import get_therapist
 from handspan.core.clock import get_now
 from handspan.core.database import db
-from handspan.core.errors import ConflictError
+from handspan.core.errors import ConflictError, ServiceUnavailableError
 from handspan.core.formatting import format_exact_money
 from handspan.core.scope import get_or_404
 from handspan.payments.card_payments import cancel_card_payment, get_reference, use_card_processor
@@ -66,8 +66,20 @@ def _resume_or_cancel(payment: Payment, new_payment: NewPayment) -> ProcessorPay
         if payment.status is PaymentStatus.PENDING:
             return state
     if payment.is_chargeable:
-        cancel_card_payment(payment)
+        _close_sheet(payment)
     return None
+
+
+def _close_sheet(payment: Payment) -> None:
+    try:
+        cancel_card_payment(payment)
+    except ServiceUnavailableError as error:
+        raise ServiceUnavailableError(
+            "processor_unavailable",
+            "The card service isn’t answering, so we can’t check whether the earlier card payment "
+            "went through. Try again in a few minutes. If you’ve been paid another way, record it "
+            "then.",
+        ) from error
 
 
 def _open_sheet(payment: Payment, attempt_index: int) -> ProcessorPayment:

@@ -202,6 +202,7 @@ def test_cash_is_refused_while_a_sheet_cannot_be_closed(practice, appointment_id
     response = post_payment(practice, appointment_id, method="cash")
 
     assert response.status_code == 503
+    assert "If you’ve been paid another way, record it then." in response.json["message"]
     assert list_payment_statuses(practice) == ["pending"]
 
 
