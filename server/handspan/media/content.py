@@ -1,11 +1,13 @@
-"""Checks an upload by its content, never by its name, and removes a photo's metadata."""
+"""Checks an upload by its content, never by its name, and removes its metadata."""
 
 from dataclasses import dataclass
 from io import BytesIO
 
 from PIL import Image, ImageOps, UnidentifiedImageError
+from pypdf.errors import FileNotDecryptedError
 
 from handspan.core.errors import InvalidInputError
+from handspan.media.pdf_metadata import remove_pdf_metadata
 
 MAX_FILE_MEGABYTES = 15
 MAX_FILE_BYTES = MAX_FILE_MEGABYTES * 1024 * 1024
@@ -19,6 +21,7 @@ _PHOTO_FORMATS = ("JPEG", "PNG", "WEBP")
 _JPEG_QUALITY = 88
 _TOO_MANY_PIXELS_MESSAGE = f"That photo is too large. The limit is {MAX_MEGAPIXELS} megapixels."
 _DAMAGED_FILE_MESSAGE = "That file is damaged or incomplete, so it can’t be opened."
+_PASSWORD_MESSAGE = "That PDF needs a password. Save a copy without one, and add that."
 
 
 @dataclass(frozen=True)
@@ -29,15 +32,13 @@ class FileContent:
 
 
 def sanitize_upload(data: bytes) -> FileContent:
-    """Return a PDF unchanged, or a photo as an upright JPEG without metadata."""
+    """Return a PDF, or a photo as an upright JPEG, without its metadata."""
     if len(data) > MAX_FILE_BYTES:
         raise _build_refusal(f"That file is too large. The limit is {MAX_FILE_MEGABYTES} MB.")
     if not data:
         raise _build_refusal("That file is empty.")
     if data.startswith(b"%PDF-"):
-        if b"%%EOF" not in data:
-            raise _build_refusal(_DAMAGED_FILE_MESSAGE)
-        return FileContent(data, PDF_CONTENT_TYPE, ".pdf")
+        return FileContent(_sanitize_pdf(data), PDF_CONTENT_TYPE, ".pdf")
     try:
         return FileContent(encode_jpeg(data, MAX_PHOTO_SIDE_PX), JPEG_CONTENT_TYPE, ".jpg")
     except UnidentifiedImageError as error:
@@ -62,6 +63,16 @@ def encode_jpeg(data: bytes, max_side_px: int) -> bytes:
     output = BytesIO()
     canvas.save(output, "JPEG", quality=_JPEG_QUALITY)
     return output.getvalue()
+
+
+def _sanitize_pdf(data: bytes) -> bytes:
+    try:
+        return remove_pdf_metadata(data)
+    except FileNotDecryptedError as error:
+        raise _build_refusal(_PASSWORD_MESSAGE) from error
+    except Exception as error:
+        # Besides its own errors, pypdf raises KeyError, TypeError and others on malformed input.
+        raise _build_refusal(_DAMAGED_FILE_MESSAGE) from error
 
 
 def _build_refusal(message: str) -> InvalidInputError:

@@ -9,9 +9,12 @@ from handspan.core.database import db
 from tests.support.factories import create_appointment, create_client
 from tests.support.media import (
     PDF_CONTENT,
+    PDF_TEXT,
+    build_pdf,
     build_photo,
     list_stored_objects,
     raise_store_outage,
+    read_first_page,
     upload_file,
 )
 
@@ -32,8 +35,29 @@ def build_exif(orientation=1):
     return exif
 
 
-def test_pdf_downloads_unchanged(practice):
-    assert upload_and_download(practice, PDF_CONTENT) == PDF_CONTENT
+@pytest.mark.parametrize("password", [None, ""], ids=["unencrypted", "owner password only"])
+def test_pdf_keeps_its_text(practice, password):
+    content = upload_and_download(practice, build_pdf(password=password))
+
+    assert read_first_page(content).extract_text() == PDF_TEXT
+
+
+def test_pdf_loses_its_metadata(practice):
+    pdf = build_pdf(author="Bath")
+
+    content = upload_and_download(practice, pdf)
+
+    assert (pdf.count(b"Bath"), content.count(b"Bath")) == (2, 0)
+
+
+def test_photo_in_a_pdf_loses_its_metadata_and_keeps_its_pixels(practice):
+    photo = build_photo(exif=build_exif(), xmp=b"Bath", comment="Bath")
+    pdf = build_pdf(photo)
+
+    content = upload_and_download(practice, pdf)
+
+    assert (pdf.count(b"Bath"), content.count(b"Bath")) == (3, 0)
+    assert build_photo() in content
 
 
 def test_store_holds_only_ciphertext(practice, adapters):
@@ -86,6 +110,8 @@ def test_filename_matches_the_stored_format(practice, uploaded_name, expected_na
         pytest.param(b"", "empty", id="empty"),
         pytest.param(b"<svg onload='alert(1)'/>", "Choose a photo", id="svg"),
         pytest.param(b"%PDF-1.4\ncut short", "damaged", id="truncated PDF"),
+        pytest.param(b"%PDF-1.4\nno objects\n%%EOF\n", "damaged", id="malformed PDF"),
+        pytest.param(build_pdf(password="secret"), "needs a password", id="encrypted PDF"),
         pytest.param(build_photo((400, 400))[:-900], "damaged", id="truncated JPEG"),
         pytest.param(build_photo((8000, 6400), "PNG", "1"), "50 megapixels", id="51 megapixels"),
         pytest.param(PDF_CONTENT.ljust(15 * 1024 * 1024 + 1), "15 MB", id="one byte over"),

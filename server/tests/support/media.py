@@ -2,11 +2,37 @@
 
 from io import BytesIO
 
+from fpdf import FPDF
 from PIL import Image
+from pypdf import PdfReader
 
 from tests.support.factories import create_client
 
-PDF_CONTENT = b"%PDF-1.4\nReferral for Tom Whitfield\n%%EOF\n"
+PDF_TEXT = "Referral for Tom Whitfield"
+
+
+def build_pdf(photo=None, author=None, password=None):
+    """One uncompressed page of PDF_TEXT. `author` goes into both kinds of document metadata."""
+    pdf = FPDF()
+    pdf.set_compression(False)
+    pdf.add_page()
+    pdf.set_font("helvetica")
+    pdf.cell(text=PDF_TEXT)
+    if photo:
+        pdf.image(BytesIO(photo))
+    if author:
+        pdf.set_author(author)
+        pdf.set_xmp_metadata(f'<x:xmpmeta xmlns:x="adobe:ns:meta/">{author}</x:xmpmeta>')
+    if password is not None:
+        pdf.set_encryption(owner_password="owner", user_password=password)
+    return bytes(pdf.output())
+
+
+PDF_CONTENT = build_pdf()
+
+
+def read_first_page(content):
+    return PdfReader(BytesIO(content)).pages[0]
 
 
 def build_photo(size=(40, 20), image_format="JPEG", mode="RGB", **options):
