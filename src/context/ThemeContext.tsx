@@ -1,8 +1,7 @@
 import {createContext, useContext, type PropsWithChildren} from 'react';
 import {useColorScheme} from 'react-native';
 import {
-  MD3DarkTheme,
-  MD3LightTheme,
+  useTheme as usePaperTheme,
   ThemeProvider as PaperThemeProvider,
 } from 'react-native-paper';
 import {darkTheme, lightTheme, type Theme} from '../theme';
@@ -11,23 +10,22 @@ const ThemeContext = createContext(lightTheme);
 
 export function ThemeProvider({children}: PropsWithChildren) {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const paperTheme = useMatchingPaperTheme(theme);
   return (
     <ThemeContext value={theme}>
-      <PaperThemeProvider theme={createPaperTheme(theme)}>
-        {children}
-      </PaperThemeProvider>
+      <PaperThemeProvider theme={paperTheme}>{children}</PaperThemeProvider>
     </ThemeContext>
   );
 }
 
-function createPaperTheme({colors, isDark}: Theme) {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
+function useMatchingPaperTheme({colors, isDark}: Theme) {
+  const baseTheme = usePaperTheme();
   const paperColors = {
     ...baseTheme.colors,
     primary: colors.primary,
     surfaceVariant: colors.primaryContainer,
   };
-  return {...baseTheme, colors: paperColors};
+  return {...baseTheme, dark: isDark, colors: paperColors};
 }
 
 export function useTheme(): Theme {
