@@ -2,11 +2,12 @@
 import type {Widget} from './adapters/widget';
 import {catchUpEvents} from './push/events';
 import type {SessionManager} from './store/SessionManager';
+import {pullChanges} from './store/sync/changesFeed';
 import {syncPractice} from './store/sync/syncPractice';
 import type {AppThunk} from './store/types';
 import {updateWidget} from './widget/updateWidget';
 
-/** Shows new events, sends unsent work, and brings the schedule and the widget up to date. */
+/** Shows new events, sends unsent work, and updates the schedule, the widget and the records. */
 export async function refreshInBackground(
   sessionManager: SessionManager,
   widget: Widget,
@@ -18,6 +19,10 @@ export async function refreshInBackground(
   }
   // It reads the session again, because the server may just have ended it.
   await redrawWidget(sessionManager, widget);
+  if (session.status === 'signed_in') {
+    // The process is suspended once this resolves, and a new booking's alerts are needed offline.
+    await session.store.dispatch(pullChanges());
+  }
 }
 
 /** Rebuilds the widget from what the phone has stored. */

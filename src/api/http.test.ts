@@ -37,6 +37,15 @@ test('a create that is repeated after success gets a new Idempotency-Key', async
   expect(countKeys()).toBe(2);
 });
 
+test('a proxy’s page with status 200 is not taken for the server’s response', async () => {
+  const {server, sendRequest} = createSender();
+  server.addRoute('POST /clients', () => '<h1>Back soon</h1>');
+
+  await expect(sendRequest(REQUEST)).rejects.toMatchObject({
+    code: 'unreachable',
+  });
+});
+
 test('a call times out after 15 seconds', async () => {
   const httpTransport = jest.fn(() =>
     Promise.reject(new AxiosError('timeout', AxiosError.ETIMEDOUT)),

@@ -50,6 +50,10 @@ export function createRequestSender(
     }
     try {
       const response = await client.request<Result>({...request, headers});
+      // The API sends no text. Taking a proxy's page for an acknowledgement would lose the write.
+      if (typeof response.data === 'string' && response.data !== '') {
+        throw createNetworkError('unreachable');
+      }
       idempotencyKeys.delete(fingerprint);
       return response.data;
     } catch (error) {

@@ -214,6 +214,89 @@ test('a draft is stored although writes to the cache fail', async () => {
   expect(listDraftTexts(manager)).toEqual(['Sore neck']);
 });
 
+test('a failed write of a draft is repeated', async () => {
+  const phone = createPhone();
+  const manager = await signInWithUnsentDraft(phone);
+  const writeEntries = phone.storage.setMany.getMockImplementation();
+  phone.storage.setMany.mockRejectedValue(new Error('disk full'));
+  await dispatch(manager, saveDraft(appointment.id, {subjective: 'Sore back'}));
+  phone.storage.setMany.mockImplementation(writeEntries);
+
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(listDraftTexts(await launch(phone))).toEqual(['Sore back']);
+});
+
+test('a corrupt cache is replaced by signing in, which keeps unsent drafts', async () => {
+  const phone = createPhone();
+  await signInWithUnsentDraft(phone);
+  phone.storage.values.set('cache/schedule', '1:1:AAAA');
+
+  const {status} = (await launch(phone)).getState();
+  await signIn(phone);
+
+  expect(status).toBe('signed_out');
+  expect(phone.server.data.soapNotes[0].subjective).toBe('Sore neck');
+});
+
+test('a draft in conflict leaves the phone when its client is deleted', async () => {
+  const phone = createPhone();
+  const manager = await signInWithUnsentDraft(phone);
+  phone.server.data.soapNotes = [buildNote({plan: 'From another phone'})];
+  phone.server.isReachable = true;
+  await dispatch(manager, syncPractice());
+  phone.server.data.soapNotes = [];
+  phone.server.data.appointments = [];
+  phone.server.addRoute('GET /changes', ({params}) => ({
+    items: [{clientId: CLIENT_ID, entry: null, record: null}].slice(
+      params.cursor - 1,
+    ),
+    nextCursor: 2,
+    remainingCount: 0,
+  }));
+
+  await dispatch(manager, syncPractice());
+  await dispatch(manager, syncPractice());
+
+  expect(listDraftTexts(manager)).toEqual([]);
+});
+
+test('a draft that the server keeps failing does not hold up another', async () => {
+  const phone = createPhone();
+  const manager = await signInWithUnsentDraft(phone);
+  const laterAppointment = buildAppointment({id: 'a2'});
+  await dispatch(
+    manager,
+    draftOpened({appointment: laterAppointment, note: null}),
+  );
+  phone.server.addRoute('POST /soap-notes', () => {
+    throw new ServerError(500, {code: 'internal_server_error', message: ''});
+  });
+  phone.server.isReachable = true;
+
+  await dispatch(manager, saveDraft('a2', {subjective: 'Sore back'}));
+
+  expect(phone.server.requests.at(-1).body.appointmentId).toBe('a2');
+});
+
+test('the refusal of an earlier edit does not hold back a later one', async () => {
+  const phone = createPhone();
+  const manager = await signInWithUnsentDraft(phone);
+  await dispatch(manager, saveDraft(appointment.id, {subjective: 'Sore back'}));
+  phone.server.addRoute('POST /soap-notes', () => {
+    throw new ServerError(422, {code: 'invalid_input', message: 'Too long.'});
+  });
+  phone.server.isReachable = true;
+
+  await dispatch(manager, syncPractice());
+
+  expect(
+    phone.server
+      .listRequests('POST /soap-notes')
+      .map(({body}) => body.subjective),
+  ).toEqual(['Sore neck', 'Sore back']);
+});
+
 test('actions queued offline are sent in order after a restart', async () => {
   const phone = createPhone();
   const manager = await signIn(phone);

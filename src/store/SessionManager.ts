@@ -6,7 +6,7 @@ import {setTimeZone} from '../utils/dates';
 import {createStore, type SessionStore} from './createStore';
 import {draftsRemoved, isDraftUnsent, listDrafts} from './slices/drafts';
 import {ownerVerified} from './slices/lock';
-import {EncryptedStorage} from './storage/EncryptedStorage';
+import {CorruptValueError, EncryptedStorage} from './storage/EncryptedStorage';
 import type {AppThunk, SessionEndReason} from './types';
 
 // Its absence marks a reinstalled app, whose keychain can still hold a token.
@@ -50,12 +50,19 @@ export class SessionManager {
 
   /** Restores the stored session once. After a storage error, calling it again retries. */
   restoreSession = (): Promise<void> => {
-    this.restoration ??= this.readSession().catch(() => {
-      this.restoration = null;
-      this.setState({status: 'storage_error'});
-    });
+    this.restoration ??= this.readSession().catch(this.reportStorageError);
     return this.restoration;
   };
+
+  /** Discards everything on the phone, unsent work included, for storage that stays unreadable. */
+  async eraseStorage(): Promise<void> {
+    const {keychain, notifications, widget} = this.adapters;
+    await keychain.deleteSecret('sessionToken');
+    // Opening the storage without its key removes every value.
+    await keychain.deleteSecret('storageKey');
+    await Promise.allSettled([widget.clearData(), notifications.cancelAll()]);
+    await this.restoreSession();
+  }
 
   async signIn(credentials: Credentials): Promise<void> {
     try {
@@ -74,7 +81,9 @@ export class SessionManager {
       await cache.clear();
       await this.adapters.keychain.setSecret('sessionToken', token);
       await cache.setJson({[SESSION_KEY]: practice});
-      await this.startSession(storage, token, practice, false);
+      await this.startSession(storage, token, practice, false).catch(
+        this.reportStorageError,
+      );
     } catch (error) {
       if (!isApiError(error, 'subscription_inactive')) {
         throw error;
@@ -89,8 +98,10 @@ export class SessionManager {
     this.session = null;
     this.setState({status: 'signed_out', reason});
     if (session) {
-      this.cleanup = this.wipeSession(session, reason);
-      await this.cleanup;
+      const wipe = this.wipeSession(session, reason);
+      // A failed wipe must not fail the next sign-in, which clears the cache again.
+      this.cleanup = wipe.catch(() => undefined);
+      await wipe;
     }
   }
 
@@ -107,20 +118,31 @@ export class SessionManager {
   private async readSession(): Promise<void> {
     const storage = await this.openStorage();
     const cache = storage.createNamespace('cache');
-    const [token, practice] = await Promise.all([
-      this.adapters.keychain.getSecret('sessionToken'),
-      cache.getJson<Practice>(SESSION_KEY),
-    ]);
-    if (token && practice) {
-      await this.startSession(storage, token, practice, true);
-    } else {
-      await Promise.all([
-        this.adapters.keychain.deleteSecret('sessionToken'),
-        cache.clear(),
+    try {
+      const [token, practice] = await Promise.all([
+        this.adapters.keychain.getSecret('sessionToken'),
+        cache.getJson<Practice>(SESSION_KEY),
       ]);
-      this.setState({status: 'signed_out'});
+      if (token && practice) {
+        return await this.startSession(storage, token, practice, true);
+      }
+    } catch (error) {
+      // Signing in again replaces a corrupt cache, and keeps the unsent work.
+      if (!(error instanceof CorruptValueError)) {
+        throw error;
+      }
     }
+    await Promise.all([
+      this.adapters.keychain.deleteSecret('sessionToken'),
+      cache.clear(),
+    ]);
+    this.setState({status: 'signed_out'});
   }
+
+  private reportStorageError = (): void => {
+    this.restoration = null;
+    this.setState({status: 'storage_error'});
+  };
 
   private async startSession(
     storage: EncryptedStorage,

@@ -39,8 +39,11 @@ export async function createStore({
   const setStatus = (changes: Partial<RootState['status']>): void => {
     store.dispatch(statusChanged(changes));
   };
-  const onWriteResult = (hasWriteFailed: boolean) =>
-    setStatus({hasWriteFailed});
+  const hasFailedBySlice: Record<string, boolean> = {};
+  const onWriteResult = (sliceName: string, hasFailed: boolean) => {
+    hasFailedBySlice[sliceName] = hasFailed;
+    setStatus({hasWriteFailed: Object.values(hasFailedBySlice).includes(true)});
+  };
 
   const [persistedPractice, schedule, drafts, queue, preferences] =
     await Promise.all([

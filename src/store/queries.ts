@@ -23,7 +23,9 @@ export interface Query<Data> {
 export function useDirectory(): Query<DirectoryEntry[]> {
   const dispatch = useAppDispatch();
   const data = useAppSelector(selectDirectoryEntries);
-  const error = useAppSelector(state => state.status.syncError);
+  const error = useAppSelector(
+    ({status}) => status.syncError ?? status.downloadError,
+  );
   useEffect(() => {
     dispatch(loadDirectory());
   }, [dispatch]);

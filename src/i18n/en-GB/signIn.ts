@@ -23,5 +23,10 @@ export const signIn = {
     title: 'Handspan can’t read this phone’s storage',
     message:
       'Nothing has been changed. Try again, or restart your phone if it keeps happening.',
+    erase: 'Erase this phone’s copy',
+    eraseTitle: 'Erase this phone’s copy?',
+    eraseMessage:
+      'Your records download again when you sign in. Notes and sessions that haven’t been sent from this phone will be lost.',
+    eraseConfirm: 'Erase',
   },
 } as const;

@@ -39,6 +39,8 @@ export const today = {
   download: {
     title: 'Saving your practice for offline use',
     progress: '{{doneCount}} of {{totalCount}} clients',
+    failed: 'Some records aren’t up to date for offline use',
+    storageFailed: 'Free up some storage on this phone, then try again.',
   },
   syncFailed: 'Today may be out of date',
   writeFailed: {

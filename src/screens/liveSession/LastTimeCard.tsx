@@ -3,11 +3,11 @@ import {Card} from '../../components/Card';
 import {Text} from '../../components/Text';
 import type {Visit} from '../../store/queries';
 import {formatDayMonth} from '../../utils/dates';
-import {listEarlierNotes} from '../notes/noteHistory';
+import {useEarlierNotes} from '../notes/useEarlierNotes';
 
 export function LastTimeCard({visit}: {visit: Visit}) {
   const {t} = useTranslation();
-  const lastVisit = listEarlierNotes(visit.record, visit.appointment).at(0);
+  const lastVisit = useEarlierNotes(visit).at(0);
   if (!lastVisit) {
     return null;
   }

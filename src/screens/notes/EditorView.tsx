@@ -1,5 +1,5 @@
 import {StackActions, useNavigation} from '@react-navigation/native';
-import {memo, useMemo, useRef, useState, useSyncExternalStore} from 'react';
+import {memo, useRef, useState, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard, type ScrollView} from 'react-native';
 import {Banner} from '../../components/Banner';
@@ -19,10 +19,10 @@ import {signDraft} from './noteActions';
 import {hasText, TEXT_FIELDS} from './noteContent';
 import type {NoteEditor} from './NoteEditor';
 import {NoteHeader} from './NoteHeader';
-import {listEarlierNotes} from './noteHistory';
 import {NoteTextCard} from './NoteTextCard';
 import {PainCard} from './PainCard';
 import {SaveFailureBanner, SaveIndicator} from './SaveState';
+import {useEarlierNotes} from './useEarlierNotes';
 
 /** Memoised, so that an autosave re-renders none of the cards. */
 export const EditorView = memo(function EditorViewContent({
@@ -41,10 +41,7 @@ export const EditorView = memo(function EditorViewContent({
   const isOffline = useIsOffline();
   const scrollRef = useRef<ScrollView>(null);
   const [showsEmptyError, setShowsEmptyError] = useState(false);
-  const earlierNotes = useMemo(
-    () => listEarlierNotes(record, appointment),
-    [record, appointment],
-  );
+  const earlierNotes = useEarlierNotes(visit);
   const lastNote = earlierNotes.find(({note}) => hasText(note));
 
   const scrollToBanners = () => scrollRef.current?.scrollTo({y: 0});

@@ -11,7 +11,7 @@ import type {Theme} from '../../theme';
 import {formatDayMonth} from '../../utils/dates';
 import {copyLastNote, hasText} from './noteContent';
 import type {NoteEditor} from './NoteEditor';
-import type {VisitNote} from './noteHistory';
+import type {VisitNote} from './useEarlierNotes';
 
 export function LastNoteButton({
   editor,

@@ -1,12 +1,14 @@
-import type {PropsWithChildren} from 'react';
+import {useEffect, type PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {BrandedScreen} from '../../components/BrandedScreen';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {ConfirmProvider, useConfirm} from '../../components/ConfirmDialog';
 import {EmptyState} from '../../components/EmptyState';
 import type {IconName} from '../../components/Icon';
 import {Logo} from '../../components/Logo';
+import {useAdapters} from '../../context/AdaptersContext';
 import {useSessionManager} from '../../context/SessionContext';
 import {useStyles} from '../../context/ThemeContext';
 import type {Theme, Tone} from '../../theme';
@@ -38,17 +40,52 @@ export function InactiveScreen() {
 
 export function StorageErrorScreen() {
   const {t} = useTranslation();
+  const {appState} = useAdapters();
   const sessionManager = useSessionManager();
+  // iOS can launch the app in the background before the first unlock, when the keychain is closed.
+  useEffect(
+    () => appState.subscribe(sessionManager.restoreSession),
+    [appState, sessionManager],
+  );
   return (
-    <StatusScreen
-      icon="database-alert-outline"
-      tone="error"
-      messageKey="storageError">
-      <Button
-        label={t('common.tryAgain')}
-        onPress={sessionManager.restoreSession}
-      />
-    </StatusScreen>
+    <ConfirmProvider>
+      <StatusScreen
+        icon="database-alert-outline"
+        tone="error"
+        messageKey="storageError">
+        <Button
+          label={t('common.tryAgain')}
+          onPress={sessionManager.restoreSession}
+        />
+        <EraseStorageButton />
+      </StatusScreen>
+    </ConfirmProvider>
+  );
+}
+
+function EraseStorageButton() {
+  const {t} = useTranslation();
+  const confirm = useConfirm();
+  const sessionManager = useSessionManager();
+
+  async function eraseStorage() {
+    const isConfirmed = await confirm({
+      title: t('signIn.storageError.eraseTitle'),
+      message: t('signIn.storageError.eraseMessage'),
+      confirmLabel: t('signIn.storageError.eraseConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await sessionManager.eraseStorage();
+    }
+  }
+
+  return (
+    <Button
+      variant="text"
+      label={t('signIn.storageError.erase')}
+      onPress={eraseStorage}
+    />
   );
 }
 

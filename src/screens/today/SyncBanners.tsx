@@ -15,9 +15,8 @@ export function SyncBanners() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const isOffline = useIsOffline();
-  const {hasWriteFailed, syncError, downloadProgress} = useAppSelector(
-    state => state.status,
-  );
+  const {hasWriteFailed, syncError, downloadError, downloadProgress} =
+    useAppSelector(state => state.status);
   const hasSchedule = useAppSelector(
     state => state.schedule.updatedAt !== null,
   );
@@ -40,6 +39,14 @@ export function SyncBanners() {
           tone="warning"
           title={t('today.syncFailed')}
           message={syncError.message}
+          onPress={() => dispatch(syncPractice())}
+        />
+      )}
+      {downloadError && !downloadProgress && !syncError && !isOffline && (
+        <Banner
+          tone="warning"
+          title={t('today.download.failed')}
+          message={downloadError.message}
           onPress={() => dispatch(syncPractice())}
         />
       )}

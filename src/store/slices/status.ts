@@ -6,6 +6,8 @@ interface StatusState {
   isServerReachable: boolean;
   /** Why the latest sync failed; null if it succeeded. */
   syncError: ApiError | null;
+  /** Why the latest download of client records failed; null if it succeeded. */
+  downloadError: ApiError | null;
   /** Set while client records are being downloaded. */
   downloadProgress: {doneCount: number; totalCount: number} | null;
   /** Set when the latest write of drafts or queued actions to the phone failed. */
@@ -16,6 +18,7 @@ const initialState: StatusState = {
   isNetworkConnected: true,
   isServerReachable: true,
   syncError: null,
+  downloadError: null,
   downloadProgress: null,
   hasWriteFailed: false,
 };

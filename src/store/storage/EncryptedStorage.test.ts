@@ -34,3 +34,19 @@ test('a closed namespace stores nothing', async () => {
 
   expect(await cache.getItem('name')).toBeNull();
 });
+
+test('a slow write does not land after a later clear', async () => {
+  const {storage, keychain} = createFakePhone();
+  const cache = await EncryptedStorage.open(storage, keychain);
+  const writeEntries = storage.setMany.getMockImplementation()!;
+  storage.setMany.mockImplementationOnce(async entries => {
+    await new Promise<void>(resolve => setTimeout(resolve, 100));
+    await writeEntries(entries);
+  });
+
+  cache.setItem('name', 'Siân');
+  cache.clear();
+  await jest.advanceTimersByTimeAsync(100);
+
+  expect(await cache.getItem('name')).toBeNull();
+});

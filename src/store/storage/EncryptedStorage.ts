@@ -9,6 +9,9 @@ const NONCE_BYTE_COUNT = 24;
 // Android writes a value over about 2 MB but then cannot read it.
 const MAX_CHUNK_LENGTH = 1_000_000;
 
+/** A stored value that fails authentication. Reading it again cannot succeed. */
+export class CorruptValueError extends Error {}
+
 /**
  * Key-value storage, encrypted with a key that the keychain holds.
  *
@@ -17,6 +20,7 @@ const MAX_CHUNK_LENGTH = 1_000_000;
  */
 export class EncryptedStorage {
   private isClosed = false;
+  private latestWrite: Promise<void> = Promise.resolve();
 
   private constructor(
     private readonly storage: KeyValueStorage,
@@ -64,13 +68,15 @@ export class EncryptedStorage {
       chunks.push((await this.storage.getItem(`${fullKey}#${index}`)) ?? '');
     }
     const bytes = Buffer.from(chunks.join(''), 'base64');
-    const cipher = this.createCipher(
-      fullKey,
-      bytes.subarray(0, NONCE_BYTE_COUNT),
-    );
-    return Buffer.from(
-      cipher.decrypt(bytes.subarray(NONCE_BYTE_COUNT)),
-    ).toString();
+    const nonce = bytes.subarray(0, NONCE_BYTE_COUNT);
+    const ciphertext = bytes.subarray(NONCE_BYTE_COUNT);
+    try {
+      return Buffer.from(
+        this.createCipher(fullKey, nonce).decrypt(ciphertext),
+      ).toString();
+    } catch (error) {
+      throw new CorruptValueError(`Cannot decrypt ${fullKey}: ${error}`);
+    }
   }
 
   async getJson<Value>(key: string): Promise<Value | null> {
@@ -114,8 +120,16 @@ export class EncryptedStorage {
       const chunks = entries.flatMap(([key, value]) =>
         this.encryptToChunks(this.prefix + key, value),
       );
-      await this.storage.setMany(Object.fromEntries(chunks));
+      await this.enqueueWrite(() =>
+        this.storage.setMany(Object.fromEntries(chunks)),
+      );
     }
+  }
+
+  /** The native storage runs concurrent calls on several threads, in no fixed order. */
+  private enqueueWrite(write: () => Promise<void>): Promise<void> {
+    this.latestWrite = this.latestWrite.then(write, write);
+    return this.latestWrite;
   }
 
   private encryptToChunks(
@@ -146,11 +160,11 @@ export class EncryptedStorage {
     return xchacha20poly1305(this.secretKey, nonce, Buffer.from(fullKey));
   }
 
-  private async removeKeys(
-    isMatch: (fullKey: string) => boolean,
-  ): Promise<void> {
-    await this.storage.removeMany(
-      (await this.storage.getAllKeys()).filter(isMatch),
+  private removeKeys(isMatch: (fullKey: string) => boolean): Promise<void> {
+    return this.enqueueWrite(async () =>
+      this.storage.removeMany(
+        (await this.storage.getAllKeys()).filter(isMatch),
+      ),
     );
   }
 }

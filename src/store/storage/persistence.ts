@@ -6,6 +6,10 @@ import {
 } from 'redux-persist';
 import type {EncryptedStorage} from './EncryptedStorage';
 
+const WRITE_RETRY_DELAY_MS = 5_000;
+
+type WriteListener = (sliceName: string, hasFailed: boolean) => void;
+
 /**
  * Reads a slice's stored state, then wraps its reducer so that changes are written back.
  *
@@ -15,16 +19,12 @@ import type {EncryptedStorage} from './EncryptedStorage';
 export async function loadPersistedReducer<State extends object>(
   slice: {name: string; reducer: Reducer<State>},
   encryptedStorage: EncryptedStorage,
-  onWriteResult?: (hasFailed: boolean) => void,
+  onWriteResult?: WriteListener,
 ): Promise<Reducer<State>> {
   const storage = {
     getItem: (key: string) => encryptedStorage.getItem(key),
     removeItem: (key: string) => encryptedStorage.removeItem(key),
-    setItem: (key: string, value: string) =>
-      encryptedStorage.setItem(key, value).then(
-        () => onWriteResult?.(false),
-        () => onWriteResult?.(true),
-      ),
+    setItem: createRetryingWriter(encryptedStorage, onWriteResult),
   };
   const config = {
     key: slice.name,
@@ -39,4 +39,26 @@ export async function loadPersistedReducer<State extends object>(
     slice.reducer,
   );
   return reducer as unknown as Reducer<State>;
+}
+
+/** redux-persist would not write again after a failure until the slice next changes. */
+function createRetryingWriter(
+  encryptedStorage: EncryptedStorage,
+  onWriteResult?: WriteListener,
+) {
+  let latestValue: string;
+  return async function writeValue(key: string, value: string): Promise<void> {
+    latestValue = value;
+    try {
+      await encryptedStorage.setItem(key, value);
+    } catch {
+      setTimeout(
+        () => value === latestValue && writeValue(key, value),
+        WRITE_RETRY_DELAY_MS,
+      );
+      onWriteResult?.(key, true);
+      return;
+    }
+    onWriteResult?.(key, false);
+  };
 }

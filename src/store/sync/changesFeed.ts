@@ -1,9 +1,12 @@
+import {t} from 'i18next';
+import {isApiError} from '../../api/errors';
 import type {
   ChangedClient,
   ChangesPage,
   DirectoryEntry,
   ListClientsApiResponse,
 } from '../../api/generated';
+import {createLocalError} from '../../api/localError';
 import {directoryReceived} from '../slices/directory';
 import {draftsRemoved, isDraftUnsent, listDrafts} from '../slices/drafts';
 import {refusalDismissed} from '../slices/queue';
@@ -11,7 +14,10 @@ import {statusChanged} from '../slices/status';
 import type {AppThunk} from '../types';
 import {getRecordKey} from './clientRecords';
 import {applyDirectoryChanges} from './directoryPages';
+import {removeOrphanedWork} from './orphanedWork';
 
+// A page is too large to cross a weak connection within the usual timeout, and no screen waits for it.
+const PAGE_TIMEOUT_MS = 120_000;
 const FEED_KEY = 'feed';
 const getPageKey = (index: number) => `directory/${index}`;
 
@@ -61,6 +67,7 @@ const runPull: AppThunk<Promise<void>> = async (
   const sentDrafts = listDrafts(getState().drafts).filter(
     draft => !isDraftUnsent(draft),
   );
+  const initialState = getState();
   try {
     await dispatch(loadDirectory());
     if (getState().directory.pages === null) {
@@ -72,6 +79,7 @@ const runPull: AppThunk<Promise<void>> = async (
       const page = await sendRequest<ChangesPage>({
         url: '/changes',
         params: {cursor},
+        timeout: PAGE_TIMEOUT_MS,
       });
       cursor = page.nextCursor;
       doneCount += page.items.length;
@@ -90,11 +98,15 @@ const runPull: AppThunk<Promise<void>> = async (
         }),
       );
     }
-  } catch {
+  } catch (error) {
+    const downloadError = isApiError(error)
+      ? error
+      : createLocalError('storage_failed', t('today.download.storageFailed'));
+    dispatch(statusChanged({downloadError, downloadProgress: null}));
     return;
-  } finally {
-    dispatch(statusChanged({downloadProgress: null}));
   }
+  dispatch(statusChanged({downloadError: null, downloadProgress: null}));
+  dispatch(removeOrphanedWork(initialState));
 
   // The stored records now hold these notes. An open record may have an editor that needs its draft.
   const {drafts, records} = getState();
@@ -118,6 +130,7 @@ const downloadDirectory: AppThunk<Promise<void>> = async (
     const page: ListClientsApiResponse = await sendRequest({
       url: '/clients',
       params: {cursor},
+      timeout: PAGE_TIMEOUT_MS,
     });
     entries.push(...page.items);
     cursor = page.nextCursor;

@@ -1,4 +1,4 @@
-import {isApiError, isRefusal} from '../../api/errors';
+import {isApiError, isRefusal, isUnreachableError} from '../../api/errors';
 import type {SoapNoteResponse} from '../../api/generated';
 import type {SendRequest} from '../../api/http';
 import {
@@ -9,37 +9,57 @@ import {
   type Draft,
   type NoteContent,
 } from '../slices/drafts';
-import type {AppThunk, RootState} from '../types';
+import type {AppThunk} from '../types';
 
 /** Saves every unsent draft as its unsigned note. Rejects if the server gives no decision. */
 export function sendDrafts(): AppThunk<Promise<void>> {
   return (_dispatch, _getState, {runSerially}) => runSerially(sendAllDrafts);
 }
 
-const sendAllDrafts: AppThunk<Promise<void>> = async (
-  dispatch,
-  getState,
-  {sendRequest},
-) => {
-  for (
-    let draft = findSendableDraft(getState());
-    draft;
-    draft = findSendableDraft(getState())
-  ) {
-    const {appointmentId} = draft;
-    const content = draft.unacknowledgedContent ?? draft.content;
-    dispatch(draftUpdated({appointmentId, unacknowledgedContent: content}));
-    const outcome = await saveContent(sendRequest, draft, content);
-    dispatch(
-      draftUpdated({appointmentId, unacknowledgedContent: null, ...outcome}),
-    );
+const sendAllDrafts: AppThunk<Promise<void>> = async (dispatch, getState) => {
+  const serverErrors: unknown[] = [];
+  for (const {appointmentId} of listDrafts(getState().drafts)) {
+    try {
+      await dispatch(sendDraft(appointmentId));
+    } catch (error) {
+      if (isUnreachableError(error)) {
+        throw error;
+      }
+      // A draft that the server keeps failing must not hold up the others.
+      serverErrors.push(error);
+    }
+  }
+  if (serverErrors.length > 0) {
+    throw serverErrors[0];
   }
 };
 
-function findSendableDraft(state: RootState): Draft | undefined {
-  return listDrafts(state.drafts).find(
-    draft =>
-      isDraftUnsent(draft) && !draft.conflictingNote && !draft.refusalMessage,
+/** Saves until the server has the latest edit, or until a conflict or a refusal. */
+function sendDraft(appointmentId: string): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {sendRequest}) => {
+    const getDraft = () => getState().drafts.byAppointmentId[appointmentId];
+    for (
+      let draft = getDraft();
+      draft && isSendable(draft);
+      draft = getDraft()
+    ) {
+      const content = draft.unacknowledgedContent ?? draft.content;
+      dispatch(draftUpdated({appointmentId, unacknowledgedContent: content}));
+      const outcome = await saveContent(sendRequest, draft, content);
+      // The refusal of an earlier edit does not apply to a later one.
+      if (!isSameContent(content, getDraft()?.content ?? null)) {
+        delete outcome.refusalMessage;
+      }
+      dispatch(
+        draftUpdated({appointmentId, unacknowledgedContent: null, ...outcome}),
+      );
+    }
+  };
+}
+
+function isSendable(draft: Draft): boolean {
+  return (
+    isDraftUnsent(draft) && !draft.conflictingNote && !draft.refusalMessage
   );
 }
 

@@ -2,18 +2,25 @@ import {useEffect} from 'react';
 import {useAdapters} from '../../context/AdaptersContext';
 import {useAppDispatch, useAppSelector} from '../hooks';
 import {statusChanged} from '../slices/status';
+import type {RootState} from '../types';
 import {checkSubscription, refreshPractice, syncPractice} from './syncPractice';
 
 const REFRESH_INTERVAL_MS = 5 * 60_000;
 const RETRY_INTERVAL_MS = 5_000;
+const DOWNLOAD_RETRY_INTERVAL_MS = 30_000;
+
+function selectRetryInterval({status}: RootState): number | null {
+  if (!status.isServerReachable || status.syncError) {
+    return RETRY_INTERVAL_MS;
+  }
+  return status.downloadError ? DOWNLOAD_RETRY_INTERVAL_MS : null;
+}
 
 /** Syncs at launch, on returning to the app, on reconnecting, and at intervals. */
 export function useAutomaticSync(): void {
   const dispatch = useAppDispatch();
   const {appState, connectivity} = useAdapters();
-  const needsRetry = useAppSelector(
-    ({status}) => !status.isServerReachable || status.syncError !== null,
-  );
+  const retryIntervalMs = useAppSelector(selectRetryInterval);
 
   useEffect(() => {
     const syncNow = () => {
@@ -42,12 +49,12 @@ export function useAutomaticSync(): void {
   }, [dispatch, appState, connectivity]);
 
   useEffect(() => {
-    if (needsRetry) {
+    if (retryIntervalMs !== null) {
       const timer = setInterval(
         () => dispatch(syncPractice()),
-        RETRY_INTERVAL_MS,
+        retryIntervalMs,
       );
       return () => clearInterval(timer);
     }
-  }, [dispatch, needsRetry]);
+  }, [dispatch, retryIntervalMs]);
 }
