@@ -1,7 +1,7 @@
 import uuid
 from datetime import datetime
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import BigInteger, ForeignKey, Index, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from handspan.calendar_sync.provider import CalendarSource
@@ -31,6 +31,8 @@ class CalendarConnection(TherapistOwned, Entity):
     is_revoked: Mapped[bool] = mapped_column(default=False)
     last_sync_at: Mapped[datetime | None]
     next_sync_at: Mapped[datetime] = mapped_column(default=get_now, index=True)
+    # The therapist's `change_counter` when the worker last started a sync.
+    synced_change_counter: Mapped[int] = mapped_column(BigInteger, default=0)
     # The start of the window for which the busy blocks were last computed.
     window_start: Mapped[datetime | None]
     # Set by the one sync that may use the calendar, on the database's clock.

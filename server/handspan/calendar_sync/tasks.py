@@ -6,7 +6,7 @@ from datetime import timedelta
 
 from flask import current_app
 from flask.ctx import AppContext
-from sqlalchemy import or_, select, update
+from sqlalchemy import and_, or_, select, update
 
 from handspan.accounts.models import SubscriptionStatus, Therapist
 from handspan.accounts.practice_scope import open_practice
@@ -34,11 +34,19 @@ def sync_due_calendars() -> None:
 
 def start_due_syncs() -> list[Future[None]]:
     now = get_now()
+    # Every change to an appointment advances the counter, so a booking need not wait 5 minutes.
+    has_changes_to_push = and_(
+        CalendarConnection.synced_change_counter != Therapist.change_counter,
+        # A read-only calendar has no sync token, and a failing one keeps to the interval.
+        CalendarConnection.sync_token_enc.is_not(None),
+        CalendarConnection.error_enc.is_(None),
+        CalendarConnection.lease_expires_at.is_(None),
+    )
     due_ids = (
         select(CalendarConnection.id)
         .join(Therapist, Therapist.id == CalendarConnection.therapist_id)
         .where(
-            CalendarConnection.next_sync_at <= now,
+            or_(CalendarConnection.next_sync_at <= now, has_changes_to_push),
             ~CalendarConnection.is_revoked,
             Therapist.deleted_at.is_(None),
             or_(
@@ -50,10 +58,10 @@ def start_due_syncs() -> list[Future[None]]:
     )
     due_connections = db.session.execute(
         update(CalendarConnection)
-        .where(CalendarConnection.id.in_(due_ids))
-        .values(next_sync_at=now + SYNC_INTERVAL)
+        .where(CalendarConnection.id.in_(due_ids), Therapist.id == CalendarConnection.therapist_id)
+        .values(next_sync_at=now + SYNC_INTERVAL, synced_change_counter=Therapist.change_counter)
         .returning(CalendarConnection.therapist_id, CalendarConnection.id)
-        .execution_options(all_therapists=True)
+        .execution_options(all_therapists=True, synchronize_session=False)
     ).all()
     db.session.commit()
     return [

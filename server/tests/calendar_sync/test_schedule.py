@@ -9,10 +9,12 @@ from tests.support.calendars import (
     WAIT_TIMEOUT_SECONDS,
     build_times,
     connect_calendar,
+    connect_ical_url,
     list_busy_starts,
     run_due_syncs,
     sync_calendar,
 )
+from tests.support.factories import create_appointment
 from tests.support.practice import update_therapist
 from tests.support.times import DEFAULT_NOW
 
@@ -29,6 +31,38 @@ def test_server_syncs_every_five_minutes(
     run_due_syncs(app)
 
     assert list_busy_starts(practice) == expected_starts
+
+
+def test_booking_is_pushed_before_the_next_scheduled_sync(app, practice, server):
+    connect_calendar(practice, server)
+    run_due_syncs(app)
+    create_appointment(practice)
+
+    run_due_syncs(app)
+
+    assert len(server.list_events()) == 1
+
+
+def test_booking_causes_one_early_sync(app, practice, server):
+    connect_calendar(practice, server)
+    create_appointment(practice)
+    run_due_syncs(app)
+    server.received_methods.clear()
+
+    run_due_syncs(app)
+
+    assert server.received_methods == []
+
+
+def test_booking_causes_no_early_read_of_an_ical_url(app, practice, server):
+    connect_ical_url(practice, server)
+    run_due_syncs(app)
+    create_appointment(practice)
+    server.received_methods.clear()
+
+    run_due_syncs(app)
+
+    assert server.received_methods == []
 
 
 @pytest.mark.parametrize(

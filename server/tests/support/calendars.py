@@ -100,7 +100,7 @@ class CalendarServer:
 
 
 @contextmanager
-def run_calendar_server(directory):
+def run_calendar_server(directory, ssl_context=None):
     directory.mkdir()
     (directory / "users").write_text(f"{USERNAME}:{PASSWORD}\n")
     configuration = radicale.config.load()
@@ -116,8 +116,8 @@ def run_calendar_server(directory):
     configuration.update(settings, "tests", privileged=True)
     server = CalendarServer(directory, radicale.Application(configuration))
     server.create_calendar("Personal")
-    with serve_on_loopback(server) as port:
-        server.url = f"http://127.0.0.1:{port}/"
+    with serve_on_loopback(server, ssl_context) as port:
+        server.url = f"{'https' if ssl_context else 'http'}://127.0.0.1:{port}/"
         yield server
 
 

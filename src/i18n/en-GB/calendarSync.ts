@@ -34,7 +34,7 @@ export const calendarSync = {
       '{{count}} events couldn’t be read, so they don’t block bookings',
     notes: {
       caldav:
-        'Handspan syncs every 5 minutes. Appointments appear in your calendar as initials and a location; change or cancel them here, not there.',
+        'Handspan reads your calendar every 5 minutes. Appointments appear in it within a minute, as initials and a location; change or cancel them here, not there.',
       ical_url:
         'Handspan reads this calendar every 5 minutes, and never changes it.',
     },
@@ -100,7 +100,7 @@ export const calendarSync = {
       name: 'Fastmail',
       steps: [
         'In Fastmail, open Settings, then Privacy & Security.',
-        'Make a new app password with access to calendars (CalDAV).',
+        'Make a new app password with access to calendars. The Basic plan doesn’t offer these.',
         'Enter it here, with your Fastmail address as the user name.',
       ],
     },
@@ -131,7 +131,7 @@ export const calendarSync = {
       name: 'Outlook',
       steps: [
         'In Outlook on the web, open Settings, Calendar, then Shared calendars.',
-        'Publish your calendar, showing only when you’re busy.',
+        'Under Publish a calendar, choose yours and “Can view when I’m busy”.',
         'Copy the ICS link and paste it here.',
       ],
     },
