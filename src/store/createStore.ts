@@ -5,6 +5,7 @@ import {isApiError, isUnreachableError} from '../api/errors';
 import type {Practice} from '../api/generated';
 import {createRequestSender, type SendRequest} from '../api/http';
 import {createSerialTask} from '../utils/serialTask';
+import {calendarSyncSlice} from './slices/calendarSync';
 import {directorySlice} from './slices/directory';
 import {draftsSlice} from './slices/drafts';
 import {lockSlice} from './slices/lock';
@@ -45,14 +46,21 @@ export async function createStore({
     setStatus({hasWriteFailed: Object.values(hasFailedBySlice).includes(true)});
   };
 
-  const [persistedPractice, schedule, drafts, queue, preferences] =
-    await Promise.all([
-      loadPersistedReducer(practiceSlice, cache),
-      loadPersistedReducer(scheduleSlice, cache),
-      loadPersistedReducer(draftsSlice, retained, onWriteResult),
-      loadPersistedReducer(queueSlice, retained, onWriteResult),
-      loadPersistedReducer(preferencesSlice, retained),
-    ]);
+  const [
+    persistedPractice,
+    schedule,
+    calendarSync,
+    drafts,
+    queue,
+    preferences,
+  ] = await Promise.all([
+    loadPersistedReducer(practiceSlice, cache),
+    loadPersistedReducer(scheduleSlice, cache),
+    loadPersistedReducer(calendarSyncSlice, cache),
+    loadPersistedReducer(draftsSlice, retained, onWriteResult),
+    loadPersistedReducer(queueSlice, retained, onWriteResult),
+    loadPersistedReducer(preferencesSlice, retained),
+  ]);
 
   const services: Services = {
     ...baseServices,
@@ -70,6 +78,7 @@ export async function createStore({
   const store = configureStore({
     reducer: {
       api: baseApi.reducer,
+      calendarSync,
       directory: directorySlice.reducer,
       drafts,
       lock: lockSlice.reducer,

@@ -2,6 +2,7 @@ import type {ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
 import type {Adapters} from '../adapters';
 import type {baseApi} from '../api/baseApi';
 import type {SendRequest} from '../api/http';
+import type {calendarSyncSlice} from './slices/calendarSync';
 import type {directorySlice} from './slices/directory';
 import type {draftsSlice} from './slices/drafts';
 import type {lockSlice} from './slices/lock';
@@ -15,6 +16,7 @@ import type {EncryptedStorage} from './storage/EncryptedStorage';
 
 export interface RootState {
   api: ReturnType<typeof baseApi.reducer>;
+  calendarSync: ReturnType<typeof calendarSyncSlice.reducer>;
   directory: ReturnType<typeof directorySlice.reducer>;
   drafts: ReturnType<typeof draftsSlice.reducer>;
   lock: ReturnType<typeof lockSlice.reducer>;

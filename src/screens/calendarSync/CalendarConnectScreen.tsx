@@ -4,7 +4,6 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import {
-  api,
   useConnectCalendarMutation,
   useDiscoverCalendarsMutation,
   type ExternalCalendar,
@@ -20,9 +19,8 @@ import {PointList} from '../../components/PointList';
 import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/toasts';
 import type {ScreenProps} from '../../navigation/routes';
-import {useAppDispatch} from '../../store/hooks';
 import {CalendarChoice} from './CalendarChoice';
-import {storeCalendarStatus} from './calendarStatus';
+import {useCalendarStatus} from './calendarStatus';
 import {PROVIDERS} from './providers';
 
 const STEP_ICONS = [
@@ -41,12 +39,11 @@ export function CalendarConnectScreen({
   route,
 }: ScreenProps<'CalendarConnect'>) {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
   const {providerId} = route.params;
   const provider = PROVIDERS[providerId];
   const isCaldav = provider.kind === 'caldav';
   // When reconnecting, this holds the revoked connection's address, user name and calendar.
-  const {data: status} = api.endpoints.getCalendarStatus.useQueryState();
+  const {data: status} = useCalendarStatus();
   const [discoverCalendars] = useDiscoverCalendarsMutation();
   const [connectCalendar] = useConnectCalendarMutation();
   const [calendars, setCalendars] = useState<ExternalCalendar[]>();
@@ -75,7 +72,7 @@ export function CalendarConnectScreen({
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
   async function saveConnection(connection: NewCalendarConnection) {
-    dispatch(storeCalendarStatus(await connectCalendar(connection).unwrap()));
+    await connectCalendar(connection).unwrap();
     showToast(t('calendarSync.connect.connected'));
     allowLeaving();
     navigation.goBack();

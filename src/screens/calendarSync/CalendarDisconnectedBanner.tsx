@@ -1,13 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {useGetCalendarStatusQuery} from '../../api/generated';
 import {Banner} from '../../components/Banner';
+import {useCalendarStatus} from './calendarStatus';
 import {inferProviderId} from './providers';
 
 export function CalendarDisconnectedBanner() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {data: status} = useGetCalendarStatusQuery();
+  const {data: status} = useCalendarStatus();
   if (!status?.needsReconnect) {
     return null;
   }

@@ -1,7 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {
-  useGetCalendarStatusQuery,
   useSyncCalendarMutation,
   type CalendarConnectionKind,
   type CalendarStatus,
@@ -16,7 +15,7 @@ import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/toasts';
 import {useAppDispatch} from '../../store/hooks';
 import {refreshPractice} from '../../store/sync/syncPractice';
-import {storeCalendarStatus} from './calendarStatus';
+import {useCalendarStatus} from './calendarStatus';
 import {ConnectionDetails} from './ConnectionDetails';
 import {FeedSection} from './FeedSection';
 import {inferProviderId, listProviderIds, PROVIDERS} from './providers';
@@ -24,7 +23,7 @@ import {inferProviderId, listProviderIds, PROVIDERS} from './providers';
 export function CalendarSyncScreen() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const query = useGetCalendarStatusQuery();
+  const query = useCalendarStatus();
   return (
     <Screen
       header={<Header title={t('calendarSync.title')} />}
@@ -52,12 +51,10 @@ export function CalendarSyncScreen() {
 function PrimaryButton({status}: {status: CalendarStatus}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
   const [syncCalendar] = useSyncCalendarMutation();
 
   async function syncNow() {
     const newStatus = await syncCalendar().unwrap();
-    dispatch(storeCalendarStatus(newStatus));
     if (!newStatus.error) {
       showToast(t('calendarSync.status.synced'));
     }

@@ -15,10 +15,9 @@ import {Row, Stack} from '../../components/Stack';
 import {StatusChip} from '../../components/StatusChip';
 import {Text} from '../../components/Text';
 import {showToast} from '../../components/toasts';
-import {useAppDispatch} from '../../store/hooks';
 import {formatDayAndTime} from '../../utils/dates';
 import {CalendarDisconnectedBanner} from './CalendarDisconnectedBanner';
-import {getCalendarName, storeCalendarStatus} from './calendarStatus';
+import {getCalendarName} from './calendarStatus';
 
 const STATE_TONES = {
   connected: 'success',
@@ -90,7 +89,6 @@ export function ConnectionDetails({status, kind}: ConnectionDetailsProps) {
 
 function DisconnectCard({kind}: {kind: CalendarConnectionKind}) {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const [disconnectCalendar] = useDisconnectCalendarMutation();
 
@@ -102,7 +100,7 @@ function DisconnectCard({kind}: {kind: CalendarConnectionKind}) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      dispatch(storeCalendarStatus(await disconnectCalendar().unwrap()));
+      await disconnectCalendar().unwrap();
       showToast(t('calendarSync.disconnect.done'));
     }
   }

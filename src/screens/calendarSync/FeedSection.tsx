@@ -14,13 +14,10 @@ import {Text} from '../../components/Text';
 import {showToast} from '../../components/toasts';
 import {useAdapters} from '../../context/AdaptersContext';
 import {useStyles} from '../../context/ThemeContext';
-import {useAppDispatch} from '../../store/hooks';
 import type {Theme} from '../../theme';
-import {storeCalendarStatus} from './calendarStatus';
 
 export function FeedSection({feedUrl}: {feedUrl: string | null}) {
   const {t} = useTranslation();
-  const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const {clipboard} = useAdapters();
   const styles = useStyles(createStyles);
@@ -28,7 +25,7 @@ export function FeedSection({feedUrl}: {feedUrl: string | null}) {
   const [revokeFeed] = useRevokeCalendarFeedMutation();
 
   async function enableFeed() {
-    dispatch(storeCalendarStatus(await createFeed().unwrap()));
+    await createFeed().unwrap();
   }
 
   async function disableFeed() {
@@ -39,7 +36,7 @@ export function FeedSection({feedUrl}: {feedUrl: string | null}) {
       isDestructive: true,
     });
     if (isConfirmed) {
-      dispatch(storeCalendarStatus(await revokeFeed().unwrap()));
+      await revokeFeed().unwrap();
     }
   }
 

@@ -1,9 +1,16 @@
 import {t} from 'i18next';
-import {api, type CalendarStatus} from '../../api/generated';
+import {
+  useGetCalendarStatusQuery,
+  type CalendarStatus,
+} from '../../api/generated';
+import {useAppSelector} from '../../store/hooks';
+import type {Query} from '../../store/queries';
 
-/** Shows a mutation's resulting `status` without waiting for the query to refetch. */
-export function storeCalendarStatus(status: CalendarStatus) {
-  return api.util.updateQueryData('getCalendarStatus', undefined, () => status);
+/** Returns the stored status at once, and keeps it current while the server is reachable. */
+export function useCalendarStatus(): Query<CalendarStatus> {
+  const {error, refetch} = useGetCalendarStatusQuery();
+  const status = useAppSelector(state => state.calendarSync.status);
+  return {data: status ?? undefined, error, refetch};
 }
 
 export function getCalendarName(status: CalendarStatus): string {

@@ -1,7 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {NOW} from '../../../test/factories';
 import {createFakePhone} from '../../../test/fakePhone';
-import {launchSignedInApp, pressControl} from '../../../test/renderApp';
+import {
+  launchSignedInApp,
+  pressControl,
+  restartApp,
+} from '../../../test/renderApp';
 import {fillField, openSetting, refuseField} from '../../../test/settings';
 import type {CalendarStatus} from '../../api/generated';
 
@@ -47,6 +51,20 @@ test('reconnecting from Today starts with the stored user name', async () => {
   await pressControl(/^Calendar disconnected — reconnect/);
 
   expect(screen.getByLabelText('User name')).toHaveDisplayValue('maya');
+});
+
+test('Today shows a disconnection after an offline launch', async () => {
+  const phone = createPhone({
+    ...CALDAV_CONNECTION,
+    connected: false,
+    needsReconnect: true,
+  });
+  await launchSignedInApp(phone);
+  phone.server.isReachable = false;
+
+  await restartApp(phone);
+
+  expect(screen.getByText('Calendar disconnected — reconnect')).toBeVisible();
 });
 
 test('a refused app password is explained', async () => {

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {useGetCalendarStatusQuery} from '../../api/generated';
 import {Card, ListCard, SectionTitle} from '../../components/Card';
 import {TabHeader} from '../../components/Header';
 import {Icon} from '../../components/Icon';
@@ -15,7 +14,10 @@ import {useAppDispatch, useAppSelector, usePractice} from '../../store/hooks';
 import {refreshPractice} from '../../store/sync/syncPractice';
 import {compareByStart} from '../../utils/appointments';
 import {formatShortDay} from '../../utils/dates';
-import {summarizeCalendarStatus} from '../calendarSync/calendarStatus';
+import {
+  summarizeCalendarStatus,
+  useCalendarStatus,
+} from '../calendarSync/calendarStatus';
 import {VibrationCuesRow} from '../liveSession/VibrationCueControls';
 import {LockSettingRow} from '../lock/LockSettingRow';
 import {
@@ -28,7 +30,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {account, locations, services, limits, phrases} = usePractice();
-  const {data: calendarStatus} = useGetCalendarStatusQuery();
+  const {data: calendarStatus} = useCalendarStatus();
   const timeOffSummary = useTimeOffSummary();
 
   return (
