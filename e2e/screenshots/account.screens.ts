@@ -4,6 +4,7 @@ import {captureScreen} from '../support/screenshots';
 import {openSetting} from '../support/settings';
 
 test('account', async ({page, practice}) => {
+  await practice.createAppointment();
   await signIn(page, practice);
   await openSetting(page, 'Account');
   await captureScreen(page, 'account');
@@ -12,8 +13,11 @@ test('account', async ({page, practice}) => {
   await pressButton(page, 'Back');
 
   await pressButton(page, /^Delete account/);
+  await getVisibleText(page, '1 upcoming appointment').waitFor();
   await captureScreen(page, 'account-delete');
   await pressButton(page, 'Export your practice');
+  await getVisibleText(page, 'What’s in it').waitFor();
+  await captureScreen(page, 'account-export-start');
   await pressButton(page, 'Prepare export');
   await getVisibleText(page, 'Your export is ready').waitFor({timeout: 60_000});
   await captureScreen(page, 'account-export');

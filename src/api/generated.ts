@@ -51,6 +51,13 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Account_Settings"],
       }),
+      getAccountDeletionPreview: build.query<
+        GetAccountDeletionPreviewApiResponse,
+        GetAccountDeletionPreviewApiArg
+      >({
+        query: () => ({ url: `/account/deletion-preview` }),
+        providesTags: ["Account_Lifecycle"],
+      }),
       getPracticeExport: build.query<
         GetPracticeExportApiResponse,
         GetPracticeExportApiArg
@@ -881,6 +888,9 @@ export type GetAccountApiArg = void;
 export type UpdateAccountApiResponse =
   /** status 200 Successful response */ Account;
 export type UpdateAccountApiArg = AccountUpdate;
+export type GetAccountDeletionPreviewApiResponse =
+  /** status 200 Successful response */ AccountDeletionPreview;
+export type GetAccountDeletionPreviewApiArg = void;
 export type GetPracticeExportApiResponse =
   /** status 200 Successful response */ CurrentPracticeExport;
 export type GetPracticeExportApiArg = void;
@@ -1272,6 +1282,9 @@ export type AccountUpdate = {
   practiceName?: string;
   qualifications?: string | null;
   timezone?: string;
+};
+export type AccountDeletionPreview = {
+  upcomingAppointmentCount: number;
 };
 export type ExportStatus = "building" | "ready" | "failed";
 export type PracticeExportResponse = {
@@ -2051,6 +2064,8 @@ export const {
   useGetAccountQuery,
   useLazyGetAccountQuery,
   useUpdateAccountMutation,
+  useGetAccountDeletionPreviewQuery,
+  useLazyGetAccountDeletionPreviewQuery,
   useGetPracticeExportQuery,
   useLazyGetPracticeExportQuery,
   useStartPracticeExportMutation,

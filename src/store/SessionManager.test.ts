@@ -135,6 +135,42 @@ test('deleting the account wipes unsent drafts too', async () => {
   expect(listStoredKeys(phone)).toEqual([]);
 });
 
+test('a token refused after an unanswered deletion wipes unsent drafts', async () => {
+  const phone = createPhone();
+  const manager = await signInWithUnsentDraft(phone);
+  await settle(expect(manager.deleteAccount()).rejects.toBeDefined());
+
+  await refuseSession(phone, await launch(phone), 401, 'session_refused');
+
+  expect(listStoredKeys(phone)).toEqual([]);
+});
+
+test('a token refused while a deletion awaits its response wipes unsent drafts', async () => {
+  const phone = createPhone();
+  const manager = await signInWithUnsentDraft(phone);
+  phone.server.isReachable = true;
+  phone.server.dropsResponses = true;
+  phone.server.addRoute('DELETE /account', () =>
+    manager.endSession('token_refused'),
+  );
+
+  await settle(manager.deleteAccount());
+
+  expect(listStoredKeys(phone)).toEqual([]);
+});
+
+test('a sync after an unanswered deletion shows that the account still exists', async () => {
+  const phone = createPhone();
+  const manager = await signInWithUnsentDraft(phone);
+  await settle(expect(manager.deleteAccount()).rejects.toBeDefined());
+  phone.server.isReachable = true;
+  await dispatch(manager, syncPractice());
+
+  await refuseSession(phone, manager, 401, 'session_refused');
+
+  expect(manager.getState().reason).toBe('token_refused');
+});
+
 test.each([
   [401, 'session_refused'],
   [403, 'subscription_inactive'],

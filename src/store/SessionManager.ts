@@ -1,12 +1,14 @@
 import type {Adapters} from '../adapters';
-import {isApiError} from '../api/errors';
+import {isApiError, isUnreachableError} from '../api/errors';
 import type {Credentials, Practice, SessionToken} from '../api/generated';
 import {createRequestSender} from '../api/http';
 import {setTimeZone} from '../utils/dates';
 import {createStore, type SessionStore} from './createStore';
 import {draftsRemoved, isDraftUnsent, listDrafts} from './slices/drafts';
 import {ownerVerified} from './slices/lock';
+import {preferencesChanged} from './slices/preferences';
 import {CorruptValueError, EncryptedStorage} from './storage/EncryptedStorage';
+import {syncPractice} from './sync/syncPractice';
 import type {AppThunk, SessionEndReason} from './types';
 
 // Its absence marks a reinstalled app, whose keychain can still hold a token.
@@ -108,7 +110,20 @@ export class SessionManager {
   /** Deletes the account on the server, then all that this phone holds for it. */
   async deleteAccount(): Promise<void> {
     const {store, retained} = this.session!;
-    await store.dispatch(sendAccountDeletion);
+    try {
+      await store.dispatch(sendAccountDeletion);
+    } catch (error) {
+      if (!isUnreachableError(error)) {
+        throw error;
+      }
+      // With no response, a refused token is the only evidence that the deletion took place.
+      const {state} = this;
+      if (state.status !== 'signed_out' || state.reason !== 'token_refused') {
+        store.dispatch(preferencesChanged({isDeletionUnconfirmed: true}));
+        store.dispatch(syncPractice());
+        throw error;
+      }
+    }
     await this.endSession('account_deleted');
     // A concurrent request can end the session as `token_refused` first, which keeps unsent work.
     await this.cleanup;
@@ -155,7 +170,10 @@ export class SessionManager {
     const endSession = async (reason: SessionEndReason) => {
       // A late response to an earlier session must not end the current one.
       if (this.session?.token === token) {
-        await this.endSession(reason);
+        const {isDeletionUnconfirmed} =
+          this.session.store.getState().preferences;
+        const isDeleted = reason === 'token_refused' && isDeletionUnconfirmed;
+        await this.endSession(isDeleted ? 'account_deleted' : reason);
       }
     };
     const {store, persistor} = await createStore({

@@ -4,7 +4,7 @@ import logging
 import uuid
 from datetime import timedelta
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 
 from handspan.account_lifecycle.exports import expire_exports
 from handspan.account_lifecycle.models import AccountDeletion
@@ -18,11 +18,19 @@ from handspan.core.database import db
 from handspan.core.errors import ConflictError, ServiceUnavailableError
 from handspan.mail.models import OutboxMessage
 from handspan.payments.card_payments import cancel_card_payments
+from handspan.scheduling.models import Appointment, AppointmentStatus
 
 logger = logging.getLogger(__name__)
 
 # The delay after each attempt to remove the external events. The data is destroyed after the last.
 CALENDAR_RETRY_DELAYS = tuple(timedelta(minutes=minutes) for minutes in (1, 5, 30, 120, 600))
+
+
+def count_upcoming_appointments() -> int:
+    query = select(func.count(Appointment.id)).where(
+        Appointment.status == AppointmentStatus.BOOKED, Appointment.start > get_now()
+    )
+    return db.session.execute(query).scalar_one()
 
 
 def close_account() -> None:

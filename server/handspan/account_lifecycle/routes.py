@@ -3,7 +3,7 @@ from typing import Any
 
 from flask import Response
 
-from handspan.account_lifecycle.deletion import close_account
+from handspan.account_lifecycle.deletion import close_account, count_upcoming_appointments
 from handspan.account_lifecycle.export_storage import ExportStorage
 from handspan.account_lifecycle.exports import (
     build_export_filename,
@@ -15,6 +15,7 @@ from handspan.account_lifecycle.models import ExportStatus
 from handspan.account_lifecycle.passwords import replace_password, send_reset_link
 from handspan.account_lifecycle.reset_page import reset_page_blueprint
 from handspan.account_lifecycle.schemas import (
+    AccountDeletionPreview,
     CurrentPracticeExport,
     PasswordChange,
     PasswordResetRequest,
@@ -88,6 +89,13 @@ def download_practice_export() -> Response:
         "Content-Disposition", "attachment", filename=build_export_filename(export)
     )
     return response
+
+
+@blueprint.get("/account/deletion-preview")
+@blueprint.output(AccountDeletionPreview)
+def get_account_deletion_preview() -> AccountDeletionPreview:
+    """Count the appointments whose clients would not be told that the account was deleted."""
+    return AccountDeletionPreview(upcoming_appointment_count=count_upcoming_appointments())
 
 
 @blueprint.delete("/account")

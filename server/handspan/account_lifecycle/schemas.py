@@ -29,3 +29,7 @@ class CurrentPracticeExport(Schema):
     """`export` is null if none was started, it has expired, or a client in it was deleted."""
 
     export: PracticeExportResponse | None
+
+
+class AccountDeletionPreview(Schema):
+    upcoming_appointment_count: int

@@ -8,9 +8,10 @@ from handspan.account_lifecycle import deletion
 from handspan.account_lifecycle.tasks import destroy_deleted_accounts
 from handspan.core.database import Base, db
 from handspan.media.tasks import delete_pending_files
+from handspan.scheduling.models import AppointmentStatus
 from tests.support.accounts import list_client_names, request_password_reset, sign_in
 from tests.support.exports import build_export, create_attachment, list_stored_files, run_tasks
-from tests.support.factories import create_client
+from tests.support.factories import create_appointment, create_client
 from tests.support.mail import deliver_mail, queue_message
 from tests.support.notes import create_signed_note
 from tests.support.payments import create_payment, get_processor_status, simulate_processor_outage
@@ -36,6 +37,15 @@ def run_destruction_daily(app, clock, day_count):
     for _ in range(day_count):
         run_tasks(app, destroy_deleted_accounts, delete_pending_files)
         clock.set_now(clock.get_now() + timedelta(days=1))
+
+
+def test_preview_counts_the_practices_upcoming_appointments(practice, other_practice):
+    create_appointment(practice, status=AppointmentStatus.CANCELLED)
+    create_appointment(practice, date="2027-01-04")
+    create_appointment(practice)
+    create_appointment(other_practice)
+
+    assert practice.api.get("/account/deletion-preview").json == {"upcomingAppointmentCount": 1}
 
 
 def test_deletion_revokes_the_session(practice):

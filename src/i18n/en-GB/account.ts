@@ -63,6 +63,10 @@ export const account = {
   delete: {
     title: 'Delete account',
     detail: 'And all of its data',
+    upcoming_one: 'You have 1 upcoming appointment',
+    upcoming_other: 'You have {{count}} upcoming appointments',
+    upcomingMessage:
+      'Deleting your account doesn’t tell your clients. Let them know first, while you still have their details.',
     exportTitle: 'Keep a copy first',
     exportMessage:
       'Insurers usually expect you to keep records for 8 years after a client’s last treatment, and longer for a child.',

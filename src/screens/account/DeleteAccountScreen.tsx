@@ -1,5 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useGetAccountDeletionPreviewQuery} from '../../api/generated';
+import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {TextField} from '../../components/forms/TextField';
@@ -18,6 +20,7 @@ export function DeleteAccountScreen({
   const {t} = useTranslation();
   const sessionManager = useSessionManager();
   const [confirmation, setConfirmation] = useState('');
+  const {data: preview} = useGetAccountDeletionPreviewQuery();
   return (
     <Screen
       header={<Header title={t('account.delete.title')} />}
@@ -31,6 +34,16 @@ export function DeleteAccountScreen({
           onPress={() => sessionManager.deleteAccount()}
         />
       }>
+      {!!preview?.upcomingAppointmentCount && (
+        <Banner
+          tone="warning"
+          icon="calendar-alert"
+          title={t('account.delete.upcoming', {
+            count: preview.upcomingAppointmentCount,
+          })}
+          message={t('account.delete.upcomingMessage')}
+        />
+      )}
       <Card title={t('account.delete.exportTitle')}>
         <Text variant="label" color="textSecondary">
           {t('account.delete.exportMessage')}

@@ -57,6 +57,18 @@ test('the account cannot be deleted until DELETE is typed', async () => {
   ).toBeDisabled();
 });
 
+test('deletion warns of upcoming appointments', async () => {
+  const phone = createFakePhone();
+  phone.server.addRoute('GET /account/deletion-preview', () => ({
+    upcomingAppointmentCount: 14,
+  }));
+  await openSetting(phone, 'Account');
+
+  await pressControl(/^Delete account/);
+
+  expect(screen.getByText('You have 14 upcoming appointments')).toBeVisible();
+});
+
 test('deletion wipes unsent notes even if the token is refused first', async () => {
   const phone = createPhoneWithAppointment();
   const sessionManager = await openAccountWithUnsentNote(phone);

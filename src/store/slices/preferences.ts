@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {PaymentMethod} from '../../api/generated';
+import {practiceReceived} from './practice';
 
 /** What this phone remembers for a therapist. It holds no client data and survives sign-out. */
 export interface Preferences {
@@ -10,6 +11,8 @@ export interface Preferences {
   hasSharedBookingLink: boolean;
   /** The latest event that this phone has handled; null before its first catch-up. */
   lastEventSequenceNumber: number | null;
+  /** DELETE /account got no response, and no sync has succeeded since. */
+  isDeletionUnconfirmed: boolean;
 }
 
 const initialState: Preferences = {
@@ -19,6 +22,7 @@ const initialState: Preferences = {
   isSetupChecklistDismissed: false,
   hasSharedBookingLink: false,
   lastEventSequenceNumber: null,
+  isDeletionUnconfirmed: false,
 };
 
 export const preferencesSlice = createSlice({
@@ -29,6 +33,10 @@ export const preferencesSlice = createSlice({
       Object.assign(state, action.payload);
     },
   },
+  extraReducers: builder =>
+    builder.addCase(practiceReceived, state => {
+      state.isDeletionUnconfirmed = false;
+    }),
 });
 
 export const {preferencesChanged} = preferencesSlice.actions;
