@@ -1,4 +1,4 @@
-import {buildAppointment} from '../test/factories';
+import {buildAppointment, buildClient, CLIENT_ID} from '../test/factories';
 import {createFakePhone, type FakePhone} from '../test/fakePhone';
 import {ServerError} from '../test/ServerError';
 import {redrawWidget, refreshInBackground} from './backgroundTasks';
@@ -31,6 +31,23 @@ test('a background refresh puts new appointments on the widget', async () => {
   expect(phone.widget.getVisibleEntry()?.rows).toMatchObject([
     {firstName: 'Tom'},
   ]);
+});
+
+test('a background refresh ends only after new records are stored', async () => {
+  const phone = await createSignedInPhone();
+  phone.server.addRoute('GET /clients', async () => {
+    await new Promise<void>(resolve => setTimeout(resolve, 200));
+    return {items: [], nextCursor: null};
+  });
+  phone.server.clients.push(buildClient());
+
+  const keysAtEnd = refreshInBackground(
+    new SessionManager(phone),
+    phone.widget,
+  ).then(phone.storage.getAllKeys);
+  await jest.advanceTimersByTimeAsync(500);
+
+  expect(await keysAtEnd).toContain(`cache/record/${CLIENT_ID}`);
 });
 
 test('a background refresh with the lock on gives counts only', async () => {

@@ -62,3 +62,13 @@ test('a press reported both as an event and as the initial notification opens on
 
   expect(listener.mock.calls).toEqual([[LINK_URL]]);
 });
+
+test('a later notification with the same ID opens too', async () => {
+  await sendBackgroundEvent(1, 'event-summary');
+  await links.getInitialUrl();
+  jest.advanceTimersByTime(60_000);
+
+  await sendBackgroundEvent(1, 'event-summary');
+
+  expect(await links.getInitialUrl()).toBe(LINK_URL);
+});

@@ -6,10 +6,12 @@ import notifee, {
 import {Linking} from 'react-native';
 import type {Links, Unsubscribe} from '../device';
 
+const DUPLICATE_PRESS_WINDOW_MS = 3_000;
+
 const listeners = new Set<(url: string) => void>();
 /** The latest URL that arrived before the navigator was listening. */
 let pendingUrl: string | null = null;
-let lastPressedNotificationId: string | undefined;
+let lastPress: {notificationId?: string; time: number} | undefined;
 
 export const links: Links = {
   openUrl: url => Linking.openURL(url),
@@ -30,7 +32,10 @@ export function listenForLinks(): Unsubscribe {
   Linking.getInitialURL().then(url => url && deliverUrl(url));
   notifee
     .getInitialNotification()
-    .then(initial => initial && deliverNotificationUrl(initial.notification));
+    .then(
+      initial =>
+        initial && deliverNotificationUrl(initial.notification, Infinity),
+    );
   const subscription = Linking.addEventListener('url', ({url}) =>
     deliverUrl(url),
   );
@@ -50,14 +55,22 @@ export function listenForBackgroundPresses(): void {
 
 function handleNotificationEvent({type, detail}: Event): void {
   if (type === EventType.PRESS && detail.notification) {
-    deliverNotificationUrl(detail.notification);
+    // A later notification can reuse an ID, so only an immediate repeat is a duplicate.
+    deliverNotificationUrl(detail.notification, DUPLICATE_PRESS_WINDOW_MS);
   }
 }
 
-function deliverNotificationUrl({id, data}: Notification): void {
-  // A press that launches the app arrives both as an event and as the initial notification.
-  if (typeof data?.url === 'string' && id !== lastPressedNotificationId) {
-    lastPressedNotificationId = id;
+/** A press that launches the app arrives both as an event and as the initial notification. */
+function deliverNotificationUrl(
+  {id, data}: Notification,
+  duplicateWindowMs: number,
+): void {
+  const isDuplicate =
+    lastPress !== undefined &&
+    lastPress.notificationId === id &&
+    Date.now() - lastPress.time < duplicateWindowMs;
+  if (typeof data?.url === 'string' && !isDuplicate) {
+    lastPress = {notificationId: id, time: Date.now()};
     deliverUrl(data.url);
   }
 }

@@ -1,4 +1,24 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {KeyValueStorage} from '../device';
 
-export const storage: KeyValueStorage = createAsyncStorage('handspan');
+// Android's SQLite allows 999 parameters in a statement before Android 12, and each key is one.
+const MAX_KEY_COUNT_PER_REMOVAL = 500;
+
+const database = createAsyncStorage('handspan');
+
+export const storage: KeyValueStorage = {
+  getItem: key => database.getItem(key),
+  getAllKeys: () => database.getAllKeys(),
+  setMany: entries => database.setMany(entries),
+  async removeMany(keys) {
+    for (
+      let index = 0;
+      index < keys.length;
+      index += MAX_KEY_COUNT_PER_REMOVAL
+    ) {
+      await database.removeMany(
+        keys.slice(index, index + MAX_KEY_COUNT_PER_REMOVAL),
+      );
+    }
+  },
+};
