@@ -10,7 +10,7 @@ import {ServerError} from '../../test/ServerError';
 import {saveDraft} from './draftActions';
 import {recordSessionAction} from './sessionActions';
 import {SessionManager} from './SessionManager';
-import {draftOpened, listDrafts} from './slices/drafts';
+import {draftOpened, draftUpdated, listDrafts} from './slices/drafts';
 import {openRecord} from './sync/clientRecords';
 import {syncPractice} from './sync/syncPractice';
 
@@ -111,6 +111,44 @@ test('a deleted client’s record leaves the phone', async () => {
 
   expect(listStoredKeys(phone)).not.toContain(`cache/record/${CLIENT_ID}`);
 });
+
+test.each([
+  ['is removed with a deleted client', [], []],
+  [
+    'follows its visit to a merged client',
+    [{...appointment, clientId: 'c2'}],
+    ['c2'],
+  ],
+])(
+  'an unfinished addendum %s',
+  async (_name, appointments, expectedClientIds) => {
+    const phone = createPhone();
+    const manager = await signIn(phone);
+    await dispatch(manager, draftOpened({appointment, note: null}));
+    await dispatch(
+      manager,
+      draftUpdated({appointmentId: appointment.id, addendumText: 'Settled'}),
+    );
+    phone.server.addRoute('GET /changes', () => ({
+      items: [
+        {clientId: CLIENT_ID, entry: null, record: null},
+        {
+          clientId: 'c2',
+          entry: buildClient({id: 'c2'}),
+          record: {appointments},
+        },
+      ],
+      nextCursor: 2,
+      remainingCount: 0,
+    }));
+
+    await dispatch(manager, syncPractice());
+
+    expect(
+      listDrafts(getStoreState(manager).drafts).map(draft => draft.clientId),
+    ).toEqual(expectedClientIds);
+  },
+);
 
 test.each(['signed_out', 'token_refused', 'subscription_inactive'])(
   '%s wipes the cached records',

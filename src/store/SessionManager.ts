@@ -4,7 +4,7 @@ import type {Credentials, Practice, SessionToken} from '../api/generated';
 import {createRequestSender} from '../api/http';
 import {setTimeZone} from '../utils/dates';
 import {createStore, type SessionStore} from './createStore';
-import {draftsRemoved, isDraftUnsent, listDrafts} from './slices/drafts';
+import {draftsRemoved, isDraftRemovable, listDrafts} from './slices/drafts';
 import {ownerVerified} from './slices/lock';
 import {preferencesChanged} from './slices/preferences';
 import {CorruptValueError, EncryptedStorage} from './storage/EncryptedStorage';
@@ -213,7 +213,7 @@ export class SessionManager {
 
     // By now an open editor has unmounted and handed over its last keystrokes.
     const sentDrafts = listDrafts(store.getState().drafts).filter(
-      draft => !isDraftUnsent(draft),
+      isDraftRemovable,
     );
     store.dispatch(draftsRemoved(sentDrafts.map(draft => draft.appointmentId)));
     await persistor.flush();

@@ -111,6 +111,12 @@ export const notes = {
     empty: 'Write the addendum first.',
     save: 'Save addendum',
     done: 'Addendum added',
+    continue: 'Continue addendum',
+    unsent: 'Unfinished addendum',
+    unsentMessage:
+      'It’s kept on this phone, and joins the record when you save it.',
+    discard: 'Discard addendum',
+    discardTitle: 'Discard this addendum?',
   },
   conflict: {
     title: 'This note was also changed on another device',

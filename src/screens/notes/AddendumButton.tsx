@@ -5,21 +5,26 @@ import type {SoapNoteResponse} from '../../api/generated';
 import {BottomSheet} from '../../components/BottomSheet';
 import {Button} from '../../components/Button';
 import {TextField} from '../../components/forms/TextField';
-import {useDiscardGuard} from '../../components/forms/useDiscardGuard';
 import {showToast} from '../../components/toasts';
 import {useAppDispatch} from '../../store/hooks';
 import {downloadRecord} from '../../store/sync/clientRecords';
 import {addAddendum} from './noteActions';
+import {useAddendumText, type NoteEditor} from './NoteEditor';
 
-/** Closing its sheet keeps the text, and leaving the screen with text asks first. */
-export function AddendumButton({note}: {note: SoapNoteResponse}) {
+/** The text is kept with the draft until the therapist saves or discards it. */
+export function AddendumButton({
+  note,
+  editor,
+}: {
+  note: SoapNoteResponse;
+  editor: NoteEditor;
+}) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const [isOpen, setIsOpen] = useState(false);
-  const [text, setText] = useState('');
+  const text = useAddendumText(editor);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isEmpty = text.trim() === '';
-  useDiscardGuard(!isEmpty);
 
   async function saveAddendum() {
     setIsSubmitted(isEmpty);
@@ -27,9 +32,9 @@ export function AddendumButton({note}: {note: SoapNoteResponse}) {
       return;
     }
     await dispatch(addAddendum(note, text));
-    await dispatch(downloadRecord(note.clientId));
-    setText('');
     setIsOpen(false);
+    editor.clearAddendum();
+    await dispatch(downloadRecord(note.clientId));
     showToast(t('notes.addendum.done'));
   }
 
@@ -38,7 +43,7 @@ export function AddendumButton({note}: {note: SoapNoteResponse}) {
       <Button
         fill
         icon="text-box-plus-outline"
-        label={t('notes.addendum.add')}
+        label={t(isEmpty ? 'notes.addendum.add' : 'notes.addendum.continue')}
         onPress={() => setIsOpen(true)}
       />
       <BottomSheet
@@ -54,7 +59,7 @@ export function AddendumButton({note}: {note: SoapNoteResponse}) {
           hint={t('notes.addendum.hint')}
           error={isSubmitted && isEmpty ? t('notes.addendum.empty') : undefined}
           value={text}
-          onChangeText={setText}
+          onChangeText={newText => editor.editAddendum(newText)}
           style={styles.input}
         />
         <Button

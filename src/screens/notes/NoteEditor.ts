@@ -2,6 +2,7 @@ import throttle from 'lodash.throttle';
 import {useSyncExternalStore} from 'react';
 import {saveDraft} from '../../store/draftActions';
 import {
+  draftUpdated,
   EMPTY_NOTE_CONTENT,
   type Draft,
   type NoteContent,
@@ -22,6 +23,7 @@ interface EditorStore {
  */
 export class NoteEditor {
   private pendingChanges: Partial<NoteContent> = {};
+  private pendingAddendumText: string | null = null;
   private readonly listeners = new Set<() => void>();
   private readonly scheduleSave = throttle(
     () => this.save(),
@@ -45,8 +47,14 @@ export class NoteEditor {
     };
   }
 
+  getAddendumText = (): string =>
+    this.pendingAddendumText ?? this.getDraft()?.addendumText ?? '';
+
   hasPendingChanges(): boolean {
-    return Object.keys(this.pendingChanges).length > 0;
+    return (
+      this.pendingAddendumText !== null ||
+      Object.keys(this.pendingChanges).length > 0
+    );
   }
 
   edit(changes: Partial<NoteContent>): void {
@@ -55,11 +63,27 @@ export class NoteEditor {
     this.notifyListeners();
   }
 
+  editAddendum(text: string): void {
+    this.pendingAddendumText = text;
+    this.scheduleSave();
+    this.notifyListeners();
+  }
+
+  clearAddendum(): void {
+    this.editAddendum('');
+    this.save();
+  }
+
   /** Hands the pending edits to the draft at once. Storing and sending it follow. */
   save(): void {
     if (this.hasPendingChanges() && this.getDraft()) {
       this.scheduleSave.cancel();
-      this.store.dispatch(saveDraft(this.appointmentId, this.pendingChanges));
+      const {appointmentId} = this;
+      this.store.dispatch(
+        draftUpdated({appointmentId, addendumText: this.getAddendumText()}),
+      );
+      this.store.dispatch(saveDraft(appointmentId, this.pendingChanges));
+      this.pendingAddendumText = null;
       this.pendingChanges = {};
       this.notifyListeners();
     }
@@ -88,4 +112,8 @@ export function useNoteField<Field extends keyof NoteContent>(
     editor.subscribe,
     () => editor.getContent()[field],
   );
+}
+
+export function useAddendumText(editor: NoteEditor): string {
+  return useSyncExternalStore(editor.subscribe, editor.getAddendumText);
 }

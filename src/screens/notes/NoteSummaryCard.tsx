@@ -64,6 +64,13 @@ export function NoteSummaryCard({
               label={t('notes.list.draft')}
             />
           )}
+          {entry.hasUnsentAddendum && (
+            <StatusChip
+              tone="warning"
+              icon="pencil-outline"
+              label={t('notes.addendum.unsent')}
+            />
+          )}
           {painSummary && <StatusChip label={painSummary} />}
           {addendumCount > 0 && (
             <StatusChip

@@ -19,7 +19,9 @@ import {groupAreas} from './bodyAreas';
 import {BodyFigure} from './BodyFigure';
 import {FieldTitle} from './FieldTitle';
 import {formatField, SCORE_FIELDS, TEXT_FIELDS} from './noteContent';
+import type {NoteEditor} from './NoteEditor';
 import {NoteHeader} from './NoteHeader';
+import {UnsentAddendumCard} from './UnsentAddendumCard';
 import {UnsentEditsCard} from './UnsentEditsCard';
 
 interface SignedNoteViewProps {
@@ -27,6 +29,7 @@ interface SignedNoteViewProps {
   note: SoapNoteResponse;
   signedAt: string;
   draft: Draft;
+  editor: NoteEditor;
 }
 
 export function SignedNoteView({
@@ -34,6 +37,7 @@ export function SignedNoteView({
   note,
   signedAt,
   draft,
+  editor,
 }: SignedNoteViewProps) {
   const {appointment, record} = visit;
   const {t} = useTranslation();
@@ -66,7 +70,8 @@ export function SignedNoteView({
           }
         />
       }
-      footer={<AddendumButton note={note} />}>
+      footer={<AddendumButton note={note} editor={editor} />}>
+      <UnsentAddendumCard editor={editor} />
       <UnsentEditsCard note={note} draft={draft} />
       <Card>
         <Row gap="md">

@@ -159,9 +159,10 @@ describe('a signed note', () => {
     await pressControl('Save addendum');
 
     expect(screen.getByText('Soreness settled')).toBeOnTheScreen();
+    expect(screen.queryByText('Unfinished addendum')).toBeNull();
   });
 
-  test('asks before leaving an unsaved addendum', async () => {
+  test('discards an unfinished addendum once confirmed', async () => {
     await launchAtNote(
       createPhoneWithVisit({subjective: 'Ache', ...SIGNATURE}),
     );
@@ -169,9 +170,10 @@ describe('a signed note', () => {
     typeText('Addendum', 'Soreness settled');
     await pressControl('Close');
 
-    await pressControl('Back');
+    await pressControl('Discard addendum');
+    await pressControl('Discard');
 
-    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    expect(screen.queryByText('Soreness settled')).toBeNull();
   });
 
   test('exports as a PDF', async () => {

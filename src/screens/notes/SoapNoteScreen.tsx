@@ -37,6 +37,7 @@ function OpenNote({visit}: {visit: Visit}) {
         note={note}
         signedAt={note.signedAt}
         draft={draft}
+        editor={editor}
       />
     );
   }

@@ -25,6 +25,24 @@ async function typeAndAutosave(text: string) {
   await advanceTime(AUTOSAVE_MS);
 }
 
+async function refuseTokenAndSignIn(
+  phone: FakePhone,
+  sessionManager: SessionManager,
+  therapistId = 'therapist-1',
+) {
+  phone.server.sessionError = new ServerError(401, {
+    code: 'session_refused',
+    message: 'Sign in again.',
+  });
+  await setServerReachable(phone, true);
+  phone.server.sessionError = null;
+  phone.server.practice.account.id = therapistId;
+  await act(() =>
+    sessionManager.signIn({email: 'maya@example.com', password: 'password'}),
+  );
+  await advanceTime();
+}
+
 describe('autosave', () => {
   test('text reaches the server within 5 seconds', async () => {
     const phone = createPhoneWithVisit();
@@ -104,17 +122,7 @@ describe('a token refused before the autosave', () => {
   async function typeThenSignInAgain(phone: FakePhone, therapistId: string) {
     const sessionManager: SessionManager = await launchAtNote(phone);
     typeText('Subjective', 'Ache');
-    phone.server.sessionError = new ServerError(401, {
-      code: 'session_refused',
-      message: 'Sign in again.',
-    });
-    await setServerReachable(phone, true);
-    phone.server.sessionError = null;
-    phone.server.practice.account.id = therapistId;
-    await act(() =>
-      sessionManager.signIn({email: 'maya@example.com', password: 'password'}),
-    );
-    await advanceTime();
+    await refuseTokenAndSignIn(phone, sessionManager, therapistId);
   }
 
   test('the text returns for the same therapist', async () => {
@@ -131,6 +139,36 @@ describe('a token refused before the autosave', () => {
     await openNote();
 
     expect(screen.getByLabelText('Subjective')).toHaveDisplayValue('');
+  });
+});
+
+describe('an unfinished addendum', () => {
+  async function typeAddendum() {
+    const phone = createPhoneWithVisit({subjective: 'Ache', ...SIGNATURE});
+    const sessionManager = await launchAtNote(phone);
+    await pressControl('Add addendum');
+    typeText('Addendum', 'Soreness settled');
+    return {phone, sessionManager};
+  }
+
+  test('survives a restart, and is not sent', async () => {
+    const {phone} = await typeAddendum();
+    await advanceTime(AUTOSAVE_MS);
+
+    await restartApp(phone);
+    await openNote();
+
+    expect(screen.getByText('Soreness settled')).toBeOnTheScreen();
+    expect(getServerNote(phone).addenda).toEqual([]);
+  });
+
+  test('survives a token refused before the autosave', async () => {
+    const {phone, sessionManager} = await typeAddendum();
+
+    await refuseTokenAndSignIn(phone, sessionManager);
+    await openNote();
+
+    expect(screen.getByText('Soreness settled')).toBeOnTheScreen();
   });
 });
 

@@ -20,6 +20,7 @@ export interface NoteEntry {
   content: NoteContent;
   isSigned: boolean;
   addendumCount: number;
+  hasUnsentAddendum: boolean;
   /** The note's fields and addenda that hold text. */
   passages: string[];
   searchText: string;
@@ -57,6 +58,7 @@ export function listNoteEntries(
       content,
       isSigned: !!note?.signedAt && !hasUnsentDraft,
       addendumCount: addenda.length,
+      hasUnsentAddendum: !!draft?.addendumText.trim(),
       passages,
       searchText: normalizeSearchText([...passages, ...labels].join(' ')),
     };

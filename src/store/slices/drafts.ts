@@ -35,6 +35,8 @@ export interface Draft {
   conflictingNote: SoapNoteResponse | null;
   /** Why the server refused `content`. Saving resumes after the next edit. */
   refusalMessage: string | null;
+  /** Text for the signed note. An addendum is permanent, so only the therapist sends it. */
+  addendumText: string;
 }
 
 type DraftAction<Payload = unknown> = PayloadAction<
@@ -83,6 +85,11 @@ export function isDraftUnsent(draft: Draft): boolean {
   );
 }
 
+/** True if removing `draft` would lose no text. */
+export function isDraftRemovable(draft: Draft): boolean {
+  return !isDraftUnsent(draft) && draft.addendumText.trim() === '';
+}
+
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState: {byAppointmentId: {} as Record<string, Draft | undefined>},
@@ -114,6 +121,7 @@ export const draftsSlice = createSlice({
         unacknowledgedContent: null,
         conflictingNote: null,
         refusalMessage: null,
+        addendumText: draft?.addendumText ?? '',
       };
     },
     draftEdited(
@@ -126,7 +134,7 @@ export const draftsSlice = createSlice({
         draft.refusalMessage = null;
       }
     },
-    /** Changes what the phone knows of the server's copy, or resolves a conflict. */
+    /** Records the server's copy, a conflict's resolution or the addendum's text. */
     draftUpdated({byAppointmentId}, {payload}: DraftAction<Partial<Draft>>) {
       const draft = byAppointmentId[payload.appointmentId];
       if (draft) {

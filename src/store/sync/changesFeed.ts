@@ -8,7 +8,12 @@ import type {
 } from '../../api/generated';
 import {createLocalError} from '../../api/localError';
 import {directoryReceived} from '../slices/directory';
-import {draftsRemoved, isDraftUnsent, listDrafts} from '../slices/drafts';
+import {
+  draftsRemoved,
+  draftUpdated,
+  isDraftRemovable,
+  listDrafts,
+} from '../slices/drafts';
 import {refusalDismissed} from '../slices/queue';
 import {statusChanged} from '../slices/status';
 import type {AppThunk} from '../types';
@@ -64,9 +69,7 @@ const runPull: AppThunk<Promise<void>> = async (
   getState,
   {cache, sendRequest},
 ) => {
-  const sentDrafts = listDrafts(getState().drafts).filter(
-    draft => !isDraftUnsent(draft),
-  );
+  const sentDrafts = listDrafts(getState().drafts).filter(isDraftRemovable);
   const initialState = getState();
   try {
     await dispatch(loadDirectory());
@@ -159,6 +162,7 @@ function storeChanges(
         values[getPageKey(index)] = page;
       }
     });
+    dispatch(reassignMergedDrafts(changes));
     for (const {clientId, entry, record} of changes) {
       if (record) {
         values[getRecordKey(clientId)] = record;
@@ -172,13 +176,27 @@ function storeChanges(
   };
 }
 
+/** Points each draft at the client who now has its visit, which a merge changes. */
+function reassignMergedDrafts(changes: ChangedClient[]): AppThunk {
+  return (dispatch, getState) => {
+    const {byAppointmentId} = getState().drafts;
+    const visits = changes.flatMap(({record}) => record?.appointments ?? []);
+    for (const {id: appointmentId, clientId, clientName} of visits) {
+      const draft = byAppointmentId[appointmentId];
+      if (draft && draft.clientId !== clientId) {
+        dispatch(draftUpdated({appointmentId, clientId, clientName}));
+      }
+    }
+  };
+}
+
 /** A merge also deletes a client but keeps their visits, so an unsent draft stays until it is refused. */
 function removeWorkOfDeletedClient(clientId: string): AppThunk {
   return (dispatch, getState) => {
     const drafts = listDrafts(getState().drafts).filter(
       draft =>
         draft.clientId === clientId &&
-        (draft.refusalMessage !== null || !isDraftUnsent(draft)),
+        (draft.refusalMessage !== null || isDraftRemovable(draft)),
     );
     dispatch(draftsRemoved(drafts.map(draft => draft.appointmentId)));
     getState()

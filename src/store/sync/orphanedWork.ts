@@ -1,9 +1,14 @@
-import {draftsRemoved, draftUpdated, listDrafts} from '../slices/drafts';
+import {
+  draftsRemoved,
+  draftUpdated,
+  isDraftUnsent,
+  listDrafts,
+} from '../slices/drafts';
 import {refusalDismissed} from '../slices/queue';
 import type {AppThunk, RootState} from '../types';
 
 /**
- * Removes refused work whose client was deleted, for refusals that came after the feed's deletion.
+ * Removes a deleted client's unfinished addenda, and work refused after the feed's deletion.
  * `initialState` is from before the completed pull, so the directory is later than all its work.
  */
 export function removeOrphanedWork(initialState: RootState): AppThunk {
@@ -17,12 +22,9 @@ export function removeOrphanedWork(initialState: RootState): AppThunk {
         drafts.byAppointmentId[draft.appointmentId] === draft &&
         isOrphaned(draft),
     );
-    for (const {
-      appointmentId,
-      refusalMessage,
-      conflictingNote,
-    } of orphanedDrafts) {
-      if (refusalMessage !== null) {
+    for (const draft of orphanedDrafts) {
+      const {appointmentId, refusalMessage, conflictingNote} = draft;
+      if (refusalMessage !== null || !isDraftUnsent(draft)) {
         dispatch(draftsRemoved([appointmentId]));
       } else if (conflictingNote) {
         // Sending it again tells a deletion, which is refused, from a merge, which conflicts again.
