@@ -13,8 +13,6 @@ export const files = {
   notAdded: 'That file wasn’t added',
   added: 'File added',
   onNote: 'Note of {{date}}',
-  kilobytes: '{{size}} KB',
-  megabytes: '{{size}} MB',
   share: 'Share',
   openPdf: 'Open or share',
   pdfMessage: 'Choose an app on your phone to read, print or send this PDF.',

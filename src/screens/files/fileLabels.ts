@@ -1,9 +1,6 @@
-import {t} from 'i18next';
 import type {MediaFileResponse} from '../../api/generated';
 import {formatDate} from '../../utils/dates';
-
-const BYTES_PER_KILOBYTE = 1024;
-export const BYTES_PER_MEGABYTE = 1024 * BYTES_PER_KILOBYTE;
+import {formatFileSize} from '../../utils/fileSizes';
 
 export function isPhoto(file: MediaFileResponse): boolean {
   return file.contentType.startsWith('image/');
@@ -14,11 +11,5 @@ export function describeFile({
   createdAt,
   byteCount,
 }: MediaFileResponse): string {
-  const size =
-    byteCount < BYTES_PER_MEGABYTE
-      ? t('files.kilobytes', {size: Math.ceil(byteCount / BYTES_PER_KILOBYTE)})
-      : t('files.megabytes', {
-          size: (byteCount / BYTES_PER_MEGABYTE).toFixed(1),
-        });
-  return `${formatDate(createdAt)} · ${size}`;
+  return `${formatDate(createdAt)} · ${formatFileSize(byteCount)}`;
 }

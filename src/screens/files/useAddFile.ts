@@ -10,10 +10,10 @@ import {downloadRecord} from '../../store/sync/clientRecords';
 import {syncPractice} from '../../store/sync/syncPractice';
 import type {AppThunk} from '../../store/types';
 import {generateId} from '../../utils/ids';
-import {BYTES_PER_MEGABYTE} from './fileLabels';
 import {TRANSFER_TIMEOUT_MS} from './mediaApi';
 
 export const MAX_FILE_MEGABYTES = 15;
+const MAX_FILE_BYTE_COUNT = MAX_FILE_MEGABYTES * 1024 * 1024;
 
 type FileOwner = Omit<NewMediaFile, 'file'>;
 
@@ -79,7 +79,7 @@ export function useAddFile(owner: FileOwner) {
     if (!file) {
       return;
     }
-    const isTooLarge = file.byteCount > MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE;
+    const isTooLarge = file.byteCount > MAX_FILE_BYTE_COUNT;
     setRefusalMessage(
       isTooLarge ? t('files.tooLarge', {limit: MAX_FILE_MEGABYTES}) : null,
     );
