@@ -1,4 +1,5 @@
-html { scroll-padding-bottom: 9rem; }
+/* Turns off pull-to-refresh: a reload empties the form, and Safari on iOS does not ask first. */
+html { overscroll-behavior-y: none; scroll-padding-bottom: 9rem; }
 .page-header { padding-top: 20px; }
 .page-header .practice-name { margin: 0 0 2px; font-weight: 600; }
 .page-content { padding-bottom: 10rem; }
