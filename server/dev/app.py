@@ -11,6 +11,7 @@ from dev.config import build_dev_config, get_data_directory
 from dev.file_storage import DirectoryFileStorage
 from handspan.app import Adapters, create_app
 from handspan.core.config import Config
+from handspan.operations.migrations import configure_migrations
 
 
 def create_stand_ins(data_directory: Path) -> Adapters:
@@ -27,6 +28,7 @@ def create_stand_ins(data_directory: Path) -> Adapters:
 def create_dev_app(config: Config | None = None, data_directory: Path | None = None) -> APIFlask:
     config = config or build_dev_config()
     app = create_app(config, create_stand_ins(data_directory or get_data_directory(config)))
+    configure_migrations(app)
     for module in (routes, commands, mailbox, card_processor, calendar_provider):
         app.register_blueprint(module.blueprint)
     app.after_request(_relax_content_policy)

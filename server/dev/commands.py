@@ -15,6 +15,7 @@ from dev.databases import build_database_url, create_database_if_missing, drop_d
 from dev.seed.accounts import seed_accounts
 from handspan.app import create_app
 from handspan.core.config import get_config
+from handspan.operations.migrations import configure_migrations
 
 OPENAPI_PATH = Path(__file__).parent.parent / "openapi.json"
 
@@ -70,7 +71,9 @@ def check_migrations() -> None:
     create_database_if_missing(database_url)
     try:
         config = build_dev_config(database_url=database_url)
-        with create_app(config, current_app.extensions["adapters"]).app_context():
+        app = create_app(config, current_app.extensions["adapters"])
+        configure_migrations(app)
+        with app.app_context():
             flask_migrate.upgrade()
             flask_migrate.check()
     finally:

@@ -3,12 +3,10 @@
 from dataclasses import dataclass
 from importlib import import_module
 from importlib.util import find_spec
-from pathlib import Path
 
 from apiflask import APIFlask
 from flask import Response, current_app
 from flask_jwt_extended import JWTManager
-from flask_migrate import Migrate
 from sqlalchemy.exc import DBAPIError
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -29,7 +27,6 @@ from handspan.operations.request_log import register_request_log
 from handspan.operations.response_headers import register_response_headers
 from handspan.payments.processor import CardProcessor
 
-MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 FEATURE_PACKAGES = (
     "account_lifecycle",
     "accounts",
@@ -81,7 +78,6 @@ def create_app(config: Config, adapters: Adapters) -> APIFlask:
     app.after_request(_end_transaction)
 
     db.init_app(app)
-    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     JWTManager(app)
     limiter.init_app(app)
     register_error_handlers(app)

@@ -27,7 +27,8 @@ def create_production_app() -> APIFlask:
         calendar_provider=create_calendar_provider(),
     )
     app = create_app(config, adapters)
-    # What start-up created lives for ever, so later collections need not traverse it.
-    gc.collect()
+    # Start-up's objects are permanent. The collection that follows freezing them resets the count
+    # that spaces full collections, so that cycles, such as a PDF's fonts, are freed promptly.
     gc.freeze()
+    gc.collect()
     return app

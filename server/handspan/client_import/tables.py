@@ -12,7 +12,6 @@ from itertools import islice
 from zipfile import ZipFile
 
 import charset_normalizer
-from openpyxl import load_workbook
 
 from handspan.client_import.headers import score_header
 from handspan.core.error_responses import BYTES_PER_MEGABYTE
@@ -129,6 +128,9 @@ def _score_rows(rows: Iterable[Row]) -> tuple[int, int]:
 
 
 def _read_workbook(content: bytes) -> list[Row]:
+    # Imported here because it takes 7 MB, and the worker never reads a workbook.
+    from openpyxl import load_workbook
+
     try:
         with ZipFile(BytesIO(content)) as archive:
             unzipped_byte_count = sum(member.file_size for member in archive.infolist())

@@ -5,14 +5,13 @@ from dataclasses import dataclass
 from typing import TypeVar
 from weakref import WeakKeyDictionary
 
+from flask import g
 from sqlalchemy import Executable, ForeignKey, Uuid, bindparam, event
 from sqlalchemy.orm import Mapped, ORMExecuteState, Session, mapped_column, with_loader_criteria
 
 from handspan.core.database import Entity, db
 from handspan.core.encryption import Cipher
 from handspan.core.errors import NotFoundError
-
-_SCOPE_KEY = "scope"
 
 
 @dataclass(frozen=True)
@@ -22,11 +21,13 @@ class Scope:
 
 
 def set_scope(scope: Scope | None) -> None:
-    db.session.info[_SCOPE_KEY] = scope
+    """The scope lasts as long as the application context, as the session does."""
+    g.scope = scope
 
 
 def find_scope() -> Scope | None:
-    return db.session.info.get(_SCOPE_KEY)
+    scope: Scope | None = g.get("scope")
+    return scope
 
 
 def get_scope() -> Scope:

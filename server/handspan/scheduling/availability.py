@@ -236,7 +236,7 @@ class _Availability:
             (ConflictCode.DAILY_APPOINTMENTS, len(durations), limits.max_appointments_per_day),
             (ConflictCode.DAILY_MINUTES, sum(durations), limits.max_minutes_per_day),
         ]
-        if local_date not in self._durations_by_date:
+        if limits.max_days_per_week is not None and local_date not in self._durations_by_date:
             monday = _get_monday(local_date)
             day_count = sum(monday + index * _DAY in self._durations_by_date for index in range(7))
             totals.append((ConflictCode.WEEKLY_DAYS, day_count + 1, limits.max_days_per_week))
