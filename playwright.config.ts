@@ -24,6 +24,7 @@ export default defineConfig({
   projects: [
     {name: 'tests', testMatch: '*.spec.ts'},
     {name: 'screenshots', testMatch: '*.screens.ts', timeout: 300_000},
+    {name: 'benchmarks', testMatch: '*.benchmark.ts', timeout: 900_000},
   ],
   use: {
     baseURL: PREVIEW_URL,

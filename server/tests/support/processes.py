@@ -150,8 +150,10 @@ class Deployment:
         wait_until(lambda: requests.get(f"{process.url}/ready", timeout=TIMEOUT_SECONDS).ok)
         return process
 
-    def start_worker(self):
-        return self._start_module("worker", "celery", "--app", "handspan.worker", "worker")
+    def start_worker(self, **settings):
+        return self._start_module(
+            "worker", "celery", "--app", "handspan.worker", "worker", **settings
+        )
 
     def start_scheduler(self):
         return self._start_module("scheduler", "celery", "--app", "handspan.worker", "beat")
