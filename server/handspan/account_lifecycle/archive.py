@@ -9,13 +9,16 @@ from pathlib import PurePosixPath
 from typing import IO
 from zipfile import ZIP_DEFLATED, ZipFile
 
+from flask import render_template
 from sqlalchemy import select
 
 from handspan.account_lifecycle.csv_tables import write_csv_tables
 from handspan.accounts.models import Therapist
-from handspan.accounts.practice_scope import open_practice
+from handspan.accounts.practice_scope import get_therapist, open_practice
 from handspan.clients.models import Client
+from handspan.core.clock import get_local_date, get_now
 from handspan.core.database import db
+from handspan.core.formatting import format_date
 from handspan.documents.client_record import render_client_record
 from handspan.media.files import read_file_content
 from handspan.media.models import MediaFile
@@ -53,12 +56,23 @@ def write_archive(
         for client_id, name in client_names.items()
     }
     with ZipFile(output, "w", ZIP_DEFLATED) as archive:
+        archive.writestr("README.txt", _render_readme())
         write_csv_tables(archive, client_names)
         for client_id, directory in directories.items():
             archive.writestr(f"{directory}/record.pdf", load_record_pdf(client_id))
         for media_file in db.session.scalars(select(MediaFile)).all():
             path = f"{directories[media_file.client_id]}/{_build_attachment_name(media_file)}"
             archive.writestr(path, read_file_content(media_file))
+
+
+def _render_readme() -> str:
+    therapist = get_therapist()
+    return render_template(
+        "export/readme.txt",
+        practice_name=therapist.practice_name,
+        exported_on=format_date(get_local_date(get_now(), therapist.zone)),
+        timezone=therapist.timezone,
+    )
 
 
 def _build_attachment_name(media_file: MediaFile) -> str:

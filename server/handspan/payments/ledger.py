@@ -21,7 +21,16 @@ from handspan.payments.periods import DateRange
 from handspan.payments.takings_schemas import LedgerEntry, LedgerEntryType
 from handspan.scheduling.models import Appointment
 
-_CSV_HEADER = ("Date", "Type", "Receipt", "Client", "Treatment", "Visit date", "Method", "Amount")
+_CSV_HEADER = (
+    "Date",
+    "Type",
+    "Receipt",
+    "Client",
+    "Treatment",
+    "Visit date",
+    "Method",
+    "Amount (£)",
+)
 _ENTRY_TYPE_LABELS = {
     LedgerEntryType.PAYMENT: "Payment",
     LedgerEntryType.REFUND: "Refund",

@@ -11,6 +11,7 @@ from handspan.intake.models import IntakeAnswer, IntakeForm, IntakeStatus
 from tests.support.exports import create_attachment, export_practice, read_csv
 from tests.support.factories import create_appointment, create_client, create_row
 from tests.support.notes import create_signed_note, post_addendum
+from tests.support.payments import create_payment
 from tests.support.practice import update_therapist
 from tests.support.times import DEFAULT_NOW
 
@@ -21,7 +22,12 @@ def run_export_command(practice, output_path):
 
 
 def test_empty_practice_exports_its_settings(practice):
-    assert export_practice(practice).namelist() == ["practice.csv", "services.csv", "locations.csv"]
+    assert export_practice(practice).namelist() == [
+        "README.txt",
+        "practice.csv",
+        "services.csv",
+        "locations.csv",
+    ]
 
 
 def test_clients_table_holds_decrypted_details(practice):
@@ -71,7 +77,26 @@ def test_payments_table_holds_amounts_in_pounds(practice):
 
     [row] = read_csv(export_practice(practice), "payments.csv")
 
-    assert (row["Amount (£)"], row["Method"]) == ("64.35", "Cash")
+    assert (row["Amount (£)"], row["Net (£)"], row["Method"]) == ("64.35", "64.35", "Cash")
+
+
+@pytest.mark.parametrize(
+    ("action", "expected_status"), [("refund", "Refunded"), ("void", "Entered by mistake")]
+)
+def test_reversed_payment_has_no_net_amount(practice, action, expected_status):
+    payment = create_payment(practice, method="cash")
+    practice.api.post(f"/payments/{payment['id']}/{action}")
+
+    [row] = read_csv(export_practice(practice), "payments.csv")
+
+    assert (row["Status"], row["Net (£)"]) == (expected_status, "0.00")
+
+
+def test_readme_states_the_export_date_and_time_zone(practice):
+    readme = export_practice(practice).read("README.txt").decode()
+
+    assert "on 11 January 2027" in readme
+    assert "times are Europe/London time" in readme
 
 
 def test_alerts_table_names_the_client(practice):

@@ -200,7 +200,7 @@ def test_csv_lists_payments_mistakes_and_refunds_oldest_first(practice, pay_at):
     visit_cells = ["Tom Whitfield", "Sports massage", "2027-01-12", "Cash"]
 
     assert download_csv_rows(practice, period="month") == [
-        ["Date", "Type", "Receipt", "Client", "Treatment", "Visit date", "Method", "Amount"],
+        ["Date", "Type", "Receipt", "Client", "Treatment", "Visit date", "Method", "Amount (£)"],
         ["2027-01-04", "Payment", "1", *visit_cells, "64.35"],
         ["2027-01-05", "Entered by mistake", "2", *visit_cells, "0.00"],
         ["2027-01-11", "Refund", "1", *visit_cells, "-64.35"],
