@@ -37,6 +37,13 @@ test('the day', async ({page, sampleAccount}) => {
   await captureScreen(page, 'today-in-session');
 });
 
+test('a booking that was never started', async ({page, practice}) => {
+  await practice.createAppointment({date: '2027-01-11'});
+  await signIn(page, practice);
+  await pressButton(page, /Never started/);
+  await captureScreen(page, 'appointment-never-started');
+});
+
 test('Today’s states', async ({page, practice}) => {
   const client = await practice.createClient({name: LONG_NAME});
   const appointment = await practice.createAppointment({

@@ -5,8 +5,15 @@ import type {
   IntakeState,
   LocationType,
 } from '../api/generated';
+import {useAdapters} from '../context/AdaptersContext';
 import type {Tone} from '../theme';
-import {isNoteDue, isOccupying, isPaymentDue} from '../utils/appointments';
+import {
+  getShortfallPence,
+  isNoteDue,
+  isOccupying,
+  isOverdue,
+  isPaymentDue,
+} from '../utils/appointments';
 import {formatMoney} from '../utils/money';
 import type {IconName} from './Icon';
 import {Row} from './Stack';
@@ -43,7 +50,10 @@ export function AppointmentChips({
 }) {
   const {t} = useTranslation();
   const {status, intakeState, alertCount, paymentState} = appointment;
-  const isAhead = isOccupying(appointment) && status !== 'completed';
+  const {clock} = useAdapters();
+  const isUnrecorded = isOverdue(appointment, clock.getNow());
+  const isAhead =
+    isOccupying(appointment) && status !== 'completed' && !isUnrecorded;
   return (
     <Row wrap gap="xs">
       <StatusChip
@@ -52,6 +62,9 @@ export function AppointmentChips({
       />
       {appointment.lateCancellation && (
         <StatusChip tone="warning" label={t('common.chips.late')} />
+      )}
+      {isUnrecorded && (
+        <StatusChip tone="warning" label={t('common.chips.notStarted')} />
       )}
       {isAhead && (
         <StatusChip
@@ -85,7 +98,16 @@ export function AppointmentChips({
         />
       )}
       {paymentState === 'paid' && (
-        <StatusChip tone="success" label={t('common.chips.paid')} />
+        <StatusChip
+          tone="success"
+          label={
+            getShortfallPence(appointment) > 0
+              ? t('common.chips.paidAmount', {
+                  amount: formatMoney(appointment.paidPence),
+                })
+              : t('common.chips.paid')
+          }
+        />
       )}
       {paymentState === 'refunded' && (
         <StatusChip tone="neutral" label={t('common.chips.refunded')} />

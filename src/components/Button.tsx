@@ -5,6 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {useIsConfirming} from '../context/ConfirmingContext';
 import {useIsOffline} from '../context/OfflineContext';
 import {useStyles, useTheme} from '../context/ThemeContext';
 import type {ColorName, Theme} from '../theme';
@@ -53,6 +54,7 @@ export function Button({
   const styles = useStyles(createStyles);
   const action = useAction(onPress);
   const isRunning = action.isRunning || !!isBusy;
+  const showsSpinner = !useIsConfirming() && isRunning;
   const lacksConnection = useIsOffline() && !!needsConnection && !isRunning;
   const isDisabled = disabled || lacksConnection;
   const color = isDisabled ? 'textSecondary' : LABEL_COLORS[variant];
@@ -75,8 +77,8 @@ export function Button({
         fill && styles.fill,
         style,
       ]}>
-      {isRunning && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {!isRunning && iconName && (
+      {showsSpinner && <ActivityIndicator aria-hidden color={colors[color]} />}
+      {!showsSpinner && iconName && (
         <Icon name={iconName} size={20} color={color} />
       )}
       <Text

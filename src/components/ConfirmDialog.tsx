@@ -7,6 +7,7 @@ import {
   type PropsWithChildren,
 } from 'react';
 import {useTranslation} from 'react-i18next';
+import {ConfirmingContext} from '../context/ConfirmingContext';
 import {Button} from './Button';
 import {Overlay} from './Overlay';
 import {Stack} from './Stack';
@@ -35,6 +36,7 @@ export function ConfirmProvider({children}: PropsWithChildren) {
     Confirmation & {resolve(isConfirmed: boolean): void}
   >();
   const [isVisible, setIsVisible] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   const isConfirmed = useRef(false);
 
   const confirm: Confirm = useCallback(
@@ -42,6 +44,7 @@ export function ConfirmProvider({children}: PropsWithChildren) {
       new Promise(resolve => {
         setRequest({...confirmation, resolve});
         setIsVisible(true);
+        setIsConfirming(true);
       }),
     [],
   );
@@ -51,15 +54,20 @@ export function ConfirmProvider({children}: PropsWithChildren) {
     setIsVisible(false);
   }
 
+  function resolveRequest() {
+    setIsConfirming(false);
+    request?.resolve(isConfirmed.current);
+  }
+
   return (
     <ConfirmContext value={confirm}>
-      {children}
+      <ConfirmingContext value={isConfirming}>{children}</ConfirmingContext>
       {request && (
         <Overlay
           position="center"
           isVisible={isVisible}
           onClose={() => closeDialog(false)}
-          onHidden={() => request.resolve(isConfirmed.current)}>
+          onHidden={resolveRequest}>
           <Text role="heading" variant="title">
             {request.title}
           </Text>

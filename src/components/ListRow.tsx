@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Switch} from 'react-native-paper';
+import {useIsConfirming} from '../context/ConfirmingContext';
 import {useIsOffline} from '../context/OfflineContext';
 import {useStyles, useTheme} from '../context/ThemeContext';
 import type {Theme} from '../theme';
@@ -45,6 +46,7 @@ export function ListRow({
   const {colors} = useTheme();
   const styles = useStyles(createStyles);
   const {runAction, isRunning} = useAction(() => onPress?.());
+  const showsSpinner = !useIsConfirming() && isRunning;
   const lacksConnection = useIsOffline() && !!needsConnection;
   const isDisabled = disabled || lacksConnection;
   const enabledTone = isDestructive ? 'error' : 'primary';
@@ -75,7 +77,7 @@ export function ListRow({
           </Text>
         )}
       </Stack>
-      {isRunning ? (
+      {showsSpinner ? (
         <ActivityIndicator aria-hidden color={colors.primary} />
       ) : (
         accessory

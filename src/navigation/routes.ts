@@ -6,7 +6,7 @@ import type {VisitIds} from '../store/queries';
 export type ClientTab = 'visits' | 'notes' | 'intake' | 'payments' | 'details';
 
 export type TabRoutes = {
-  TodayTab: undefined;
+  TodayTab: NavigatorScreenParams<{Today: undefined}> | undefined;
   CalendarTab: undefined;
   ClientsTab: undefined;
   SettingsTab: undefined;

@@ -1,8 +1,17 @@
 import type {AppointmentResponse} from '../api/generated';
+import {countDaysBetween} from './dates';
 
 /** Whether the appointment takes up time and counts towards the limits. */
 export function isOccupying({status}: AppointmentResponse): boolean {
   return status !== 'cancelled' && status !== 'no_show';
+}
+
+/** Whether the appointment is still booked although its day has passed. */
+export function isOverdue(
+  {status, start}: AppointmentResponse,
+  now: number,
+): boolean {
+  return status === 'booked' && countDaysBetween(start, now) > 0;
 }
 
 export function isNoteDue({status, noteState}: AppointmentResponse): boolean {
@@ -14,6 +23,14 @@ export function isPaymentDue({
   paymentState,
 }: AppointmentResponse): boolean {
   return status === 'completed' && paymentState === 'unpaid';
+}
+
+/** The part of the price that the payments do not cover; 0 if there are none, or they are a fee. */
+export function getShortfallPence(appointment: AppointmentResponse): number {
+  const {paidPence, pricePence} = appointment;
+  return paidPence > 0 && isOccupying(appointment)
+    ? Math.max(0, pricePence - paidPence)
+    : 0;
 }
 
 /** The travel time on each side of the appointment, in minutes. */

@@ -50,6 +50,8 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
           secureTextEntry={secureTextEntry && !isRevealed}
+          // iOS keeps the caret above the keyboard only in an input that does not itself scroll.
+          scrollEnabled={false}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);

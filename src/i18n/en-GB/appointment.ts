@@ -46,6 +46,8 @@ export const appointment = {
     free: 'No payment due',
     unpaid: '{{amount}} to pay',
     paid: '{{amount}} paid',
+    optionalFee: 'Nothing is due unless you charge a fee',
+    paidBelowPrice: '{{amount}} paid, {{shortfall}} under the price',
     refunded: 'Refunded',
     failed: 'Last attempt failed: {{reason}}',
     extra: 'Take an extra payment',
@@ -57,7 +59,7 @@ export const appointment = {
     message: '{{name}}, {{time}}.',
     emailNotice: 'They’ll get an email to say so.',
     lateNotice:
-      'It’s under 24 hours away, so it will be flagged as a late cancellation.',
+      'With under 24 hours’ notice, it will be flagged as a late cancellation.',
     keep: 'Keep it',
     confirm: 'Yes, cancel it',
     done: 'Appointment cancelled',
@@ -72,7 +74,15 @@ export const appointment = {
   otherSession: {
     title: '{{name}}’s session is still running',
     message: 'Complete it first? Its note will wait for you on Today.',
-    confirm: 'Complete and start',
+    start: 'Complete and start',
+    continue: 'Complete and continue',
+  },
+  markCompleted: {
+    action: 'Mark as completed',
+    hint: 'If you didn’t use the timer',
+    title: 'Did this visit go ahead?',
+    message: '{{name}}, {{time}}. Marking it as completed can’t be undone.',
+    confirm: 'Yes, write the note',
   },
   otherDay: {
     title: 'Start this session now?',

@@ -60,6 +60,8 @@ export const common = {
     noteDue: 'Note due',
     due: '{{amount}} due',
     paid: 'Paid',
+    paidAmount: '{{amount}} paid',
+    notStarted: 'Never started',
     refunded: 'Refunded',
   },
   alerts: {

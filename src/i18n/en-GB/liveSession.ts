@@ -8,6 +8,10 @@ export const liveSession = {
   pause: 'Pause',
   resume: 'Resume',
   complete: 'Complete',
+  noIntake: {
+    title: 'No recent intake form',
+    message: 'Ask about allergies, medication and consent first.',
+  },
   lastTime: 'Last time',
   pain: 'pain {{score}}/10',
   noPlan: 'No plan was noted.',

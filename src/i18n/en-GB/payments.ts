@@ -34,6 +34,12 @@ export const payments = {
     unfinishedHint: 'Open it again, or choose another way to pay.',
     unconfirmed: 'Can’t check the card payment yet',
     unconfirmedHint: 'We’ll keep trying. It won’t be charged twice.',
+    outage: 'Nothing was recorded',
+    belowPrice: '{{shortfall}} under the price',
+    belowPriceHint:
+      'The visit will count as paid. For a split payment, take the rest from the appointment afterwards.',
+    later: 'Pay later',
+    laterNotice: 'It stays on Today until it’s paid',
     alreadyPaid: '{{amount}} already paid',
     alreadyPaidHint: 'Anything you take now is extra.',
     extraTitle: 'Take an extra {{amount}}?',
@@ -49,8 +55,10 @@ export const payments = {
   done: {
     paid: '{{amount}} paid',
     complete: 'Visit complete',
+    due: '{{name}} · {{amount}} still to pay',
     backToToday: 'Back to Today',
     rebook: 'Book {{name}}’s next visit',
+    rebooked: 'Next visit booked',
     rebookHint: 'Same treatment, same place',
     inWeeks: 'In {{count}} weeks',
     book: 'Book {{day}}',

@@ -23,6 +23,7 @@ export const today = {
   empty: {
     title: 'No appointments today',
     nextUp: 'Next up: {{day}} at {{time}}',
+    tomorrow: 'tomorrow',
     shareHint: 'Share your booking link, or add an appointment.',
   },
   outstanding: {

@@ -1,10 +1,14 @@
 import {screen} from '@testing-library/react-native';
+import {ActivityIndicator} from 'react-native';
+import {APPOINTMENT_ID, CLIENT_ID} from '../../../test/factories';
 import {
   createPhoneWithAppointment,
   launchSignedInApp,
+  openDeepLink,
   pressControl,
   setServerReachable,
 } from '../../../test/renderApp';
+import {buildAppointmentUrl} from '../../utils/deepLinks';
 
 async function openAppointment(fields = {}) {
   const phone = createPhoneWithAppointment(fields);
@@ -44,6 +48,14 @@ test('a confirmed no-show changes the status', async () => {
   expect(screen.getByText('No-show')).toBeVisible();
 });
 
+test('a no-show shows no payment as due', async () => {
+  await openAppointment({status: 'no_show'});
+
+  expect(
+    screen.getByText('Nothing is due unless you charge a fee'),
+  ).toBeVisible();
+});
+
 test('a completed appointment cannot be cancelled', async () => {
   await openAppointment({status: 'completed'});
 
@@ -58,4 +70,32 @@ test('Take payment needs a connection while offline', async () => {
   expect(
     screen.getByRole('button', {name: 'Take payment', disabled: true}),
   ).toHaveTextContent(/Needs connection/);
+});
+
+test('a booking from yesterday that was never started can be completed from Today', async () => {
+  const phone = await openAppointment({start: '2027-01-11T10:00:00Z'});
+
+  await pressControl('Mark as completed');
+  await pressControl('Yes, write the note');
+
+  expect(screen.getByLabelText('Subjective')).toBeVisible();
+  expect(phone.server.data.appointments[0].status).toBe('completed');
+});
+
+test('an appointment on a later day cannot be marked as a no-show', async () => {
+  const phone = createPhoneWithAppointment({start: '2027-01-13T10:00:00Z'});
+  await launchSignedInApp(phone);
+
+  await openDeepLink(phone, buildAppointmentUrl(CLIENT_ID, APPOINTMENT_ID));
+
+  expect(screen.getByText('Cancel appointment')).toBeVisible();
+  expect(screen.queryByText('Mark no-show')).toBeNull();
+});
+
+test('a row shows no spinner behind its own confirmation', async () => {
+  await openAppointment();
+
+  await pressControl('Mark no-show');
+
+  expect(screen.UNSAFE_queryByType(ActivityIndicator)).toBeNull();
 });

@@ -8,9 +8,10 @@ import {ListCard} from '../../components/Card';
 import {useConfirm} from '../../components/ConfirmDialog';
 import {ListRow} from '../../components/ListRow';
 import {showToast} from '../../components/toasts';
-import {useAdapters} from '../../context/AdaptersContext';
+import {useNow} from '../../context/useNow';
 import {getVisitIds, type Visit} from '../../store/queries';
-import {formatDayAndTime} from '../../utils/dates';
+import {countDaysBetween, formatDayAndTime} from '../../utils/dates';
+import {useSessionStart} from './useSessionStart';
 
 const LATE_CANCELLATION_MS = 24 * 60 * 60_000;
 
@@ -19,13 +20,15 @@ export function BookingActions({visit: {appointment, record}}: {visit: Visit}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const {clock} = useAdapters();
+  const now = useNow();
+  const {markCompleted} = useSessionStart(appointment);
   const [cancelAppointment] = useCancelAppointmentMutation();
   const [markNoShow] = useMarkNoShowMutation();
   const transition = {appointmentId: appointment.id, transition: {}};
+  const remainingMs = Date.parse(appointment.start) - now;
+  const remainingDayCount = countDaysBetween(now, appointment.start);
 
   async function confirmCancellation() {
-    const remainingMs = Date.parse(appointment.start) - clock.getNow();
     const sentences = [
       t('appointment.cancel.message', {
         name: appointment.clientName,
@@ -54,6 +57,7 @@ export function BookingActions({visit: {appointment, record}}: {visit: Visit}) {
       title: t('appointment.noShow.title'),
       message: t('appointment.noShow.message'),
       confirmLabel: t('appointment.noShow.confirm'),
+      cancelLabel: t('appointment.cancel.keep'),
       isDestructive: true,
     });
     if (isConfirmed) {
@@ -64,6 +68,15 @@ export function BookingActions({visit: {appointment, record}}: {visit: Visit}) {
 
   return (
     <ListCard>
+      {remainingMs <= 0 && remainingDayCount === 0 && (
+        <ListRow
+          icon="check"
+          title={t('appointment.markCompleted.action')}
+          subtitle={t('appointment.markCompleted.hint')}
+          trailing={null}
+          onPress={markCompleted}
+        />
+      )}
       <ListRow
         needsConnection
         icon="calendar-edit"
@@ -72,13 +85,15 @@ export function BookingActions({visit: {appointment, record}}: {visit: Visit}) {
           navigation.navigate('AppointmentForm', getVisitIds(appointment))
         }
       />
-      <ListRow
-        needsConnection
-        icon="account-off-outline"
-        title={t('appointment.noShow.action')}
-        trailing={null}
-        onPress={confirmNoShow}
-      />
+      {remainingDayCount <= 0 && (
+        <ListRow
+          needsConnection
+          icon="account-off-outline"
+          title={t('appointment.noShow.action')}
+          trailing={null}
+          onPress={confirmNoShow}
+        />
+      )}
       <ListRow
         needsConnection
         isDestructive

@@ -1,11 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import type {AppointmentResponse} from '../../api/generated';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';
 import {ListRow} from '../../components/ListRow';
 import {useAppSelector} from '../../store/hooks';
 import {getVisitIds, type Visit} from '../../store/queries';
 import {isDraftUnsent} from '../../store/slices/drafts';
+import {getShortfallPence, isOccupying} from '../../utils/appointments';
 import {formatDate} from '../../utils/dates';
 import {formatMoney} from '../../utils/money';
 
@@ -13,7 +15,7 @@ import {formatMoney} from '../../utils/money';
 export function VisitTasks({visit}: {visit: Visit}) {
   return (
     <ListCard>
-      <IntakeRow visit={visit} />
+      {isOccupying(visit.appointment) && <IntakeRow visit={visit} />}
       <NoteRow visit={visit} />
       <PaymentRow visit={visit} />
     </ListCard>
@@ -83,6 +85,15 @@ function NoteRow({visit: {appointment}}: {visit: Visit}) {
   );
 }
 
+function getPaymentSummaryKey(appointment: AppointmentResponse) {
+  if (appointment.paymentState === 'unpaid' && !isOccupying(appointment)) {
+    return 'optionalFee';
+  }
+  return getShortfallPence(appointment) > 0
+    ? 'paidBelowPrice'
+    : appointment.paymentState;
+}
+
 function PaymentRow({visit: {appointment, record}}: {visit: Visit}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -94,9 +105,13 @@ function PaymentRow({visit: {appointment, record}}: {visit: Visit}) {
   const settledPayment = payments.find(({status}) => status === paymentState);
   const failureReason =
     payments[0]?.status === 'failed' && payments[0].failureReason;
-  const summary = t(`appointment.payment.${paymentState}`, {
-    amount: formatMoney(paymentState === 'paid' ? paidPence : pricePence),
-  });
+  const summary = t(
+    `appointment.payment.${getPaymentSummaryKey(appointment)}`,
+    {
+      shortfall: formatMoney(getShortfallPence(appointment)),
+      amount: formatMoney(paymentState === 'paid' ? paidPence : pricePence),
+    },
+  );
   const takePayment = () =>
     navigation.navigate('TakePayment', getVisitIds(appointment));
 

@@ -70,6 +70,14 @@ test('the last note’s plan is shown', async () => {
   expect(screen.getByText('Recheck the shoulder.')).toBeVisible();
 });
 
+test('a session warns that the client has no completed intake form', async () => {
+  await launchSignedInApp(createPhoneWithAppointment({intakeState: 'sent'}));
+
+  await pressControl('Start session');
+
+  expect(screen.getByText('No recent intake form')).toBeVisible();
+});
+
 test('a line jotted just before Complete reaches the note', async () => {
   const phone = await startSession();
 

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {AppointmentResponse} from '../../api/generated';
+import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
@@ -142,6 +143,14 @@ function SessionDetails({visit}: {visit: Visit}) {
   return (
     <>
       <VisitAlerts visit={visit} />
+      {visit.appointment.intakeState !== 'done' && (
+        <Banner
+          tone="warning"
+          icon="clipboard-text-outline"
+          title={t('liveSession.noIntake.title')}
+          message={t('liveSession.noIntake.message')}
+        />
+      )}
       <LastTimeCard visit={visit} />
       <JotField visit={visit} />
       {!!preferences && (

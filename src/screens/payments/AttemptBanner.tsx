@@ -2,13 +2,22 @@ import {useTranslation} from 'react-i18next';
 import {Banner} from '../../components/Banner';
 import type {usePaymentAttempt} from './usePaymentAttempt';
 
-/** Explains a card payment that has not succeeded. */
+/** Explains a payment that has not succeeded. */
 export function AttemptBanner({
-  attempt: {payment, isStatusUnknown, isSheetOpen, qrUrl},
+  attempt: {payment, outageMessage, isStatusUnknown, isSheetOpen, qrUrl},
 }: {
   attempt: ReturnType<typeof usePaymentAttempt>;
 }) {
   const {t} = useTranslation();
+  if (outageMessage) {
+    return (
+      <Banner
+        tone="error"
+        title={t('payments.take.outage')}
+        message={outageMessage}
+      />
+    );
+  }
   if (payment?.status === 'failed') {
     return (
       <Banner

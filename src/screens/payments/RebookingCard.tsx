@@ -1,18 +1,18 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getErrorMessage} from '../../api/errors';
 import type {AppointmentResponse, RebookingOption} from '../../api/generated';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
+import {Card, ListCard} from '../../components/Card';
+import {ListRow} from '../../components/ListRow';
 import {Skeleton} from '../../components/Skeleton';
 import {Row, Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useStyles, useTheme} from '../../context/ThemeContext';
 import type {Theme} from '../../theme';
-import {formatDayAndTime, getLocalDate} from '../../utils/dates';
+import {formatDayAndTime} from '../../utils/dates';
 import {getFirstName} from '../../utils/names';
 import type {useRebooking} from './useRebooking';
 
@@ -24,14 +24,25 @@ export function RebookingCard({
   rebooking: ReturnType<typeof useRebooking>;
 }) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const {clientId, clientName, serviceId, locationId} = appointment;
-  const {nextVisit, selectedOption} = rebooking;
+  const {nextVisit, visitFromForm} = rebooking;
+  if (visitFromForm) {
+    return (
+      <ListCard>
+        <ListRow
+          icon="calendar-check-outline"
+          title={t('payments.done.rebooked')}
+          subtitle={formatDayAndTime(visitFromForm.start)}
+        />
+      </ListCard>
+    );
+  }
   return (
     <Card>
       <Stack gap="none">
         <Text role="heading" variant="title">
-          {t('payments.done.rebook', {name: getFirstName(clientName)})}
+          {t('payments.done.rebook', {
+            name: getFirstName(appointment.clientName),
+          })}
         </Text>
         <Text variant="label" color="textSecondary">
           {t('payments.done.rebookHint')}
@@ -51,14 +62,7 @@ export function RebookingCard({
         needsConnection
         variant="text"
         label={t('payments.done.pickTime')}
-        onPress={() =>
-          navigation.navigate('AppointmentForm', {
-            clientId,
-            serviceId,
-            locationId,
-            date: selectedOption && getLocalDate(selectedOption.start),
-          })
-        }
+        onPress={rebooking.openAppointmentForm}
       />
     </Card>
   );

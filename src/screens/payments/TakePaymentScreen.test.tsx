@@ -197,3 +197,34 @@ test('offline, the button is disabled', async () => {
     screen.getByRole('button', {name: 'Charge £55.00: Needs connection'}),
   ).toBeDisabled();
 });
+
+test('an amount below the price warns that it settles the visit', async () => {
+  await openTakePayment(createPhoneWithUnpaidVisit());
+
+  fireEvent.changeText(screen.getByLabelText('Amount'), '30');
+
+  expect(screen.getByText('£25.00 under the price')).toBeVisible();
+});
+
+test('a processor outage stays on screen with its instructions', async () => {
+  const phone = createPhoneWithUnpaidVisit();
+  const message = 'Try again in a few minutes.';
+  refusePayments(
+    phone,
+    new ServerError(503, {code: 'processor_unavailable', message}),
+  );
+  await openTakePayment(phone);
+
+  await pressControl('Charge £55.00');
+
+  expect(screen.getByText('Nothing was recorded')).toBeVisible();
+  expect(screen.getByText(message)).toBeVisible();
+});
+
+test('Pay later leads to rebooking with the amount still due', async () => {
+  await openTakePayment(createPhoneWithUnpaidVisit());
+
+  await pressControl('Pay later');
+
+  expect(screen.getByText(/£55.00 still to pay/)).toBeVisible();
+});

@@ -2,6 +2,7 @@ import {useState} from 'react';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
+import {isApiError} from '../../api/errors';
 import type {PaymentMethod} from '../../api/generated';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -13,10 +14,12 @@ import {useIsOffline} from '../../context/OfflineContext';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppSelector, usePractice} from '../../store/hooks';
 import {getVisitIds, useVisit, type Visit} from '../../store/queries';
+import {getShortfallPence, isPaymentDue} from '../../utils/appointments';
 import {formatAmount, formatExactMoney, parseAmount} from '../../utils/money';
 import {AmountCard, type AmountForm} from './AmountCard';
 import {AttemptBanner} from './AttemptBanner';
 import {MethodPicker} from './MethodPicker';
+import {PayLaterButton} from './PayLaterButton';
 import {PaymentQrCard} from './PaymentQrCard';
 import {usePaymentAttempt, type CardEntry} from './usePaymentAttempt';
 
@@ -48,12 +51,11 @@ function PaymentForm({
   const {t} = useTranslation();
   const isOffline = useIsOffline();
   const [method, setMethod] = useState(useInitialMethod());
+  const initialPence = getShortfallPence(appointment) || appointment.pricePence;
   const form = useForm<AmountForm>({
     mode: 'onTouched',
     defaultValues: {
-      amountPence: appointment.pricePence
-        ? formatAmount(appointment.pricePence)
-        : '',
+      amountPence: initialPence ? formatAmount(initialPence) : '',
     },
   });
   const showPaidScreen = (paymentId: string) =>
@@ -62,12 +64,23 @@ function PaymentForm({
   const {payment, qrUrl} = attempt;
   const amountPence = parseAmount(form.watch('amountPence')) ?? 0;
   const amount = formatExactMoney(amountPence);
+  const shortfallPence =
+    appointment.paymentState === 'unpaid'
+      ? getShortfallPence({...appointment, paidPence: amountPence})
+      : 0;
   const earlierPayment = record?.payments.find(
     ({id, appointmentId, status}) =>
       appointmentId === appointment.id &&
       status === 'paid' &&
       id !== payment?.id,
   );
+
+  function showPaymentError(error: unknown) {
+    // AttemptBanner shows an outage, whose instructions are too long for a toast.
+    if (!isApiError(error, 'processor_unavailable')) {
+      showFormError(form, error);
+    }
+  }
 
   function submitPayment(entry: CardEntry) {
     Keyboard.dismiss();
@@ -77,14 +90,18 @@ function PaymentForm({
           {appointmentId: appointment.id, amountPence, method},
           entry,
         )
-        .catch(error => showFormError(form, error)),
+        .catch(showPaymentError),
     )();
   }
 
   const cardAction = payment?.status === 'failed' ? 'retry' : 'charge';
   const action = method === 'card' ? cardAction : 'record';
+  const payLaterButton = isPaymentDue(appointment) && (
+    <PayLaterButton appointment={appointment} navigation={navigation} />
+  );
   const submitButtons = (
     <>
+      {isOffline && payLaterButton}
       {method === 'card' && !isOffline && (
         <Button
           variant="secondary"
@@ -149,7 +166,17 @@ function PaymentForm({
               duration: appointment.durationMin,
             })}
           />
+          {shortfallPence > 0 && (
+            <Banner
+              tone="primary"
+              title={t('payments.take.belowPrice', {
+                shortfall: formatExactMoney(shortfallPence),
+              })}
+              message={t('payments.take.belowPriceHint')}
+            />
+          )}
           <MethodPicker value={method} onChange={setMethod} />
+          {!isOffline && payLaterButton}
         </>
       )}
     </Screen>

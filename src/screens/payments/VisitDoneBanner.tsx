@@ -12,6 +12,7 @@ import {useIsOffline} from '../../context/OfflineContext';
 import {useStyles} from '../../context/ThemeContext';
 import type {Visit} from '../../store/queries';
 import type {Theme} from '../../theme';
+import {isPaymentDue} from '../../utils/appointments';
 import {formatExactMoney} from '../../utils/money';
 import {useReceipt} from './useReceipt';
 
@@ -25,6 +26,7 @@ export function VisitDoneBanner({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
+  const {clientName, pricePence} = visit.appointment;
   return (
     <Stack style={styles.header}>
       <IconButton
@@ -46,7 +48,12 @@ export function VisitDoneBanner({
             : t('payments.done.complete')}
         </Text>
         <Text variant="label" color="onHeader" align="center">
-          {visit.appointment.clientName}
+          {!payment && isPaymentDue(visit.appointment)
+            ? t('payments.done.due', {
+                name: clientName,
+                amount: formatExactMoney(pricePence),
+              })
+            : clientName}
         </Text>
       </Stack>
       {payment && (

@@ -5,7 +5,7 @@ import {
   createPhoneWithUnpaidVisit,
   openTakePayment,
 } from '../../../test/payments';
-import {pressControl} from '../../../test/renderApp';
+import {pressControl, setServerReachable} from '../../../test/renderApp';
 
 async function openPaidScreen(phone: FakePhone) {
   phone.server.practice.cardPaymentsEnabled = false;
@@ -87,4 +87,20 @@ test('one tap shares the receipt of a client without an e-mail address', async (
       filename: 'Receipt 0007.pdf',
     }),
   );
+});
+
+test('a booking made through Pick another time ends the offer', async () => {
+  const phone = createPhoneWithUnpaidVisit();
+  await openPaidScreen(phone);
+  await pressControl(/In 6 weeks/, 'radio');
+  await pressControl('Pick another time');
+  phone.server.data.appointments.push(
+    buildAppointment({id: 'a2', start: '2027-02-24T10:00:00Z'}),
+  );
+  await setServerReachable(phone, true);
+
+  await pressControl('Back');
+
+  expect(screen.getByText('Next visit booked')).toBeVisible();
+  expect(screen.queryByRole('button', {name: /^Book \d/})).toBeNull();
 });

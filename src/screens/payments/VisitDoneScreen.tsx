@@ -13,6 +13,7 @@ import {Text} from '../../components/Text';
 import {showToast} from '../../components/toasts';
 import {useStyles} from '../../context/ThemeContext';
 import {useNow} from '../../context/useNow';
+import {returnToToday} from '../../navigation/returnToToday';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppSelector} from '../../store/hooks';
 import {useVisit, type Visit} from '../../store/queries';
@@ -38,7 +39,7 @@ export function VisitDoneScreen({route, navigation}: ScreenProps<'VisitDone'>) {
     <VisitSummary
       visit={visit}
       banner={<VisitDoneBanner visit={visit} payment={payment} />}
-      onDone={() => navigation.popTo('Tabs', {screen: 'TodayTab'})}
+      onDone={() => returnToToday(navigation)}
     />
   ) : (
     <Screen header={<Header />}>

@@ -28,7 +28,7 @@ export function usePaymentAttempt(onPaid: (paymentId: string) => void) {
   const {paymentSheet} = useAdapters();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
-  const [createPayment] = useCreatePaymentMutation();
+  const [createPayment, {error: creationError}] = useCreatePaymentMutation();
   const [attempt, setAttempt] = useState<CreatedPayment>();
   const [cardEntry, setCardEntry] = useState<CardEntry | null>(null);
   // A failed payment is polled too, because its sheet may accept a second card.
@@ -108,6 +108,9 @@ export function usePaymentAttempt(onPaid: (paymentId: string) => void) {
     payment,
     startPayment,
     isSheetOpen: cardEntry === 'sheet',
+    outageMessage: isApiError(creationError, 'processor_unavailable')
+      ? creationError.message
+      : undefined,
     isStatusUnknown: isPending && statusQuery.isError,
     qrUrl: isPending && cardEntry === 'qr' ? attempt?.sheetUrl : null,
     hideQrCode: () => setCardEntry(null),

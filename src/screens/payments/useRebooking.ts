@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {isRefusal} from '../../api/errors';
 import {
@@ -6,28 +7,57 @@ import {
   type RebookingOption,
 } from '../../api/generated';
 import {useNow} from '../../context/useNow';
+import {useAppSelector} from '../../store/hooks';
 import type {Visit} from '../../store/queries';
+import {selectAppointments} from '../../store/selectors';
 import {compareByStart} from '../../utils/appointments';
+import {getLocalDate} from '../../utils/dates';
 
 const DEFAULT_WEEK_COUNT = 4;
 
 export function useRebooking({appointment, record}: Visit) {
+  const navigation = useNavigation();
   const now = useNow();
+  const storedAppointments = useAppSelector(selectAppointments);
   const {data, error, refetch} = useListRebookingOptionsQuery(appointment.id);
   const [createAppointment] = useCreateAppointmentMutation();
   const [chosenWeekCount, selectWeekCount] = useState<number>();
+  const [idsBeforeForm, setIdsBeforeForm] = useState<string[]>();
+  const {clientId, serviceId, locationId, address, accessNotes} = appointment;
 
-  const nextVisit = record?.appointments
+  // The schedule has a new booking before the record does, and the record reaches further ahead.
+  const upcomingVisits = [
+    ...storedAppointments,
+    ...(record?.appointments ?? []),
+  ]
     .filter(
-      ({id, status, start}) =>
-        id !== appointment.id && status === 'booked' && Date.parse(start) > now,
+      visit =>
+        visit.clientId === clientId &&
+        visit.id !== appointment.id &&
+        visit.status === 'booked' &&
+        Date.parse(visit.start) > now,
     )
-    .sort(compareByStart)[0];
+    .sort(compareByStart);
+  const nextVisit = upcomingVisits.at(0);
+  const visitFromForm =
+    idsBeforeForm && upcomingVisits.find(({id}) => !idsBeforeForm.includes(id));
   // A client who is already booked gets no default, so that a habitual tap books nothing.
   const weekCount = chosenWeekCount ?? (nextVisit ? null : DEFAULT_WEEK_COUNT);
+  const selectedOption = visitFromForm
+    ? undefined
+    : data?.items.find(option => option.weekCount === weekCount);
+
+  function openAppointmentForm() {
+    setIdsBeforeForm(upcomingVisits.map(({id}) => id));
+    navigation.navigate('AppointmentForm', {
+      clientId,
+      serviceId,
+      locationId,
+      date: selectedOption && getLocalDate(selectedOption.start),
+    });
+  }
 
   async function bookOption({start}: RebookingOption) {
-    const {clientId, serviceId, locationId, address, accessNotes} = appointment;
     try {
       await createAppointment({
         clientId,
@@ -50,7 +80,9 @@ export function useRebooking({appointment, record}: Visit) {
     error,
     refetch,
     nextVisit,
-    selectedOption: data?.items.find(option => option.weekCount === weekCount),
+    visitFromForm,
+    selectedOption,
+    openAppointmentForm,
     selectWeekCount,
     bookOption,
   };

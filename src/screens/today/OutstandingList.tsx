@@ -9,7 +9,7 @@ import {AppointmentCard} from './AppointmentCard';
 
 const COLLAPSED_COUNT = 3;
 
-/** Visits from other days that still need a note or a payment, latest first. */
+/** Visits from other days that still need an outcome, a note or a payment, latest first. */
 export function OutstandingList({
   appointments,
 }: {

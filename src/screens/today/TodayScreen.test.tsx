@@ -84,3 +84,15 @@ test('New appointment needs a connection while the server is unreachable', async
     screen.getByRole('button', {name: 'New appointment: Needs connection'}),
   ).toBeDisabled();
 });
+
+test('a visit paid below its price shows the amount', async () => {
+  await launchSignedInApp(
+    createPhoneWithAppointment({
+      status: 'completed',
+      paymentState: 'paid',
+      paidPence: 3000,
+    }),
+  );
+
+  expect(screen.getByText('£30 paid')).toBeVisible();
+});

@@ -9,7 +9,7 @@ import {useNow} from '../../context/useNow';
 import {useAppDispatch, useAppSelector, usePractice} from '../../store/hooks';
 import {selectAppointments} from '../../store/selectors';
 import {refreshPractice} from '../../store/sync/syncPractice';
-import {isNoteDue, isPaymentDue} from '../../utils/appointments';
+import {isNoteDue, isOverdue, isPaymentDue} from '../../utils/appointments';
 import {
   addDays,
   countDaysBetween,
@@ -55,7 +55,12 @@ export function TodayScreen() {
           actions={<BellButton />}
         />
       }
-      heroCard={<WellbeingCard appointments={day?.today} />}
+      heroCard={
+        <WellbeingCard
+          appointments={day?.today}
+          isLoading={!day && !syncError}
+        />
+      }
       onRefresh={refresh}>
       {account.subscriptionStatus === 'past_due' && (
         <Banner
@@ -92,10 +97,15 @@ function EmptyDay({
   now: number;
 }) {
   const {t} = useTranslation();
-  const formatDay =
-    nextBooking && countDaysBetween(now, nextBooking.start) < 7
-      ? formatWeekday
-      : formatShortDay;
+
+  function formatDay(start: string) {
+    const dayCount = countDaysBetween(now, start);
+    if (dayCount === 1) {
+      return t('today.empty.tomorrow');
+    }
+    return dayCount < 7 ? formatWeekday(start) : formatShortDay(start);
+  }
+
   const message = nextBooking
     ? t('today.empty.nextUp', {
         day: formatDay(nextBooking.start),
@@ -124,7 +134,9 @@ function groupAppointments(appointments: AppointmentResponse[], now: number) {
     outstanding: appointments.filter(
       appointment =>
         !isToday(appointment) &&
-        (isNoteDue(appointment) || isPaymentDue(appointment)),
+        (isNoteDue(appointment) ||
+          isPaymentDue(appointment) ||
+          isOverdue(appointment, now)),
     ),
     nextBooking: appointments.find(
       ({status, start}) => status === 'booked' && Date.parse(start) >= dayEnd,

@@ -22,8 +22,10 @@ const RING_SIZE = 64;
 /** `appointments` is undefined until the schedule has loaded. */
 export function WellbeingCard({
   appointments,
+  isLoading,
 }: {
   appointments?: AppointmentResponse[];
+  isLoading: boolean;
 }) {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -31,6 +33,7 @@ export function WellbeingCard({
   const {clipboard} = useAdapters();
   const {account} = usePractice();
   const styles = useStyles(createStyles);
+  const hasGauge = isLoading || !!appointments;
 
   function copyBookingLink() {
     clipboard.copyText(account.bookingUrl);
@@ -39,14 +42,11 @@ export function WellbeingCard({
   }
 
   return (
-    <Card style={styles.card}>
-      {appointments ? (
-        <Gauge appointments={appointments} />
-      ) : (
-        <Skeleton height={RING_SIZE} />
-      )}
+    <Card style={hasGauge ? styles.card : styles.actionsOnlyCard}>
+      {appointments && <Gauge appointments={appointments} />}
+      {isLoading && <Skeleton height={RING_SIZE} />}
       <Stack gap="xs">
-        <Divider />
+        {hasGauge && <Divider />}
         <Row wrap gap="none" style={styles.actions}>
           <Button
             variant="text"
@@ -105,5 +105,6 @@ function Gauge({appointments}: {appointments: AppointmentResponse[]}) {
 const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
     card: {paddingBottom: spacing.xs},
+    actionsOnlyCard: {paddingVertical: spacing.xs},
     actions: {justifyContent: 'space-around', marginHorizontal: -spacing.sm},
   });
