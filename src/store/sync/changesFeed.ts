@@ -8,18 +8,15 @@ import type {
 } from '../../api/generated';
 import {createLocalError} from '../../api/localError';
 import {directoryReceived} from '../slices/directory';
-import {
-  draftsRemoved,
-  draftUpdated,
-  isDraftRemovable,
-  listDrafts,
-} from '../slices/drafts';
-import {refusalDismissed} from '../slices/queue';
 import {statusChanged} from '../slices/status';
 import type {AppThunk} from '../types';
 import {getRecordKey} from './clientRecords';
 import {applyDirectoryChanges} from './directoryPages';
-import {removeOrphanedWork} from './orphanedWork';
+import {
+  reassignMergedDrafts,
+  removeObsoleteDrafts,
+  removeOrphanedWork,
+} from './workReconciliation';
 
 // A page is too large to cross a weak connection within the usual timeout, and no screen waits for it.
 const PAGE_TIMEOUT_MS = 120_000;
@@ -69,7 +66,6 @@ const runPull: AppThunk<Promise<void>> = async (
   getState,
   {cache, sendRequest},
 ) => {
-  const sentDrafts = listDrafts(getState().drafts).filter(isDraftRemovable);
   const initialState = getState();
   try {
     await dispatch(loadDirectory());
@@ -110,15 +106,7 @@ const runPull: AppThunk<Promise<void>> = async (
   }
   dispatch(statusChanged({downloadError: null, downloadProgress: null}));
   dispatch(removeOrphanedWork(initialState));
-
-  // The stored records now hold these notes. An open record may have an editor that needs its draft.
-  const {drafts, records} = getState();
-  const obsoleteDrafts = sentDrafts.filter(
-    draft =>
-      drafts.byAppointmentId[draft.appointmentId] === draft &&
-      !(draft.clientId in records),
-  );
-  dispatch(draftsRemoved(obsoleteDrafts.map(draft => draft.appointmentId)));
+  dispatch(removeObsoleteDrafts(initialState));
 };
 
 /** The directory arrives far sooner than the records, so the list is usable during the download. */
@@ -168,39 +156,9 @@ function storeChanges(
         values[getRecordKey(clientId)] = record;
       } else if (!entry) {
         await cache.removeItem(getRecordKey(clientId));
-        dispatch(removeWorkOfDeletedClient(clientId));
       }
     }
     await cache.setJson(values);
     dispatch(directoryReceived(pages));
-  };
-}
-
-/** Points each draft at the client who now has its visit, which a merge changes. */
-function reassignMergedDrafts(changes: ChangedClient[]): AppThunk {
-  return (dispatch, getState) => {
-    const {byAppointmentId} = getState().drafts;
-    const visits = changes.flatMap(({record}) => record?.appointments ?? []);
-    for (const {id: appointmentId, clientId, clientName} of visits) {
-      const draft = byAppointmentId[appointmentId];
-      if (draft && draft.clientId !== clientId) {
-        dispatch(draftUpdated({appointmentId, clientId, clientName}));
-      }
-    }
-  };
-}
-
-/** A merge also deletes a client but keeps their visits, so an unsent draft stays until it is refused. */
-function removeWorkOfDeletedClient(clientId: string): AppThunk {
-  return (dispatch, getState) => {
-    const drafts = listDrafts(getState().drafts).filter(
-      draft =>
-        draft.clientId === clientId &&
-        (draft.refusalMessage !== null || isDraftRemovable(draft)),
-    );
-    dispatch(draftsRemoved(drafts.map(draft => draft.appointmentId)));
-    getState()
-      .queue.refused.filter(action => action.clientId === clientId)
-      .forEach(action => dispatch(refusalDismissed(action.id)));
   };
 }
