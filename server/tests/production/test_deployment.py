@@ -1,20 +1,24 @@
 """The documented production commands, as real processes that share one database."""
 
-import io
 import json
 import secrets
 import subprocess
-from queue import Queue
-from zipfile import ZipFile
 
 import pytest
+import redis
 import requests
-import socketio
 
 from tests.support.exports import read_csv
 from tests.support.processes import TIMEOUT_SECONDS, RemoteApi, wait_until
+from tests.support.remote import (
+    book_appointment,
+    receive_socket_events,
+    request_password_reset,
+    wait_for_archive,
+    wait_for_mail,
+)
 
-OPENING_HOURS = [{"weekday": day, "start": "09:00", "end": "17:00"} for day in range(1, 8)]
+pytestmark = pytest.mark.xdist_group("deployment")
 
 
 @pytest.fixture(scope="module")
@@ -24,44 +28,8 @@ def proxied_web_server(deployment):
 
 @pytest.fixture
 def socket_events(deployment, api):
-    events = Queue()
-    client = socketio.Client(reconnection=False)
-    client.on("event", events.put)
-    client.connect(
-        deployment.web_server.url,
-        auth={"token": api.token},
-        transports=["websocket"],
-        wait_timeout=TIMEOUT_SECONDS,
-    )
-    yield events
-    client.disconnect()
-
-
-def book_appointment(api, web_server, email):
-    location = {
-        "name": "Clinic",
-        "type": "clinic",
-        "address": "14 Walcot Street",
-        "travelBufferMin": 0,
-        "openingHours": OPENING_HOURS,
-    }
-    service = {"name": "Massage", "durationMin": 60, "pricePence": 5500}
-    selection = {
-        "locationId": api.send("POST", "/locations", location).json()["id"],
-        "serviceId": api.send("POST", "/services", service).json()["id"],
-    }
-    url = f"{web_server.url}/book/{api.send('GET', '/account').json()['bookingSlug']}"
-    start = requests.get(f"{url}/slots", selection).json()["days"][1]["startTimes"][0]
-    details = {"start": start, "name": "Tom Whitfield", "email": email, "phone": "07700 900123"}
-    requests.post(f"{url}/appointments", json=selection | details).raise_for_status()
-
-
-def request_password_reset(web_server, email, forwarded_for="203.0.113.1"):
-    return requests.post(
-        f"{web_server.url}/auth/password-reset",
-        json={"email": email},
-        headers={"X-Forwarded-For": forwarded_for},
-    )
+    with receive_socket_events(deployment.web_server, api) as events:
+        yield events
 
 
 def exhaust_reset_limit(web_server, forwarded_for):
@@ -69,14 +37,18 @@ def exhaust_reset_limit(web_server, forwarded_for):
         request_password_reset(web_server, "nobody@example.com", forwarded_for)
 
 
-def wait_for_mail(deployment, recipient):
-    envelopes = deployment.inbox.envelopes
-    return wait_until(lambda: [item for item in envelopes if recipient in item.rcpt_tos])
-
-
 def wait_for_log_text(process, text):
     offset = len(process.read_log())
     wait_until(lambda: text in process.read_log()[offset:])
+
+
+def test_account_created_by_the_command_can_sign_in(deployment):
+    arguments = ["maya@example.com", "--name", "Maya", "--generate-password"]
+
+    password = deployment.run_command("create-account", *arguments).stdout.split()[-1]
+
+    api = RemoteApi(deployment.web_server, {"email": "maya@example.com", "password": password})
+    assert api.send("GET", "/account").json()["displayName"] == "Maya"
 
 
 def test_booking_through_one_process_reaches_a_socket_on_another(
@@ -99,9 +71,8 @@ def test_worker_builds_an_export_that_the_web_server_streams(api):
     api.send("POST", "/clients", {"name": "Tom Whitfield"})
 
     api.send("POST", "/account/export")
-    wait_until(lambda: api.send("GET", "/account/export").json()["export"]["status"] == "ready")
+    archive = wait_for_archive(api)
 
-    archive = ZipFile(io.BytesIO(api.send("GET", "/account/export/download").content))
     assert read_csv(archive, "clients.csv")[0]["Name"] == "Tom Whitfield"
 
 
@@ -187,3 +158,28 @@ def test_mail_queued_during_a_redis_outage_is_sent_afterwards(deployment, api):
         request_password_reset(deployment.web_server, api.credentials["email"])
 
     assert wait_for_mail(deployment, api.credentials["email"])
+
+
+def test_open_socket_receives_events_after_a_redis_outage(deployment, api, socket_events):
+    with deployment.simulate_redis_outage():
+        pass
+    with redis.Redis.from_url(deployment.settings["REDIS_URL"]) as client:
+        wait_until(lambda: client.pubsub_channels("socketio"))
+
+    book_appointment(api, deployment.web_server, "tom@example.com")
+
+    event = socket_events.get(timeout=TIMEOUT_SECONDS)
+    assert event == {"id": api.send("GET", "/events").json()["items"][0]["id"]}
+
+
+def test_sign_out_succeeds_during_a_redis_outage(deployment, api):
+    with deployment.simulate_redis_outage():
+        assert api.send("POST", "/auth/sign-out").status_code == 204
+
+
+def test_rate_limit_holds_during_a_redis_outage(deployment, proxied_web_server):
+    with deployment.simulate_redis_outage():
+        exhaust_reset_limit(proxied_web_server, "203.0.113.5")
+        response = request_password_reset(proxied_web_server, "nobody@example.com", "203.0.113.5")
+
+    assert response.status_code == 429

@@ -9,15 +9,23 @@ import subprocess
 import sys
 import time
 from contextlib import ExitStack, contextmanager, suppress
+from functools import cached_property
 from pathlib import Path
+from types import SimpleNamespace
 
 import boto3
 import psycopg
 import requests
+from flask import Flask
 from psycopg import sql
+from sqlalchemy import NullPool
 
 from dev.config import build_dev_config
 from dev.databases import build_database_url, create_database_if_missing, drop_database
+from handspan.accounts.registration import NewAccount, create_therapist
+from handspan.core.clock import SystemClock
+from handspan.core.database import build_database_settings, db
+from tests.support.practice import PASSWORD
 from tests.support.smtp import run_smtp_server, write_self_signed_certificate
 
 HOST = "127.0.0.1"
@@ -44,6 +52,10 @@ def wait_until(get_result, timeout_seconds=TIMEOUT_SECONDS):
 
 def wait_until_listening(port):
     wait_until(lambda: socket.create_connection((HOST, port))).close()
+
+
+def wait_until_ready(web_server):
+    wait_until(lambda: requests.get(f"{web_server.url}/ready", timeout=TIMEOUT_SECONDS).ok)
 
 
 class Process:
@@ -136,10 +148,30 @@ class Deployment:
 
     def create_account(self):
         """Return the credentials of a new account, as the body of a sign-in request."""
-        email = f"{secrets.token_hex(4)}@example.com"
-        result = self.run_command("create-account", email, "--name", "Maya", "--generate-password")
-        result.check_returncode()
-        return {"email": email, "password": result.stdout.split()[-1]}
+        credentials = {"email": f"{secrets.token_hex(4)}@example.com", "password": PASSWORD}
+        with self._account_app.app_context():
+            create_therapist(NewAccount(display_name="Maya", **credentials))
+            db.session.commit()
+        return credentials
+
+    @cached_property
+    def _account_app(self):
+        """Enough of the application to create an account without starting a process."""
+        config = build_dev_config(
+            database_url=self.settings["DATABASE_URL"], master_key=self.settings["MASTER_KEY"]
+        )
+        app = Flask(__name__)
+        app.extensions.update(config=config, adapters=SimpleNamespace(clock=SystemClock()))
+        app.config.update(
+            build_database_settings(config), SQLALCHEMY_ENGINE_OPTIONS={"poolclass": NullPool}
+        )
+        db.init_app(app)
+        return app
+
+    def execute_sql(self, statement, parameters=None):
+        """Commit `statement` in this deployment's database, and return its rows."""
+        with psycopg.connect(self.settings["DATABASE_URL"]) as connection:
+            return connection.execute(statement, parameters).fetchall()
 
     def start_web_server(self, **settings):
         """Return the process, whose `url` attribute is its address, once it is ready."""
@@ -147,7 +179,7 @@ class Deployment:
         arguments = ["--config", "python:handspan.gunicorn_config", "--bind", f"{HOST}:{port}"]
         process = self._start_module(f"web-{port}", "gunicorn", *arguments, **settings)
         process.url = f"http://{HOST}:{port}"
-        wait_until(lambda: requests.get(f"{process.url}/ready", timeout=TIMEOUT_SECONDS).ok)
+        wait_until_ready(process)
         return process
 
     def start_worker(self, **settings):
@@ -221,9 +253,9 @@ class RemoteApi:
         self.token = self.send("POST", "/auth/sign-in", credentials).json()["token"]
         self._session.headers["Authorization"] = f"Bearer {self.token}"
 
-    def send(self, method, path, body=None):
+    def send(self, method, path, body=None, **options):
         response = self._session.request(
-            method, self._url + path, json=body, timeout=TIMEOUT_SECONDS
+            method, self._url + path, json=body, timeout=TIMEOUT_SECONDS, **options
         )
         response.raise_for_status()
         return response
