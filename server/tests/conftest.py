@@ -1,6 +1,8 @@
+import gc
 import os
 
 import flask_migrate
+import psycopg
 import pytest
 from sqlalchemy import delete, event
 
@@ -16,8 +18,12 @@ from tests.support.times import DEFAULT_NOW
 @pytest.fixture(scope="session")
 def config():
     base_url = build_dev_config().database_url
-    database_url = build_database_url(base_url, f"handspan_test_{os.getpid()}")
+    database_name = f"handspan_test_{os.getpid()}"
+    database_url = build_database_url(base_url, database_name)
     create_database_if_missing(database_url)
+    with psycopg.connect(database_url) as connection:
+        # This database need not survive a crash of PostgreSQL, so no commit waits for the disk.
+        connection.execute(f"ALTER DATABASE {database_name} SET synchronous_commit = off")
     yield build_dev_config(
         database_url=database_url, public_url="http://localhost", ratelimit_enabled=False
     )
@@ -29,6 +35,8 @@ def migrated_app(config, tmp_path_factory):
     app = create_dev_app(config, tmp_path_factory.mktemp("stand-ins"))
     with app.app_context():
         flask_migrate.upgrade()
+    # Otherwise every full collection traverses all imported modules and collected tests.
+    gc.freeze()
     return app
 
 

@@ -12,6 +12,8 @@ from handspan.media import s3
 from handspan.media.s3 import S3FileStorage
 from tests.support.media import PDF_TEXT, read_first_page, upload_file
 
+pytestmark = pytest.mark.xdist_group("s3")
+
 
 @pytest.fixture(scope="module")
 def endpoint_url():

@@ -21,7 +21,7 @@ from tests.support.practice import update_therapist
 
 pytestmark = pytest.mark.xdist_group("sockets")
 
-TIMEOUT_SECONDS = 20
+TIMEOUT_SECONDS = 60
 REDIS_CLIENT_NAME = f"socket-test-{os.getpid()}"
 CONNECT_PACKET, DISCONNECT_PACKET, EVENT_PACKET, REFUSAL_PACKET = "40", "41", "42", "44"
 

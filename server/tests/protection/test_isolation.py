@@ -4,28 +4,11 @@ import re
 
 from sqlalchemy import select
 
-from handspan.clients.models import Alert, Client
 from handspan.core.database import db
-from handspan.intake.models import IntakeForm
-from handspan.media.models import MediaFile
-from handspan.payments.models import Payment
-from handspan.scheduling.models import Appointment, BusyBlock, Location, Service
-from handspan.soap_notes.models import SoapNote
 from tests.support.factories import create_appointment, create_client
 from tests.support.media import upload_file
+from tests.support.path_parameters import MODELS_BY_PARAMETER
 
-MODELS_BY_PARAMETER = {
-    "alert_id": Alert,
-    "appointment_id": Appointment,
-    "block_id": BusyBlock,
-    "client_id": Client,
-    "file_id": MediaFile,
-    "form_id": IntakeForm,
-    "location_id": Location,
-    "note_id": SoapNote,
-    "payment_id": Payment,
-    "service_id": Service,
-}
 # Required parameters of the routes below, which ignore the ones that they do not take.
 QUERY = {"startDate": "2027-01-01", "endDate": "2027-01-31", "date": "2027-01-12"}
 START = "2027-01-14T10:00:00Z"

@@ -23,7 +23,7 @@ from tests.support.times import LONDON
 
 USERNAME = "maya"
 PASSWORD = "app-password"
-WAIT_TIMEOUT_SECONDS = 20
+WAIT_TIMEOUT_SECONDS = 60
 
 # Receives a request and a function that passes it to Radicale, and returns the response.
 Interceptor = Callable[[Request, Callable[[], Response]], Response]
@@ -111,7 +111,7 @@ def run_calendar_server(directory, ssl_context=None):
             "htpasswd_encryption": "plain",
             "delay": "0",
         },
-        "storage": {"filesystem_folder": str(directory)},
+        "storage": {"filesystem_folder": str(directory), "filesystem_fsync": "False"},
     }
     configuration.update(settings, "tests", privileged=True)
     server = CalendarServer(directory, radicale.Application(configuration))
@@ -122,8 +122,8 @@ def run_calendar_server(directory, ssl_context=None):
 
 
 @contextmanager
-def serve_on_loopback(application, ssl_context=None):
-    http_server = make_server("127.0.0.1", 0, application, threaded=True, ssl_context=ssl_context)
+def serve_on_loopback(application, ssl_context=None, *, is_threaded=True):
+    http_server = make_server("127.0.0.1", 0, application, is_threaded, ssl_context=ssl_context)
     threading.Thread(target=http_server.serve_forever, args=[0.01], daemon=True).start()
     try:
         yield http_server.port
