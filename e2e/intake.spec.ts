@@ -1,5 +1,12 @@
 import AxeBuilder from '@axe-core/playwright';
-import {getVisibleText, openTab, pressButton, signIn} from './support/app';
+import {
+  getVisibleText,
+  openAppointment,
+  openTab,
+  pressButton,
+  setAppStatus,
+  signIn,
+} from './support/app';
 import {openClient} from './support/clients';
 import {expect, test} from './support/fixtures';
 import {
@@ -13,6 +20,8 @@ import {
   visitIntakePages,
   waitForEmailedLink,
 } from './support/intake';
+import {exportNote, getNoteField} from './support/notes';
+import {chooseClientList, openSetting} from './support/settings';
 
 test('acceptance check 10: intake link', async ({page, practice}) => {
   const {url} = await createIntakeForm(practice);
@@ -25,30 +34,67 @@ test('acceptance check 10: intake link', async ({page, practice}) => {
   ).toBeVisible();
 });
 
-test('an emailed form comes back to the app with its alerts', async ({
+test('an imported client’s emailed form alerts the session, whose note is signed and exported', async ({
   page,
   context,
   request,
   practice,
 }) => {
   const email = `tom.${practice.id}@example.com`;
-  await practice.createClient({email});
   await signIn(page, practice);
-  await openClient(page, 'Tom Whitfield');
-  await openTab(page, 'Intake');
-  await pressButton(page, 'Send intake form');
-  await pressButton(page, 'Email the form');
 
-  const clientPage = await context.newPage();
-  await completeIntakeForm(
-    clientPage,
-    await waitForEmailedLink(request, email),
-  );
-  await clientPage.close();
-  await pressButton(page, /Completed 12 Jan 2027/);
+  await test.step('import the client', async () => {
+    await openSetting(page, 'Import clients');
+    await chooseClientList(page, ['Name,Email', `Tom Whitfield,${email}`]);
+    await pressButton(page, 'Import 1 client');
+    await pressButton(page, 'View clients');
+  });
 
-  await expect(getVisibleText(page, 'Check first · apixaban')).toBeVisible();
-  await expect(getVisibleText(page, /^Allergy: nut oils$/)).toBeVisible();
+  await test.step('complete the emailed form', async () => {
+    await openClient(page, 'Tom Whitfield');
+    await openTab(page, 'Intake');
+    await pressButton(page, 'Send intake form');
+    await pressButton(page, 'Email the form');
+    const clientPage = await context.newPage();
+    await completeIntakeForm(
+      clientPage,
+      await waitForEmailedLink(request, email),
+    );
+    await clientPage.close();
+    await pressButton(page, /Completed 12 Jan 2027/);
+    await expect(getVisibleText(page, 'Check first · apixaban')).toBeVisible();
+    await expect(getVisibleText(page, /^Allergy: nut oils$/)).toBeVisible();
+  });
+
+  await test.step('see the alerts in Live Session', async () => {
+    const [client] = (await practice.get('/clients')).items;
+    await openAppointment(
+      page,
+      await practice.createAppointment({clientId: client.id}),
+    );
+    await setAppStatus(page, 'active');
+    await pressButton(page, 'Start session');
+    await page.getByRole('button', {name: 'Minimise session'}).waitFor();
+    await expect(getVisibleText(page, 'Allergy: nut oils')).toBeVisible();
+    await expect(getVisibleText(page, 'apixaban')).toBeVisible();
+  });
+
+  await test.step('sign the note', async () => {
+    await pressButton(page, 'Complete');
+    await getNoteField(page, 'Objective').fill('Light pressure only');
+    await pressButton(page, 'Sign');
+    await pressButton(page, 'Sign note');
+    await page.getByRole('heading', {name: 'Take payment'}).waitFor();
+    await pressButton(page, 'Back');
+  });
+
+  await test.step('export the note', async () => {
+    await pressButton(page, /SOAP note/);
+    await expect(getVisibleText(page, 'Light pressure only')).toBeVisible();
+    const {filename, content} = await exportNote(page);
+    expect(filename).toBe('SOAP note Tom Whitfield 12 Jan 2027.pdf');
+    expect(content).toMatch(/^%PDF-/);
+  });
 });
 
 test.describe('the client’s form', () => {
@@ -84,12 +130,23 @@ test.describe('the client’s form', () => {
     await expect(getOption(page, 'Diabetes', 'Yes')).toBeChecked();
   });
 
-  test('a reload opens it empty on the first step', async ({page}) => {
+  test('a reload needs more than a pull, asks first, and opens it empty', async ({
+    page,
+  }) => {
     await completeAboutStep(page);
-    page.on('dialog', dialog => dialog.accept());
+    const dialogTypes: string[] = [];
+    page.on('dialog', dialog => {
+      dialogTypes.push(dialog.type());
+      return dialog.accept();
+    });
 
     await page.reload();
 
+    await expect(page.locator('html')).toHaveCSS(
+      'overscroll-behavior-y',
+      'none',
+    );
+    expect(dialogTypes).toEqual(['beforeunload']);
     await expect(
       page.getByRole('textbox', {name: 'What brings you in?'}),
     ).toBeEmpty();

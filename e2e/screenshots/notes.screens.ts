@@ -44,7 +44,12 @@ test('notes and files', async ({page, sampleAccount}) => {
   await captureScreen(page, 'note-signed-lower');
   await pressButton(page, 'Add addendum');
   await captureScreen(page, 'note-addendum');
+  await getNoteField(page, 'Addendum').fill(
+    'Tom rang: no soreness the next day.',
+  );
   await pressButton(page, 'Close');
+  await getVisibleText(page, 'Unfinished addendum').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'note-addendum-unfinished');
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Clear search');

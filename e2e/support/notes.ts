@@ -1,5 +1,6 @@
+import {readFile} from 'node:fs/promises';
 import type {Page} from '@playwright/test';
-import {openTab} from './app';
+import {openTab, pressButton} from './app';
 import type {Practice} from './practice';
 
 /** A completed visit of Tom Whitfield's today, with an unsigned note. */
@@ -47,4 +48,14 @@ export async function attachPhoto(page: Page, name: string) {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', {name: 'Choose a photo'}).click();
   await (await chooser).setFiles({name, mimeType: 'image/png', buffer});
+}
+
+export async function exportNote(page: Page) {
+  const downloadEvent = page.waitForEvent('download');
+  await pressButton(page, 'Export PDF');
+  const download = await downloadEvent;
+  return {
+    filename: download.suggestedFilename(),
+    content: await readFile(await download.path(), 'latin1'),
+  };
 }
