@@ -8,7 +8,7 @@ import {Touchable} from '../../components/Touchable';
 import {useStyles} from '../../context/ThemeContext';
 import {EMPTY_NOTE_CONTENT} from '../../store/slices/drafts';
 import type {Theme} from '../../theme';
-import {formatDayMonth} from '../../utils/dates';
+import {formatDate} from '../../utils/dates';
 import {copyLastNote, hasText} from './noteContent';
 import type {NoteEditor} from './NoteEditor';
 import type {VisitNote} from './useEarlierNotes';
@@ -42,7 +42,7 @@ export function LastNoteButton({
           {t('notes.lastNote.start')}
         </Text>
         <Text variant="label" color="onPrimaryContainer">
-          {formatDayMonth(appointment.start)}
+          {formatDate(appointment.start)}
         </Text>
         <Icon name="chevron-right" size={20} color="onPrimaryContainer" />
       </Touchable>

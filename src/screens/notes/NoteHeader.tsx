@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Header} from '../../components/Header';
 import type {Visit} from '../../store/queries';
-import {formatShortDay} from '../../utils/dates';
+import {formatDate} from '../../utils/dates';
 
 export function NoteHeader({
   visit: {appointment},
@@ -15,7 +15,7 @@ export function NoteHeader({
   return (
     <Header
       title={t('notes.title')}
-      subtitle={`${appointment.clientName} · ${formatShortDay(appointment.start)}`}
+      subtitle={`${appointment.clientName} · ${formatDate(appointment.start)}`}
       actions={actions}
     />
   );
