@@ -116,7 +116,7 @@ export const clients = {
     text: 'Text',
     book: 'Book',
     intake: 'Intake',
-    noPhone: 'No phone',
+    addPhone: 'Add phone',
     tabs: {
       visits: 'Visits',
       notes: 'Notes',

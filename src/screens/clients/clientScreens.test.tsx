@@ -113,7 +113,7 @@ describe('the form', () => {
 });
 
 describe('the record', () => {
-  test('offline, calling works and booking needs a connection', async () => {
+  test('offline, calling and intake work, and booking needs a connection', async () => {
     const phone = createPhoneWithClients({phone: '+447700900123'});
     await openDefaultClient(phone);
     await setServerReachable(phone, false);
@@ -122,6 +122,15 @@ describe('the record', () => {
 
     expect(phone.links.openedUrls).toEqual(['tel:+447700900123']);
     expect(screen.getByLabelText('Book: Needs connection')).toBeDisabled();
+    expect(screen.getByRole('button', {name: 'Intake'})).toBeEnabled();
+  });
+
+  test('a client without a phone number leads to the form that adds one', async () => {
+    await openDefaultClient(createPhoneWithClients({phone: null}));
+
+    await pressControl('Add phone');
+
+    expect(screen.getByLabelText('Phone')).toHaveDisplayValue('');
   });
 
   test('the pain chart reads out its scores, oldest first', async () => {

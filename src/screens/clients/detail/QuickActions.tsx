@@ -13,30 +13,41 @@ import {useIsOffline} from '../../../context/OfflineContext';
 import {useStyles} from '../../../context/ThemeContext';
 import type {Theme} from '../../../theme';
 
+// Four labels share one row.
+const MAX_LABEL_SCALE = 1.4;
+
 export function QuickActions({client}: {client: ClientResponse}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {links} = useAdapters();
   const styles = useStyles(createStyles);
   const {id: clientId, phone} = client;
-  const phoneReason = phone ? undefined : t('clients.detail.noPhone');
   const offlineReason = useIsOffline()
     ? t('common.needsConnection')
     : undefined;
   return (
     <Card style={styles.card}>
-      <QuickAction
-        icon="phone-outline"
-        label={t('clients.detail.call')}
-        disabledReason={phoneReason}
-        onPress={() => links.openUrl(`tel:${phone}`)}
-      />
-      <QuickAction
-        icon="message-text-outline"
-        label={t('clients.detail.text')}
-        disabledReason={phoneReason}
-        onPress={() => links.openUrl(`sms:${phone}`)}
-      />
+      {phone ? (
+        <>
+          {' '}
+          <QuickAction
+            icon="phone-outline"
+            label={t('clients.detail.call')}
+            onPress={() => links.openUrl(`tel:${phone}`)}
+          />
+          <QuickAction
+            icon="message-text-outline"
+            label={t('clients.detail.text')}
+            onPress={() => links.openUrl(`sms:${phone}`)}
+          />
+        </>
+      ) : (
+        <QuickAction
+          icon="phone-plus-outline"
+          label={t('clients.detail.addPhone')}
+          onPress={() => navigation.navigate('ClientForm', {clientId})}
+        />
+      )}
       <QuickAction
         icon="calendar-plus-outline"
         label={t('clients.detail.book')}
@@ -46,7 +57,6 @@ export function QuickActions({client}: {client: ClientResponse}) {
       <QuickAction
         icon="clipboard-text-outline"
         label={t('clients.detail.intake')}
-        disabledReason={offlineReason}
         onPress={() => navigation.navigate('SendIntake', {clientId})}
       />
     </Card>
@@ -74,7 +84,8 @@ function QuickAction({icon, label, disabledReason, onPress}: QuickActionProps) {
         variant="caption"
         weight={disabledReason ? 'regular' : 'semibold'}
         color={disabledReason ? 'textSecondary' : 'primary'}
-        align="center">
+        align="center"
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {disabledReason ?? label}
       </Text>
     </Touchable>
