@@ -12,7 +12,8 @@ from handspan.appointment_mail.manage_links import (
 )
 from handspan.clients.models import Client
 from handspan.core.clock import get_now
-from handspan.core.formatting import format_short_day, format_time
+from handspan.core.formatting import format_greeting_name, format_short_day, format_time
+from handspan.core.phones import format_phone
 from handspan.mail.outbox import queue_mail, withdraw_mail
 from handspan.scheduling.models import Appointment
 
@@ -78,8 +79,9 @@ def _queue_message(kind: MessageKind, appointment: Appointment, client: Client) 
         template_name="appointment_mail/message",
         context={
             "kind": kind,
-            "first_name": client.name.split()[0],
+            "first_name": format_greeting_name(client.name),
             "therapist": therapist,
+            "therapist_phone": therapist.phone and format_phone(therapist.phone),
             "appointment": appointment,
             "start": start,
             "manage_url": build_manage_url(appointment),

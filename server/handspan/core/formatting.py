@@ -11,6 +11,9 @@ def format_single_line(text: str) -> str:
     return _SPACES_AND_CONTROL_CHARACTERS.sub(" ", text).strip()
 
 
+_NAME_TITLES = {"mr", "mrs", "ms", "miss", "mx", "dr", "prof", "rev"}
+
+
 def format_money(amount_pence: int) -> str:
     """Return "£55" or "£64.35"."""
     return format_exact_money(amount_pence).removesuffix(".00")
@@ -40,6 +43,12 @@ def format_long_day(local_date: date) -> str:
 def format_date(local_date: date) -> str:
     """Return "12 January 2027"."""
     return f"{local_date.day} {local_date:%B %Y}"
+
+
+def format_greeting_name(name: str) -> str:
+    """Return "Tom" for "Tom Whitfield". A name that starts with a title is returned whole."""
+    first_word = name.split()[0]
+    return name if first_word.lower().removesuffix(".") in _NAME_TITLES else first_word
 
 
 TEMPLATE_FILTERS = {

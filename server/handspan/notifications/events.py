@@ -53,6 +53,9 @@ def _queue_activity_mail(event: Event, client: Client, appointment: Appointment 
     therapist = get_therapist()
     heading = _HEADINGS[event.type]
     start_text = _format_start(event.start)
+    summary = f"{client.name} {_ACTIONS[event.type]}."
+    if event.type is EventType.BOOKING_CANCELLED and appointment and appointment.late_cancellation:
+        summary += " This is a late cancellation, with under 24 hours’ notice."
     queue_mail(
         recipient=therapist.email,
         sender_name="Handspan",
@@ -61,7 +64,7 @@ def _queue_activity_mail(event: Event, client: Client, appointment: Appointment 
         template_name="notifications/activity",
         context={
             "heading": heading,
-            "summary": f"{client.name} {_ACTIONS[event.type]}.",
+            "summary": summary,
             "appointment": appointment,
             "start_text": start_text,
             "previous_start_text": _format_start(event.previous_start),

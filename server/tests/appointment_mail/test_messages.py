@@ -10,6 +10,7 @@ from handspan.scheduling.models import Appointment
 from tests.support.booking import CLIENT_EMAIL, book_with_manage_path, post_booking, post_move
 from tests.support.factories import create_appointment, create_client
 from tests.support.mail import count_queued_messages, deliver_mail
+from tests.support.practice import update_therapist
 from tests.support.times import build_instant
 
 
@@ -44,6 +45,24 @@ def test_replies_go_to_the_therapist(app, practice):
     post_booking(practice)
 
     assert deliver_invitations(app)[0].reply_to == practice.therapist.email
+
+
+@pytest.mark.parametrize("part", ["text_body", "html_body"])
+def test_message_gives_the_therapist_phone(app, practice, part):
+    update_therapist(practice, phone="+447700900001")
+    post_booking(practice)
+
+    assert "or call 07700 900001." in getattr(deliver_invitations(app)[0], part)
+
+
+@pytest.mark.parametrize(
+    ("name", "greeting"),
+    [("Tom Whitfield", "Hello Tom,"), ("Mrs. Ellwood", "Hello Mrs. Ellwood,")],
+)
+def test_greeting_is_never_a_bare_title(app, practice, name, greeting):
+    post_booking(practice, name=name)
+
+    assert deliver_invitations(app)[0].text_body.startswith(greeting)
 
 
 def test_summer_appointment_is_stated_in_local_time(app, practice, clock):

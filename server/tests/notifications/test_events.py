@@ -17,6 +17,7 @@ from tests.support.booking import (
 from tests.support.factories import create_client
 from tests.support.mail import deliver_mail
 from tests.support.practice import update_therapist
+from tests.support.times import build_instant
 
 
 def publish_intake_events(practice, count=1):
@@ -120,6 +121,20 @@ def test_therapist_mail_names_the_client_only_in_its_body(app, practice):
     assert message.subject == "New booking: Tue 12 Jan at 10:00"
     assert "Tom Whitfield has booked an appointment." in message.text_body
     assert message.reply_to == CLIENT_EMAIL
+
+
+@pytest.mark.parametrize(("now", "is_late"), [("09:59", False), ("10:01", True)])
+def test_therapist_mail_marks_a_late_cancellation(
+    app, practice, anonymous_api, clock, now, is_late
+):
+    manage_path = book_with_manage_path(practice, "10:00")
+    deliver_mail(app, practice.therapist.email)
+    clock.set_now(build_instant(now, "2027-01-14"))
+    anonymous_api.post(f"{manage_path}/cancel")
+
+    message = deliver_mail(app, practice.therapist.email)[-1]
+
+    assert ("late cancellation" in message.text_body) is is_late
 
 
 def test_therapist_is_mailed_about_a_completed_intake_form(app, practice):

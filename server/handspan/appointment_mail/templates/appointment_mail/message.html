@@ -13,4 +13,4 @@
 {{ button(wording.link_label, wording.link_url) }}
 {% if wording.link_note %}<p style="margin:0;color:#5A6B72;font-size:14px">{{ wording.link_note }}</p>{% endif %}
 {% endblock %}
-{% block footer %}Replies go to {{ therapist.display_name }}.{% endblock %}
+{% block footer %}{{ wording.footer % therapist.display_name }}{% endblock %}
