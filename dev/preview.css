@@ -31,6 +31,28 @@ body {
   overflow: hidden;
 }
 
+.date-time-input {
+  position: relative;
+  display: flex;
+  flex: 1;
+  align-items: center;
+  min-width: 0;
+  padding: 8px 14px;
+}
+
+.date-time-input input {
+  position: absolute;
+  inset: 0;
+  box-sizing: border-box;
+  width: 100%;
+  height: 100%;
+  opacity: 0;
+}
+
+.date-time-input:focus-within > * {
+  text-decoration: underline;
+}
+
 .payment-sheet {
   width: 100%;
   max-width: 430px;

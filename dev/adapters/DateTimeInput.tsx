@@ -1,30 +1,28 @@
 import type {DateTimeInputProps} from '../../src/adapters/device';
-import {useTheme} from '../../src/context/ThemeContext';
+import {Text} from '../../src/components/Text';
+import {formatDate, formatShortWeekday} from '../../src/utils/dates';
 
-const LAYOUT = {
-  flex: 1,
-  minWidth: 0,
-  padding: 14,
-  border: 0,
-  outline: 0,
-  background: 'none',
-};
-
+/** The browser formats an input in its own locale, so a transparent one covers UK-formatted text. */
 export function DateTimeInput({
   mode,
   value,
   onChange,
   accessibilityLabel,
 }: DateTimeInputProps) {
-  const {colors, typography} = useTheme();
-  const {fontFamily, fontSize} = typography.body;
   return (
-    <input
-      type={mode}
-      aria-label={accessibilityLabel}
-      value={value}
-      onChange={event => event.target.value && onChange(event.target.value)}
-      style={{...LAYOUT, fontFamily, fontSize, color: colors.text}}
-    />
+    <div className="date-time-input">
+      <Text aria-hidden tabular={mode === 'time'}>
+        {mode === 'date'
+          ? `${formatShortWeekday(value)} ${formatDate(value)}`
+          : value}
+      </Text>
+      <input
+        type={mode}
+        aria-label={accessibilityLabel}
+        value={value}
+        onClick={event => event.currentTarget.showPicker()}
+        onChange={event => event.target.value && onChange(event.target.value)}
+      />
+    </div>
   );
 }
