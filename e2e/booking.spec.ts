@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import type {Page} from '@playwright/test';
+import {expectNoAxeViolations} from './support/accessibility';
 import {pressButton} from './support/app';
 import {
   CLIENT_DETAILS,
@@ -169,17 +169,7 @@ test('the pages have no axe violations on a phone or a desktop, light or dark', 
   practice,
 }) => {
   test.slow();
-  await visitClientPages(page, practice, async name => {
-    for (const width of [320, 1280]) {
-      await page.setViewportSize({width, height: 800});
-      for (const colorScheme of ['light', 'dark'] as const) {
-        await page.emulateMedia({colorScheme});
-        // Legacy mode saves opening a page for each run, and these pages have no frames.
-        const {violations} = await new AxeBuilder({page})
-          .setLegacyMode()
-          .analyze();
-        expect(violations, `${name}, ${width}, ${colorScheme}`).toEqual([]);
-      }
-    }
-  });
+  await visitClientPages(page, practice, name =>
+    expectNoAxeViolations(page, name),
+  );
 });
