@@ -23,7 +23,10 @@ test('the checklist takes an empty practice to a working booking page', async ({
   await fillField(page, 'Name', 'Swedish massage');
   await fillField(page, 'Price', '42.50');
   await pressButton(page, 'Save');
-  await expect(getVisibleText(page, '2 of 3')).toBeVisible();
+  await pressButton(page, 'Set your limits (optional)');
+  await page.getByRole('switch', {name: /^Appointments a day/}).click();
+  await pressButton(page, 'Save');
+  await expect(getVisibleText(page, '3 of 4')).toBeVisible();
   await page.goto(account.bookingUrl);
   await pressButton(page, 'Wednesday 13 January');
 

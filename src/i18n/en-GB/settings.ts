@@ -178,6 +178,7 @@ export const settings = {
     done: '{{step}}: done',
     location: 'Add your location and hours',
     service: 'Add a treatment and its price',
+    limits: 'Set your limits (optional)',
     link: 'Send clients your link',
   },
 } as const;

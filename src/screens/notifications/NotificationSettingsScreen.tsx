@@ -1,16 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {useUpdateAccountMutation} from '../../api/generated';
 import {ListCard, SectionTitle} from '../../components/Card';
+import {Footnote} from '../../components/Footnote';
 import {Header} from '../../components/Header';
 import {ListRow, SwitchRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {StatusChip} from '../../components/StatusChip';
-import {Text} from '../../components/Text';
 import {useAdapters} from '../../context/AdaptersContext';
-import {useStyles} from '../../context/ThemeContext';
 import {usePractice} from '../../store/hooks';
-import type {Theme} from '../../theme';
 import {usePermission} from './usePermission';
 
 export function NotificationSettingsScreen() {
@@ -87,15 +84,3 @@ function PermissionRow() {
     />
   );
 }
-
-function Footnote({children}: {children: string}) {
-  const styles = useStyles(createStyles);
-  return (
-    <Text variant="label" color="textSecondary" style={styles.footnote}>
-      {children}
-    </Text>
-  );
-}
-
-const createStyles = ({spacing}: Theme) =>
-  StyleSheet.create({footnote: {paddingHorizontal: spacing.xs}});

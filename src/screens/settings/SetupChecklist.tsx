@@ -30,6 +30,13 @@ export function SetupChecklist() {
     state => state.preferences,
   );
   const isScheduleEmpty = useAppSelector(selectIsScheduleEmpty);
+  const {maxMinutesPerDay, maxAppointmentsPerDay, maxDaysPerWeek} =
+    practice.limits;
+  const hasLimit = !!(
+    maxMinutesPerDay ??
+    maxAppointmentsPerDay ??
+    maxDaysPerWeek
+  );
   const steps = [
     {
       name: 'location',
@@ -41,15 +48,15 @@ export function SetupChecklist() {
       isDone: hasService,
       route: practice.services.length > 0 ? 'Services' : 'ServiceForm',
     },
+    {name: 'limits', isDone: hasLimit, route: 'WellbeingLimits'},
     {name: 'link', isDone: hasSharedBookingLink, route: 'BookingLink'},
   ] as const;
   const doneCount = steps.filter(({isDone}) => isDone).length;
+  // Limits are optional, so that step alone never keeps the checklist open.
+  const isBookable = hasLocation && hasService;
+  const needsSharing = isScheduleEmpty && !hasSharedBookingLink;
 
-  if (
-    isSetupChecklistDismissed ||
-    !isScheduleEmpty ||
-    doneCount === steps.length
-  ) {
+  if (isSetupChecklistDismissed || (isBookable && !needsSharing)) {
     return null;
   }
   return (
@@ -108,6 +115,7 @@ const createStyles = ({spacing, sizes}: Theme) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.md,
+      paddingVertical: spacing.xs,
     },
     text: {flex: 1},
   });

@@ -138,3 +138,13 @@ test('a practice with appointments gets no checklist on a new phone', async () =
 
   expect(screen.queryByText('Set up your practice')).toBeNull();
 });
+
+test('a practice with appointments but no opening hours keeps the checklist', async () => {
+  const phone = createPhoneWithAppointment();
+  const {practice} = phone.server;
+  practice.locations = [{...practice.locations[0], openingHours: []}];
+
+  await launchSignedInApp(phone);
+
+  expect(screen.getByLabelText('Add your location and hours')).toBeVisible();
+});
