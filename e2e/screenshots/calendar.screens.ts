@@ -9,6 +9,7 @@ import {
 import {test} from '../support/fixtures';
 import {createAccount} from '../support/practice';
 import {captureScreen} from '../support/screenshots';
+import {addExternalEvent, DEV_CALENDAR_URL} from '../support/settings';
 
 const LONG_NAME =
   'Alexandrina Featherstonehaugh-Cholmondeley of Upper Swainswick';
@@ -42,6 +43,26 @@ test('calendar', async ({page, sampleAccount}) => {
   await captureScreen(page, 'calendar-offline');
 });
 
+test('external events and a clash', async ({page, request, sampleAccount}) => {
+  const username = sampleAccount.email;
+  await sampleAccount.post('/calendar/connect', {
+    url: DEV_CALENDAR_URL,
+    username,
+    password: 'app-password',
+    calendarUrl: `${DEV_CALENDAR_URL}/work/`,
+  });
+  await addExternalEvent(request, username, '10:30', '11:30');
+  await addExternalEvent(request, username, '12:00', '13:00');
+  await sampleAccount.post('/calendar/sync');
+  await openCalendar(page, sampleAccount);
+  await getVisibleText(page, 'From your calendar').first().waitFor();
+  await captureScreen(page, 'calendar-clash');
+  await openTab(page, 'Week');
+  await captureScreen(page, 'calendar-clash-week');
+  await pressButton(page, /^Busy, Tue 12 Jan, 12:00/);
+  await captureScreen(page, 'calendar-external-event');
+});
+
 test('appointment form', async ({page, practice}) => {
   const client = await practice.createClient({
     name: LONG_NAME,
@@ -70,6 +91,15 @@ test('appointment form', async ({page, practice}) => {
   await pressButton(page, /^Book /);
   await getVisibleText(page, 'Override your limits?').waitFor();
   await captureScreen(page, 'appointment-form-override');
+});
+
+test('moving an appointment', async ({page, sampleAccount}) => {
+  await openCalendar(page, sampleAccount);
+  await pressButton(page, /^Siobhán O’Neill, Tue 12 Jan/);
+  await pressButton(page, /Move or edit/);
+  await page.getByRole('radio', {name: '15:00'}).click();
+  await getVisibleText(page, 'the new details').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'appointment-form-move');
 });
 
 test('time off', async ({page, sampleAccount}) => {

@@ -28,6 +28,14 @@ function createPhone() {
   return phone;
 }
 
+function createPhoneWithHomeVisit() {
+  const phone = createPhone();
+  phone.server.data.appointments.push(
+    buildAppointment({locationId: 'home', locationType: 'home'}),
+  );
+  return phone;
+}
+
 function refuseBookings({server}: FakePhone, code: string, message = '') {
   server.addRoute('POST /appointments', () => {
     throw new ServerError(409, {code, message, conflicts: [LIMIT_CONFLICT]});
@@ -69,6 +77,32 @@ test('a home visit is sent with the client’s saved address', async () => {
       address: '3 Mill Lane',
     },
   );
+});
+
+test('a returning client gets their latest location', async () => {
+  await openForm(createPhoneWithHomeVisit());
+
+  await chooseClient();
+
+  expect(screen.getByLabelText('Location: Home visit')).toBeVisible();
+});
+
+test('a chosen location is kept when the client is chosen afterwards', async () => {
+  await openForm(createPhoneWithHomeVisit());
+  await pressControl('Location: Walcot Clinic');
+  await pressControl(/Walcot Clinic/, 'radio');
+
+  await chooseClient();
+
+  expect(screen.getByLabelText('Location: Walcot Clinic')).toBeVisible();
+});
+
+test('the form says when the client cannot be emailed', async () => {
+  await openForm(createPhone());
+
+  await chooseClient();
+
+  expect(screen.getByText(/^Siân has no email address/)).toBeVisible();
 });
 
 test('a time outside the grid shows its conflicts before saving', async () => {

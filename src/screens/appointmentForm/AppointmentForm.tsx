@@ -28,11 +28,13 @@ interface AppointmentFormProps {
   /** Undefined for a new appointment. */
   appointment?: AppointmentResponse;
   defaultValues: AppointmentValues;
+  prefillsTreatment?: boolean;
 }
 
 export function AppointmentForm({
   appointment,
   defaultValues,
+  prefillsTreatment = false,
 }: AppointmentFormProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -109,6 +111,7 @@ export function AppointmentForm({
         form={form}
         appointment={appointment}
         isMovable={isMovable}
+        prefillsTreatment={prefillsTreatment}
       />
       {isMovable && <TimeCard form={form} appointment={appointment} />}
       <Card>

@@ -61,6 +61,7 @@ function AppointmentCreator(prefills: NonNullable<Routes['AppointmentForm']>) {
     const {clientId = '', date = today, time = ''} = prefills;
     return (
       <AppointmentForm
+        prefillsTreatment={!prefills.serviceId}
         defaultValues={{
           ...EMPTY_VALUES,
           clientId,

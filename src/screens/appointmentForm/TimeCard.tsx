@@ -15,13 +15,13 @@ import {DateTimeField} from '../../components/forms/DateTimeField';
 import {IconButton} from '../../components/IconButton';
 import {Row, Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {useNow} from '../../context/useNow';
-import {addDays, formatLongDay, formatTime} from '../../utils/dates';
+import {addDays, formatTime, formatWeekday} from '../../utils/dates';
 import {
   changeValues,
   getStart,
   type AppointmentFormControls,
 } from './appointmentValues';
+import {ClientMailNote} from './ClientMailNote';
 import {FreeTimeGrid} from './FreeTimeGrid';
 
 const DEFAULT_OTHER_TIME = '09:00';
@@ -34,7 +34,6 @@ export function TimeCard({
   appointment: AppointmentResponse | undefined;
 }) {
   const {t} = useTranslation();
-  const now = useNow();
   const {control} = form;
   const {errors} = useFormState({control, name: 'time'});
   const [serviceId, locationId, date, time] = useWatch({
@@ -87,7 +86,7 @@ export function TimeCard({
         />
         <Stack fill>
           <Text role="heading" weight="semibold" align="center">
-            {formatLongDay(date)}
+            {t('appointmentForm.time.freeOn', {weekday: formatWeekday(date)})}
           </Text>
         </Stack>
         <IconButton
@@ -133,8 +132,8 @@ export function TimeCard({
             : 'appointmentForm.conflicts.blockedTitle',
         )}
       />
-      {!!start && !isUnchanged && Date.parse(start) < now && (
-        <Banner tone="neutral" message={t('appointmentForm.time.passed')} />
+      {!!start && !isUnchanged && (
+        <ClientMailNote form={form} appointment={appointment} start={start} />
       )}
     </Card>
   );

@@ -1,4 +1,4 @@
-import {useEffect} from 'react';
+import {useState} from 'react';
 import {useFormState, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import type {AppointmentResponse} from '../../api/generated';
@@ -7,15 +7,21 @@ import {Card} from '../../components/Card';
 import {SelectField} from '../../components/forms/SelectField';
 import {FormTextField} from '../../components/forms/TextField';
 import {usePractice} from '../../store/hooks';
-import {useClientRecord} from '../../store/queries';
 import {formatMoney} from '../../utils/money';
-import {changeValues, type AppointmentFormControls} from './appointmentValues';
+import {
+  changeValues,
+  type AppointmentFormControls,
+  type AppointmentValues,
+} from './appointmentValues';
+import {AddressPrefill, TreatmentPrefill} from './clientPrefills';
 
 interface TreatmentCardProps {
   form: AppointmentFormControls;
   appointment: AppointmentResponse | undefined;
   /** False once the visit has begun, when only its address can change. */
   isMovable: boolean;
+  /** Whether the service and location follow the client's history until one is chosen. */
+  prefillsTreatment: boolean;
 }
 
 /** The service, the location and, away from a clinic, the address. */
@@ -23,6 +29,7 @@ export function TreatmentCard({
   form,
   appointment,
   isMovable,
+  prefillsTreatment,
 }: TreatmentCardProps) {
   const {t} = useTranslation();
   const practice = usePractice();
@@ -32,6 +39,12 @@ export function TreatmentCard({
     control,
     name: ['clientId', 'serviceId', 'locationId'],
   });
+  const [hasChosen, setHasChosen] = useState(false);
+
+  function chooseTreatment(changes: Partial<AppointmentValues>) {
+    setHasChosen(true);
+    changeValues(form, changes);
+  }
 
   // An appointment keeps the terms that it was booked on, even if they have since been withdrawn.
   const services = practice.services
@@ -69,6 +82,9 @@ export function TreatmentCard({
   }
   return (
     <Card>
+      {prefillsTreatment && !hasChosen && !!clientId && (
+        <TreatmentPrefill form={form} clientId={clientId} />
+      )}
       {isMovable && (
         <>
           <SelectField
@@ -80,7 +96,7 @@ export function TreatmentCard({
               serviceOptions.find(({value}) => value === serviceId)?.description
             }
             error={errors.serviceId?.message}
-            onChange={value => changeValues(form, {serviceId: value})}
+            onChange={value => chooseTreatment({serviceId: value})}
           />
           <SelectField
             label={t('appointmentForm.location')}
@@ -93,7 +109,7 @@ export function TreatmentCard({
             }))}
             value={locationId}
             error={errors.locationId?.message}
-            onChange={value => changeValues(form, {locationId: value})}
+            onChange={value => chooseTreatment({locationId: value})}
           />
         </>
       )}
@@ -120,25 +136,4 @@ export function TreatmentCard({
       )}
     </Card>
   );
-}
-
-/** Fills an empty address from the client's record once that has loaded. */
-function AddressPrefill({
-  form,
-  clientId,
-}: {
-  form: AppointmentFormControls;
-  clientId: string;
-}) {
-  const client = useClientRecord(clientId).data?.client;
-  const {getValues, setValue} = form;
-  const address = client?.address;
-  const accessNotes = client?.accessNotes;
-  useEffect(() => {
-    if (address && !getValues('address')) {
-      setValue('address', address);
-      setValue('accessNotes', getValues('accessNotes') || (accessNotes ?? ''));
-    }
-  }, [getValues, setValue, address, accessNotes]);
-  return null;
 }

@@ -8,8 +8,7 @@ import {FloatingButton} from '../../components/IconButton';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
-import {Skeleton} from '../../components/Skeleton';
-import {Row, Stack} from '../../components/Stack';
+import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useAction} from '../../components/useAction';
 import {useIsOffline} from '../../context/OfflineContext';
@@ -30,6 +29,7 @@ import {
   isAppointment,
   type CalendarItem,
 } from './dayLayout';
+import {GridSkeleton} from './GridSkeleton';
 import {MonthSheet} from './MonthSheet';
 import {TimeGrid} from './TimeGrid';
 import {useWeekSchedule} from './useWeekSchedule';
@@ -217,34 +217,11 @@ export function CalendarScreen({navigation}: ScreenProps<'Calendar'>) {
   );
 }
 
-function GridSkeleton() {
-  const {t} = useTranslation();
-  const styles = useStyles(createStyles);
-  return (
-    <Stack
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      gap="xl"
-      style={styles.skeleton}>
-      {[60, 90, 60, 60].map((height, index) => (
-        <Row key={index} gap="md">
-          <Skeleton width={32} />
-          <Stack fill>
-            <Skeleton height={height} />
-          </Stack>
-        </Row>
-      ))}
-    </Stack>
-  );
-}
-
 const createStyles = ({colors, spacing, radii}: Theme) =>
   StyleSheet.create({
     banner: {padding: spacing.sm, backgroundColor: colors.card},
     scrollView: {backgroundColor: colors.card},
     content: {paddingTop: spacing.lg, paddingBottom: 88},
-    skeleton: {paddingHorizontal: spacing.lg},
     todayButton: {
       paddingHorizontal: spacing.lg,
       borderRadius: radii.full,

@@ -14,8 +14,9 @@ import {
   type DayLayout,
   type HourRange,
 } from './dayLayout';
-import {EntryCard, TravelBand, type Frame} from './EntryCard';
+import {EntryCard, type Frame} from './EntryCard';
 import {SwipeArea} from './SwipeArea';
+import {TravelBand} from './TravelBand';
 import {MAX_GUTTER_FONT_SCALE, useGridMetrics} from './useGridMetrics';
 
 interface TimeGridProps {

@@ -39,6 +39,14 @@ test('moving the first day keeps the number of days', async () => {
   expect(screen.getByLabelText('Last day')).toHaveDisplayValue('2027-02-03');
 });
 
+test('moving the start time keeps the length', async () => {
+  await openBlock();
+
+  fireEvent.changeText(screen.getByLabelText('From'), '15:30');
+
+  expect(screen.getByLabelText('Until')).toHaveDisplayValue('16:30');
+});
+
 test('an end before the start is refused beside the field', async () => {
   await openBlock();
 

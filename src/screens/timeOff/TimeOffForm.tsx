@@ -25,6 +25,7 @@ import {showToast} from '../../components/toasts';
 import {addDays, countDaysBetween} from '../../utils/dates';
 import {
   buildBlockBody,
+  moveStartTime,
   timeOffSchema,
   type TimeOffValues,
 } from './timeOffValues';
@@ -144,7 +145,9 @@ export function TimeOffForm({blockId, defaultValues}: TimeOffFormProps) {
             icon="clock-outline"
             label={t('timeOff.from')}
             value={values.startTime}
-            onChange={startTime => changeValues({startTime})}
+            onChange={startTime =>
+              changeValues(moveStartTime(values, startTime))
+            }
           />
         )}
         <DateTimeField

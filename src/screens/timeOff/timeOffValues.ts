@@ -69,3 +69,20 @@ export function buildBlockBody(values: TimeOffValues): NewBusyBlock {
         label,
       };
 }
+
+/** The changes that move the start to `startTime` and keep the length of a one-day block. */
+export function moveStartTime(
+  values: TimeOffValues,
+  startTime: string,
+): Partial<TimeOffValues> {
+  const {start, end} = buildBlockBody(values);
+  const durationMs = Date.parse(end) - Date.parse(start);
+  if (values.startDate !== values.endDate || durationMs <= 0) {
+    return {startTime};
+  }
+  const newEnd =
+    Date.parse(getInstant(values.startDate, startTime)) + durationMs;
+  return getLocalDate(newEnd) === values.endDate
+    ? {startTime, endTime: formatTime(newEnd)}
+    : {startTime};
+}
