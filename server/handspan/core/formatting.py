@@ -4,14 +4,12 @@ import re
 from datetime import date, datetime
 
 _SPACES_AND_CONTROL_CHARACTERS = re.compile(r"[\s\x00-\x1f\x7f-\x9f]+")
+_NAME_TITLES = {"mr", "mrs", "ms", "miss", "mx", "dr", "prof", "rev"}
 
 
 def format_single_line(text: str) -> str:
     """Replace each run of whitespace and control characters with one space."""
     return _SPACES_AND_CONTROL_CHARACTERS.sub(" ", text).strip()
-
-
-_NAME_TITLES = {"mr", "mrs", "ms", "miss", "mx", "dr", "prof", "rev"}
 
 
 def format_money(amount_pence: int) -> str:
@@ -51,7 +49,13 @@ def format_greeting_name(name: str) -> str:
     return name if first_word.lower().removesuffix(".") in _NAME_TITLES else first_word
 
 
+def format_address(address: str) -> str:
+    """Return `address` on one line, with a comma in place of each line break."""
+    return ", ".join(filter(None, (line.strip(" ,") for line in address.splitlines())))
+
+
 TEMPLATE_FILTERS = {
+    "address": format_address,
     "money": format_money,
     "exact_money": format_exact_money,
     "time": format_time,

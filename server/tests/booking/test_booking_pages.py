@@ -39,6 +39,15 @@ def test_step_with_one_bookable_location_is_skipped(practice, attributes):
     assert "Step 1 of 2 · Pick a time" in get_page(practice)
 
 
+def test_time_step_gives_the_clinic_address_on_one_line(practice):
+    clinic_id = practice.clinic_location.id
+    update_row(practice, Location, clinic_id, address="2 Hill Road,\nBath\nBA1 1AA")
+
+    page = get_page(practice, locationId=clinic_id)
+
+    assert '<p class="hint">2 Hill Road, Bath, BA1 1AA</p>' in page
+
+
 def test_unknown_choice_returns_to_its_step(practice):
     assert "Choose where" in get_page(practice, locationId="unknown")
 

@@ -8,7 +8,7 @@
 {% call panel() %}
 <strong style="font-size:18px">{{ start|long_day }} at {{ start|time }}</strong><br>
 {{ appointment.service_name }} · {{ appointment.duration_min }} min{% if appointment.price_pence %} · {{ appointment.price_pence|money }}{% endif %}<br>
-{{ appointment.location_name }}{% if appointment.address %}, {{ appointment.address }}{% endif %}
+{{ appointment.location_name }}{% if appointment.address %}, {{ appointment.address|address }}{% endif %}
 {% endcall %}
 {{ button(wording.link_label, wording.link_url) }}
 {% if wording.link_note %}<p style="margin:0;color:#5A6B72;font-size:14px">{{ wording.link_note }}</p>{% endif %}

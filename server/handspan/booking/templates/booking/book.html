@@ -14,7 +14,7 @@
     <div>
       <strong id="chosen-time"></strong>
       <p class="hint">{{ service.name }} · {{ service.duration_min }} min · {{ parts.price(service.price_pence) }}</p>
-      <p class="hint">{{ location.name }}{% if location.type == "clinic" and location.address %}, {{ location.address }}{% endif %}</p>
+      <p class="hint">{{ location.name }}{% if location.type == "clinic" and location.address %}, {{ location.address|address }}{% endif %}</p>
     </div>
     <button type="button" class="text-button" data-back aria-label="Change time">Change</button>
   </section>

@@ -10,7 +10,7 @@
     {% for option in locations %}
     <li><a href="?serviceId={{ service.id }}&amp;locationId={{ option.id }}">
       <span class="badge">{{ parts.icon(option.type) }}</span>
-      <div><strong>{{ option.name }}</strong><p class="hint">{{ visit_hints.get(option.type) or option.address or "At the clinic" }}</p></div>
+      <div><strong>{{ option.name }}</strong><p class="hint">{{ visit_hints.get(option.type) or (option.address or "At the clinic")|address }}</p></div>
       {{ parts.icon("next") }}
     </a></li>
     {% endfor %}

@@ -32,6 +32,7 @@
   <div>
     <strong>{{ service.name }} · {{ price(service.price_pence) }}</strong>
     <p class="hint">{{ service.duration_min }} min{% if location %} {{ "at" if location.type == "clinic" else "·" }} {{ location.name }}{% endif %}</p>
+    {% if location and location.type == "clinic" and location.address %}<p class="hint">{{ location.address|address }}</p>{% endif %}
   </div>
   {% if steps[0] == "service" or (location and steps[0] == "location") %}
   <a class="text-button" href="{{ request.path }}" aria-label="Change {{ 'treatment' if steps[0] == 'service' else 'location' }}">Change</a>
@@ -48,7 +49,7 @@
   <li>{{ icon("time") }}<div><strong>{{ start|long_day }}</strong><p class="hint">{{ start|time }} to {{ end|time }}</p></div></li>
   <li>{{ icon("service") }}<div><strong>{{ appointment.service_name }} · {{ price(appointment.price_pence) }}</strong><p class="hint">{{ appointment.duration_min }} min with {{ therapist.display_name }}</p></div></li>
   <li>{{ icon(appointment.location_type) }}<div><strong>{{ appointment.location_name }}</strong>
-    <p class="hint">{{ (clinic_address or "") if appointment.location_type == "clinic" else "At the address you gave" }}</p></div></li>
+    <p class="hint">{{ (clinic_address or "")|address if appointment.location_type == "clinic" else "At the address you gave" }}</p></div></li>
 </ul>
 {% endmacro %}
 
