@@ -124,6 +124,7 @@ test('a client moves the appointment with the private link', async ({
   await page.goto(booking.manageUrl);
 
   await page.getByRole('link', {name: 'Change time'}).click();
+  await expect(page.getByRole('heading', {name: FRIDAY})).toBeVisible();
   await pressButton(page, 'Next month');
   await pickTime(page, 'Tuesday 2 February', '14:00');
 

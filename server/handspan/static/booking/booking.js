@@ -321,7 +321,7 @@ chooseTimeButton.onclick = detailsForm ? openDetailsStep : submitMove;
 // A page restored from the back-forward cache would show outdated slots.
 addEventListener('pageshow', event => event.persisted && location.reload());
 
-picker.date = history.state?.date;
+picker.date = history.state?.date ?? getElement('picker').dataset.initialDate;
 showDays(pageData.days);
 if (detailsForm) {
   setUpDetailsForm();

@@ -7,7 +7,7 @@
 {% block content %}
 <div class="stack" data-step="time">
   {{ parts.choice_summary(location) }}
-  {% with time_button_label = "Continue with" %}{% include "booking/time_picker.html" %}{% endwith %}
+  {% with time_button_label = "Continue with", initial_date = "" %}{% include "booking/time_picker.html" %}{% endwith %}
 </div>
 <form class="stack" id="details-form" data-step="details" method="post" novalidate hidden>
   <section class="card summary" aria-label="Your appointment">

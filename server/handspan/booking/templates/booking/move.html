@@ -8,5 +8,5 @@
   </div>
   <a class="text-button" href="{{ url_for('.show_appointment', token=token) }}">Keep it</a>
 </section>
-{% with time_button_label = "Move to" %}{% include "booking/time_picker.html" %}{% endwith %}
+{% with time_button_label = "Move to", initial_date = start.date() %}{% include "booking/time_picker.html" %}{% endwith %}
 {% endblock %}

@@ -10,7 +10,7 @@
   {{ parts.contact_button() }}
   {% endcall %}
 </div>
-<div class="stack" id="picker" hidden>
+<div class="stack" id="picker" data-initial-date="{{ initial_date }}" hidden>
   <section class="card month" aria-labelledby="month-name">
     <div class="month-header">
       <button type="button" id="previous-month" aria-label="Previous month">{{ parts.icon("previous") }}</button>
