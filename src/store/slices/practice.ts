@@ -1,13 +1,13 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {api, type Practice, type SubscriptionStatus} from '../../api/generated';
+import {replaceState} from './replaceState';
 
 export const practiceSlice = createSlice({
   name: 'practice',
   // createStore preloads the real value, so no screen ever sees this one.
   initialState: {} as Practice,
   reducers: {
-    practiceReceived: (_state, action: PayloadAction<Practice>) =>
-      action.payload,
+    practiceReceived: replaceState<Practice>,
     subscriptionStatusReceived(
       state,
       action: PayloadAction<SubscriptionStatus>,

@@ -4,6 +4,7 @@ import {
   type AppointmentResponse,
   type BusyBlockResponse,
 } from '../../api/generated';
+import {replaceState} from './replaceState';
 
 export interface ScheduleState {
   /** Those in the stored window, and outstanding ones from before it. */
@@ -39,8 +40,7 @@ export const scheduleSlice = createSlice({
   name: 'schedule',
   initialState,
   reducers: {
-    scheduleReceived: (_state, action: PayloadAction<ScheduleState>) =>
-      action.payload,
+    scheduleReceived: replaceState<ScheduleState>,
     appointmentReceived: storeAppointment,
   },
   extraReducers: builder =>

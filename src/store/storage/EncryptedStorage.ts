@@ -1,5 +1,10 @@
 import {xchacha20poly1305} from '@noble/ciphers/chacha.js';
-import {bytesToHex, hexToBytes, randomBytes} from '@noble/ciphers/utils.js';
+import {
+  bytesToHex,
+  hexToBytes,
+  randomBytes,
+  utf8ToBytes,
+} from '@noble/ciphers/utils.js';
 import {Buffer} from 'buffer';
 import type {Keychain, KeyValueStorage} from '../../adapters/device';
 
@@ -138,7 +143,7 @@ export class EncryptedStorage {
   ): [key: string, chunk: string][] {
     const nonce = randomBytes(NONCE_BYTE_COUNT);
     const ciphertext = this.createCipher(fullKey, nonce).encrypt(
-      Buffer.from(value),
+      utf8ToBytes(value),
     );
     const text = Buffer.concat([
       Buffer.from(nonce),

@@ -1,0 +1,10 @@
+import {original, type Draft, type PayloadAction} from '@reduxjs/toolkit';
+import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
+
+/** A reducer whose unchanged parts keep their identity, so a sync re-renders only what changed. */
+export function replaceState<State>(
+  state: Draft<State>,
+  action: PayloadAction<State>,
+): State {
+  return copyWithStructuralSharing(original(state), action.payload);
+}
