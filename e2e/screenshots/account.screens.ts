@@ -1,5 +1,6 @@
 import {getVisibleText, pressButton, signIn} from '../support/app';
 import {test} from '../support/fixtures';
+import {waitForEmailedLink} from '../support/intake';
 import {captureScreen} from '../support/screenshots';
 import {openSetting} from '../support/settings';
 
@@ -23,12 +24,19 @@ test('account', async ({page, practice}) => {
   await captureScreen(page, 'account-export');
 });
 
-test('forgotten password', async ({page}) => {
+test('forgotten password', async ({page, request, practice}) => {
   await page.goto('/');
-  await page.getByLabel('Email').fill('maya@example.com');
+  await page.getByLabel('Email').fill(practice.email);
   await pressButton(page, 'Forgot password?');
   await captureScreen(page, 'account-reset');
   await pressButton(page, 'Email me a link');
   await getVisibleText(page, 'Check your email').waitFor();
   await captureScreen(page, 'account-reset-sent');
+
+  await page.goto(await waitForEmailedLink(request, practice.email));
+  await captureScreen(page, 'account-reset-page');
+  await page.getByLabel('New password').fill('three random words');
+  await pressButton(page, 'Save new password');
+  await getVisibleText(page, 'Your password has been changed').waitFor();
+  await captureScreen(page, 'account-reset-done');
 });

@@ -24,6 +24,8 @@ test('calendar sync', async ({page, request, practice}) => {
   await getVisibleText(page, 'Choose a calendar').waitFor();
   await captureScreen(page, 'calendar-sync-choice');
   await connectWorkCalendar(page);
+  await getVisibleText(page, 'Last synced').waitFor();
+  await captureScreen(page, 'calendar-sync-connected');
 
   await revokeCalendar(request, practice.email);
   await pressButton(page, 'Sync now');

@@ -176,7 +176,9 @@ test('deleting the account wipes unsent drafts too', async () => {
 test('a token refused after an unanswered deletion wipes unsent drafts', async () => {
   const phone = createPhone();
   const manager = await signInWithUnsentDraft(phone);
-  await expect(manager.deleteAccount()).rejects.toBeDefined();
+  await expect(manager.deleteAccount()).rejects.toMatchObject({
+    code: 'unreachable',
+  });
   await jest.advanceTimersByTimeAsync(100);
 
   await refuseSession(phone, await launch(phone), 401, 'session_refused');
@@ -201,7 +203,9 @@ test('a token refused while a deletion awaits its response wipes unsent drafts',
 test('a sync after an unanswered deletion shows that the account still exists', async () => {
   const phone = createPhone();
   const manager = await signInWithUnsentDraft(phone);
-  await expect(manager.deleteAccount()).rejects.toBeDefined();
+  await expect(manager.deleteAccount()).rejects.toMatchObject({
+    code: 'unreachable',
+  });
   await jest.advanceTimersByTimeAsync(100);
   phone.server.isReachable = true;
   await dispatch(manager, syncPractice());

@@ -69,6 +69,7 @@ export function CalendarConnectScreen({
     resolver: zodResolver(schema),
   });
   const {control} = form;
+  const {isSubmitting} = form.formState;
   const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
   async function saveConnection(connection: NewCalendarConnection) {
@@ -89,6 +90,8 @@ export function CalendarConnectScreen({
       showFormError(form, error);
     }
   });
+
+  const submitFromKeyboard = () => isSubmitting || submitForm();
 
   if (calendars) {
     return (
@@ -115,6 +118,7 @@ export function CalendarConnectScreen({
           fill
           needsConnection
           label={t(`calendarSync.connect.${isCaldav ? 'continue' : 'connect'}`)}
+          isBusy={isSubmitting}
           onPress={submitForm}
         />
       }>
@@ -135,6 +139,10 @@ export function CalendarConnectScreen({
           placeholder="https://"
           icon="link-variant"
           inputMode="url"
+          enterKeyHint={isCaldav ? 'next' : 'go'}
+          onSubmitEditing={
+            isCaldav ? () => form.setFocus('username') : submitFromKeyboard
+          }
         />
         {isCaldav && (
           <>
@@ -145,6 +153,8 @@ export function CalendarConnectScreen({
               label={t('calendarSync.connect.username')}
               icon="account-outline"
               inputMode="email"
+              enterKeyHint="next"
+              onSubmitEditing={() => form.setFocus('password')}
             />
             <FormTextField
               {...VERBATIM_INPUT}
@@ -154,6 +164,8 @@ export function CalendarConnectScreen({
               label={t('calendarSync.connect.password')}
               hint={t('calendarSync.connect.passwordHint')}
               icon="key-outline"
+              enterKeyHint="go"
+              onSubmitEditing={submitFromKeyboard}
             />
           </>
         )}

@@ -1,7 +1,8 @@
-import {screen} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 import {NOW} from '../../../test/factories';
 import {createFakePhone} from '../../../test/fakePhone';
 import {
+  advanceTime,
   launchSignedInApp,
   pressControl,
   restartApp,
@@ -67,7 +68,7 @@ test('Today shows a disconnection after an offline launch', async () => {
   expect(screen.getByText('Calendar disconnected — reconnect')).toBeVisible();
 });
 
-test('a refused app password is explained', async () => {
+test('an app password submitted from the keyboard and refused is explained', async () => {
   const phone = createPhone();
   refuseField(
     phone,
@@ -81,7 +82,8 @@ test('a refused app password is explained', async () => {
   fillField('Server address', 'https://calendar.example');
   fillField('User name', 'maya');
   fillField('App password', 'wrong');
-  await pressControl('Continue');
+  fireEvent(screen.getByLabelText('App password'), 'submitEditing');
+  await advanceTime();
 
   expect(screen.getByText('That was refused.')).toBeVisible();
 });
