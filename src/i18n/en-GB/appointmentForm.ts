@@ -38,7 +38,7 @@ export const appointmentForm = {
     date: 'Date',
     previousDay: 'Previous day',
     nextDay: 'Next day',
-    freeOn: 'Free on {{weekday}}',
+    timesOn: 'Times on {{weekday}}',
     freeTimes: 'Free times',
     noFreeTimes: 'No free times on this day. Try another, or set any time.',
     freeTimesOffline: 'Free times will show when you’re back online.',

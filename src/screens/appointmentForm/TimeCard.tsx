@@ -86,7 +86,7 @@ export function TimeCard({
         />
         <Stack fill>
           <Text role="heading" weight="semibold" align="center">
-            {t('appointmentForm.time.freeOn', {weekday: formatWeekday(date)})}
+            {t('appointmentForm.time.timesOn', {weekday: formatWeekday(date)})}
           </Text>
         </Stack>
         <IconButton
