@@ -10,7 +10,7 @@ import {useIsOffline} from '../context/OfflineContext';
 import {useStyles, useTheme} from '../context/ThemeContext';
 import type {ColorName, Theme} from '../theme';
 import {Icon, type IconName} from './Icon';
-import {Text} from './Text';
+import {MAX_PINNED_TEXT_SCALE, Text} from './Text';
 import {Touchable} from './Touchable';
 import {useAction} from './useAction';
 
@@ -58,7 +58,9 @@ export function Button({
   const lacksConnection = useIsOffline() && !!needsConnection && !isRunning;
   const isDisabled = disabled || lacksConnection;
   const color = isDisabled ? 'textSecondary' : LABEL_COLORS[variant];
-  const iconName = lacksConnection ? 'cloud-off-outline' : icon;
+  // Half a row is too narrow for "Needs connection" beside an icon.
+  const offlineIcon = fill ? undefined : 'cloud-off-outline';
+  const iconName = lacksConnection ? offlineIcon : icon;
 
   return (
     <Touchable
@@ -86,6 +88,7 @@ export function Button({
         weight="semibold"
         color={color}
         align="center"
+        maxFontSizeMultiplier={fill ? MAX_PINNED_TEXT_SCALE : undefined}
         style={styles.label}>
         {lacksConnection ? t('common.needsConnection') : label}
       </Text>

@@ -6,7 +6,7 @@ import {useStyles} from '../context/ThemeContext';
 import type {Theme} from '../theme';
 import {IconButton} from './IconButton';
 import {Row, Stack} from './Stack';
-import {Text} from './Text';
+import {MAX_PINNED_TEXT_SCALE, Text} from './Text';
 
 interface HeaderProps extends PropsWithChildren {
   title?: string;
@@ -35,13 +35,18 @@ export function Header({title, subtitle, actions, children}: HeaderProps) {
             <Text
               role="heading"
               variant="title"
+              maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
               color="onHeader"
               numberOfLines={2}>
               {title}
             </Text>
           )}
           {!!subtitle && (
-            <Text variant="caption" color="onHeader" numberOfLines={2}>
+            <Text
+              variant="caption"
+              maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
+              color="onHeader"
+              numberOfLines={2}>
               {subtitle}
             </Text>
           )}

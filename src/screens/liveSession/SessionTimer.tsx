@@ -5,6 +5,8 @@ import {Text} from '../../components/Text';
 import {useSessionClock} from './useSessionClock';
 
 const SHORT_SCREEN_HEIGHT = 700;
+/** The longest time that fits inside the ring at the display size. */
+const MAX_DISPLAY_LENGTH = '99:59'.length;
 
 export function SessionTimer({
   appointment,
@@ -22,7 +24,9 @@ export function SessionTimer({
       trackColor="headerTrack">
       <View accessible role="timer">
         <Text
-          variant="display"
+          variant={
+            elapsedText.length > MAX_DISPLAY_LENGTH ? 'headline' : 'display'
+          }
           color="onHeader"
           align="center"
           tabular

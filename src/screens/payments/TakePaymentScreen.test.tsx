@@ -228,3 +228,13 @@ test('Pay later leads to rebooking with the amount still due', async () => {
 
   expect(screen.getByText(/£55.00 still to pay/)).toBeVisible();
 });
+
+test('offline, Pay later returns to Today', async () => {
+  const phone = createPhoneWithUnpaidVisit();
+  await openTakePayment(phone);
+  await setServerReachable(phone, false);
+
+  await pressControl('Pay later');
+
+  expect(screen.getByText('Morning, Maya')).toBeVisible();
+});
