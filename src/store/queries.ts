@@ -80,16 +80,25 @@ export interface Visit {
 
 /** An appointment with its client's record. */
 export function useVisit({appointmentId, clientId}: VisitIds): Query<Visit> {
+  const dispatch = useAppDispatch();
   const storedAppointment = useAppSelector(state =>
     selectAppointments(state).find(({id}) => id === appointmentId),
   );
   // A merge can move the appointment to another client after the route was created.
-  const {data: record, ...query} = useClientRecord(
-    storedAppointment?.clientId ?? clientId,
-  );
+  const currentClientId = storedAppointment?.clientId ?? clientId;
+  const {data: record, ...query} = useClientRecord(currentClientId);
   const appointment =
     storedAppointment ??
     record?.appointments.find(({id}) => id === appointmentId);
+
+  // A record that was already open can predate the appointment that a notification links to.
+  const isRecordOutdated = record !== undefined && !appointment;
+  useEffect(() => {
+    if (isRecordOutdated) {
+      dispatch(downloadRecord(currentClientId));
+    }
+  }, [dispatch, currentClientId, isRecordOutdated]);
+
   // Waiting for the stored record keeps a visit from ever showing without its alerts.
   return {
     ...query,

@@ -1,6 +1,10 @@
 import {screen} from '@testing-library/react-native';
 import {ActivityIndicator} from 'react-native';
-import {APPOINTMENT_ID, CLIENT_ID} from '../../../test/factories';
+import {
+  APPOINTMENT_ID,
+  buildAppointment,
+  CLIENT_ID,
+} from '../../../test/factories';
 import {
   createPhoneWithAppointment,
   launchSignedInApp,
@@ -98,4 +102,15 @@ test('a row shows no spinner behind its own confirmation', async () => {
   await pressControl('Mark no-show');
 
   expect(screen.UNSAFE_queryByType(ActivityIndicator)).toBeNull();
+});
+
+test('a link opens an appointment that was booked after its client’s record was opened', async () => {
+  const phone = await openAppointment();
+  phone.server.data.appointments.push(
+    buildAppointment({id: 'a2', serviceName: 'Swedish'}),
+  );
+
+  await openDeepLink(phone, buildAppointmentUrl('c1', 'a2'));
+
+  expect(screen.getByText('Swedish')).toBeVisible();
 });
