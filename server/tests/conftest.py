@@ -11,6 +11,7 @@ from dev.config import build_dev_config
 from dev.databases import build_database_url, create_database_if_missing, drop_database
 from handspan.accounts.models import Therapist
 from handspan.core.database import db
+from handspan.media.models import PendingFileDeletion
 from tests.support.practice import create_practice
 from tests.support.times import DEFAULT_NOW
 
@@ -48,6 +49,7 @@ def app(migrated_app, tmp_path):
     yield migrated_app
     with migrated_app.app_context():
         db.session.execute(delete(Therapist))
+        db.session.execute(delete(PendingFileDeletion))
         db.session.commit()
 
 
