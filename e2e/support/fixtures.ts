@@ -42,7 +42,8 @@ export const test = baseTest.extend<Fixtures>({
     await runTest(page);
     expect(errors).toEqual([]);
   },
-  practice: async ({request}, runTest) => runTest(await createPractice(request)),
+  practice: async ({request}, runTest) =>
+    runTest(await createPractice(request)),
   sampleAccount: async ({request}, runTest) =>
     runTest(await createAccount(request, {withSampleData: true})),
 });

@@ -8,7 +8,7 @@ from handspan.accounts.practice_scope import get_therapist
 from handspan.clients.models import Client
 from handspan.core.clock import get_local_date, get_now
 from handspan.core.errors import ConflictError
-from handspan.core.formatting import format_date, format_exact_money
+from handspan.core.formatting import format_date, format_exact_money, format_greeting_name
 from handspan.core.phones import format_phone
 from handspan.core.scope import get_or_404
 from handspan.documents.pdf import PdfDocument
@@ -113,7 +113,7 @@ def queue_receipt_mail(receipt: Receipt) -> None:
         context={
             "receipt": receipt,
             "therapist": therapist,
-            "first_name": receipt.client.name.split()[0],
+            "first_name": format_greeting_name(receipt.client.name),
             "paid_on": _format_local_date(receipt.payment.paid_at),
             "refunded_on": _format_local_date(receipt.payment.refunded_at),
         },

@@ -9,6 +9,7 @@ from handspan.clients.models import Client
 from handspan.core.clock import get_now
 from handspan.core.database import db
 from handspan.core.errors import InvalidInputError
+from handspan.core.formatting import format_greeting_name
 from handspan.core.link_tokens import generate_link_token, hash_link_token
 from handspan.intake.models import FORM_VALIDITY, LINK_LIFETIME, IntakeForm, IntakeStatus
 from handspan.mail.outbox import queue_mail, withdraw_mail
@@ -110,7 +111,7 @@ def _queue_invitation(
         subject="Before your massage: a short health form",
         template_name="intake/invitation",
         context={
-            "first_name": client.name.split()[0],
+            "first_name": format_greeting_name(client.name),
             "therapist_name": therapist.display_name,
             "start": upcoming_start and upcoming_start.astimezone(therapist.zone),
             "url": form.url,
