@@ -39,6 +39,12 @@ export async function createAccount(
     get: (path: string) => callApi('GET', path),
     post: (path: string, data: object = {}) => callApi('POST', path, data),
     patch: (path: string, data: object) => callApi('PATCH', path, data),
+    download: async (path: string) =>
+      (
+        await request.get(SERVER_URL + path, {
+          headers: {Authorization: `Bearer ${token}`},
+        })
+      ).body(),
     delete: (path: string) => callApi('DELETE', path),
     setSubscriptionStatus: (subscriptionStatus: string) =>
       request.patch(`${SERVER_URL}/dev/accounts/${account.id}`, {

@@ -1,3 +1,5 @@
+import {execFileSync} from 'node:child_process';
+import {mkdirSync} from 'node:fs';
 import type {Page} from '@playwright/test';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
@@ -52,4 +54,14 @@ export async function captureScreen(
   }, LARGE_TEXT_CSS);
   await saveScreenshot('390.large-text');
   await page.evaluate(() => (document.adoptedStyleSheets = []));
+}
+
+/** Saves `<name>-<page>.png` for each page. It needs Poppler's pdftoppm. */
+export function capturePdf(content: Buffer, name: string) {
+  mkdirSync(OUTPUT_DIRECTORY, {recursive: true});
+  execFileSync(
+    'pdftoppm',
+    ['-png', '-r', '80', '-', `${OUTPUT_DIRECTORY}/${name}`],
+    {input: content},
+  );
 }

@@ -1,4 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
+import {useIsFocused, useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {AppointmentResponse} from '../../api/generated';
@@ -19,6 +19,8 @@ export function SessionBar() {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const appointment = useAppSelector(selectSessionAppointment);
+  // The tabs stay mounted beneath Live Session, where this clock would tick unseen.
+  const isVisible = useIsFocused();
   if (!appointment) {
     return null;
   }
@@ -42,7 +44,7 @@ export function SessionBar() {
           {appointment.clientName}
         </Text>
       </Stack>
-      <ElapsedTime appointment={appointment} />
+      {isVisible && <ElapsedTime appointment={appointment} />}
       <Icon name="chevron-up" color="onHeader" />
     </Touchable>
   );

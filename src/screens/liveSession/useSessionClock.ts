@@ -1,4 +1,4 @@
-import {useEffect, useReducer} from 'react';
+import {useCallback, useSyncExternalStore} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {AppointmentResponse} from '../../api/generated';
 import {useAdapters} from '../../context/AdaptersContext';
@@ -7,19 +7,18 @@ import {getElapsedSeconds} from '../../utils/appointments';
 // Twice a second, so that timer drift never skips a displayed second.
 const TICK_INTERVAL_MS = 500;
 
-/** The session's timer. A tick only re-renders the caller; the time comes from timestamps. */
+/** The session's timer. It re-renders only its caller, when the displayed second changes. */
 export function useSessionClock(appointment: AppointmentResponse) {
   const {t} = useTranslation();
   const {clock} = useAdapters();
-  const [, renderAgain] = useReducer((tickCount: number) => tickCount + 1, 0);
   const isPaused = appointment.sessionResumedAt === null;
-  useEffect(
-    () =>
-      isPaused ? undefined : clock.startTicker(TICK_INTERVAL_MS, renderAgain),
-    [clock, isPaused],
+  const subscribeToTicks = useCallback(
+    (onTick: () => void) => clock.startTicker(TICK_INTERVAL_MS, onTick),
+    [clock],
   );
-
-  const elapsedSeconds = getElapsedSeconds(appointment, clock.getNow());
+  const elapsedSeconds = useSyncExternalStore(subscribeToTicks, () =>
+    getElapsedSeconds(appointment, clock.getNow()),
+  );
   const minutesLeft = Math.ceil(appointment.durationMin - elapsedSeconds / 60);
 
   function describeRemainingTime() {
