@@ -17,8 +17,9 @@ from handspan.clients.models import Alert, Client
 from handspan.core.csv_files import CSV_ENCODING, write_csv
 from handspan.core.database import db
 from handspan.core.phones import format_phone
+from handspan.documents.labels import describe_payment_status
 from handspan.intake.models import IntakeForm
-from handspan.payments.models import Payment, PaymentMethod, PaymentStatus
+from handspan.payments.models import Payment, PaymentStatus
 from handspan.scheduling.limits import load_limits
 from handspan.scheduling.models import Appointment, BusyBlock, BusyBlockSource, Location, Service
 from handspan.soap_notes.body_areas import format_body_areas
@@ -217,14 +218,11 @@ def _generate_intake_rows(client_names: ClientNames) -> Iterator[Row]:
 def _generate_payment_rows(client_names: ClientNames) -> Iterator[Row]:
     for payment in _stream_entities(select(Payment).order_by(Payment.created_at)):
         net_pence = payment.amount_pence if payment.status is PaymentStatus.PAID else 0
-        is_mistake = (
-            payment.status is PaymentStatus.CANCELLED and payment.method is not PaymentMethod.CARD
-        )
         yield _build_client_cells(payment.client_id, client_names) | {
             "Amount (£)": _convert_to_pounds(payment.amount_pence),
             "Net (£)": _convert_to_pounds(net_pence),
             "Method": payment.method,
-            "Status": "Entered by mistake" if is_mistake else payment.status,
+            "Status": describe_payment_status(payment.status, payment.method),
             "Created": payment.created_at,
             "Paid": payment.paid_at,
             "Refunded": payment.refunded_at,

@@ -6,19 +6,32 @@ from handspan.appointments.schemas import AppointmentResponse
 from handspan.clients.schemas import AlertResponse
 from handspan.core.formatting import format_date, format_exact_money
 from handspan.core.phones import format_phone
+from handspan.documents.design import TableColumn
 from handspan.documents.labels import (
     ALERT_LEVEL_LABELS,
     APPOINTMENT_STATUS_LABELS,
+    describe_payment_status,
     format_local_date,
     format_local_datetime,
+    format_receipt_number,
     join_phrases,
 )
 from handspan.documents.pdf import PdfDocument
 from handspan.documents.soap_note import add_note_content, describe_therapist, open_client_document
 from handspan.intake.models import IntakeAnswer
+from handspan.payments.models import METHOD_LABELS
 from handspan.payments.schemas import PaymentResponse
 from handspan.records.schemas import ClientRecord
 from handspan.scheduling.models import LocationType
+
+_PAYMENT_COLUMNS = (
+    TableColumn("Date", 8),
+    TableColumn("For the visit on", 8),
+    TableColumn("Method", 6),
+    TableColumn("Status", 10),
+    TableColumn("Amount", 5, is_right_aligned=True),
+)
+_FILE_COLUMNS = (TableColumn("Added", 8), TableColumn("Name", 29))
 
 
 def render_client_record(record: ClientRecord) -> bytes:
@@ -91,7 +104,6 @@ def _add_visits(document: PdfDocument, record: ClientRecord) -> None:
         document.add_fields(_list_visit_fields(visit))
         if note := notes_by_visit_id.get(visit.id):
             add_note_content(document, note)
-        document.ln(2)
 
 
 def _list_visit_fields(visit: AppointmentResponse) -> list[tuple[str, str | None]]:
@@ -141,23 +153,23 @@ def _add_payments(document: PdfDocument, record: ClientRecord) -> None:
         (
             format_local_date(payment.paid_at or payment.created_at),
             format_local_date(start_by_visit_id[payment.appointment_id]),
-            payment.method.replace("_", " ").capitalize(),
-            _describe_payment_status(payment),
+            METHOD_LABELS[payment.method],
+            _describe_payment(payment),
             format_exact_money(payment.amount_pence),
         )
         for payment in record.payments
     ]
-    document.add_table(
-        ("Date", "For the visit on", "Method", "Status", "Amount"), rows, (4, 4, 3, 5, 2)
-    )
+    document.add_table(_PAYMENT_COLUMNS, rows)
 
 
-def _describe_payment_status(payment: PaymentResponse) -> str:
+def _describe_payment(payment: PaymentResponse) -> str:
     return join_phrases(
-        payment.status.capitalize(),
+        describe_payment_status(payment.status, payment.method),
         payment.failure_reason,
         format_local_date(payment.refunded_at) if payment.refunded_at else None,
-        f"Receipt {payment.receipt_number}" if payment.receipt_number else None,
+        f"Receipt {format_receipt_number(payment.receipt_number)}"
+        if payment.receipt_number
+        else None,
     )
 
 
@@ -166,4 +178,4 @@ def _add_files(document: PdfDocument, record: ClientRecord) -> None:
         return
     document.add_heading("Files (supplied separately)")
     rows = [(format_local_date(file.created_at), file.filename) for file in record.files]
-    document.add_table(("Added", "Name"), rows, (2, 7))
+    document.add_table(_FILE_COLUMNS, rows)

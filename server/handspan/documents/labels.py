@@ -1,10 +1,11 @@
-"""The wording of dates and statuses in documents."""
+"""The wording of dates, numbers and statuses in documents."""
 
 from datetime import datetime
 
 from handspan.accounts.practice_scope import get_therapist
 from handspan.clients.models import AlertLevel
 from handspan.core.formatting import format_date, format_time
+from handspan.payments.models import PaymentMethod, PaymentStatus
 from handspan.scheduling.models import AppointmentStatus
 
 ALERT_LEVEL_LABELS = {
@@ -31,6 +32,15 @@ def format_local_datetime(instant: datetime) -> str:
     """Return "12 January 2027, 14:00", in the therapist's time zone."""
     local_datetime = instant.astimezone(get_therapist().zone)
     return f"{format_date(local_datetime)}, {format_time(local_datetime)}"
+
+
+def format_receipt_number(receipt_number: int) -> str:
+    return f"{receipt_number:04}"
+
+
+def describe_payment_status(status: PaymentStatus, method: PaymentMethod) -> str:
+    is_mistake = status is PaymentStatus.CANCELLED and method is not PaymentMethod.CARD
+    return "Entered by mistake" if is_mistake else status.capitalize()
 
 
 def join_phrases(*phrases: str | None) -> str:

@@ -6,11 +6,12 @@ from datetime import datetime
 
 from handspan.accounts.practice_scope import get_therapist
 from handspan.clients.models import Client
-from handspan.core.clock import get_local_date, get_now
+from handspan.core.clock import get_now
 from handspan.core.errors import ConflictError
-from handspan.core.formatting import format_date, format_exact_money, format_greeting_name
+from handspan.core.formatting import format_exact_money, format_greeting_name
 from handspan.core.phones import format_phone
 from handspan.core.scope import get_or_404
+from handspan.documents.labels import format_local_date, format_receipt_number
 from handspan.documents.pdf import PdfDocument
 from handspan.mail.mailer import Attachment
 from handspan.mail.outbox import queue_mail
@@ -32,7 +33,8 @@ class Receipt:
 
     @property
     def number(self) -> str:
-        return f"{self.payment.receipt_number:04}"
+        assert self.payment.receipt_number is not None
+        return format_receipt_number(self.payment.receipt_number)
 
     @property
     def filename(self) -> str:
@@ -69,16 +71,16 @@ def render_receipt_pdf(receipt: Receipt) -> bytes:
         [
             ("Client", receipt.client.name),
             ("Treatment", receipt.treatment),
-            ("Treatment date", _format_local_date(receipt.appointment.start)),
+            ("Treatment date", format_local_date(receipt.appointment.start)),
         ]
     )
     document.add_heading("Payment")
     document.add_fields(
         [
             ("Amount", receipt.amount),
-            ("Payment date", _format_local_date(payment.paid_at)),
+            ("Payment date", _format_optional_date(payment.paid_at)),
             ("Method", METHOD_LABELS[payment.method]),
-            ("Refunded in full", _format_local_date(payment.refunded_at)),
+            ("Refunded in full", _format_optional_date(payment.refunded_at)),
         ]
     )
     document.add_heading("Therapist")
@@ -114,8 +116,8 @@ def queue_receipt_mail(receipt: Receipt) -> None:
             "receipt": receipt,
             "therapist": therapist,
             "first_name": format_greeting_name(receipt.client.name),
-            "paid_on": _format_local_date(receipt.payment.paid_at),
-            "refunded_on": _format_local_date(receipt.payment.refunded_at),
+            "paid_on": _format_optional_date(receipt.payment.paid_at),
+            "refunded_on": _format_optional_date(receipt.payment.refunded_at),
         },
         attachments=[attachment],
         client_id=receipt.client.id,
@@ -123,5 +125,5 @@ def queue_receipt_mail(receipt: Receipt) -> None:
     receipt.payment.receipt_sent_at = get_now()
 
 
-def _format_local_date(instant: datetime | None) -> str | None:
-    return format_date(get_local_date(instant, get_therapist().zone)) if instant else None
+def _format_optional_date(instant: datetime | None) -> str | None:
+    return format_local_date(instant) if instant else None

@@ -10,6 +10,7 @@ from handspan.payments.models import Payment, PaymentMethod, PaymentStatus
 from tests.support.factories import create_appointment, create_client, create_row
 from tests.support.media import upload_file
 from tests.support.notes import create_note, create_signed_note, post_addendum
+from tests.support.payments import create_payment
 from tests.support.times import DEFAULT_NOW
 
 
@@ -97,16 +98,16 @@ def test_name_prints_as_typed(practice, name):
     ("name", "expected_fonts"),
     [
         ("Zoë Brontë", set()),
-        ("محمد", {"NotoSansArabic"}),
-        ("שרה", {"NotoSansHebrew"}),
-        ("प्रिया", {"NotoSansDevanagari"}),
-        ("முருகன்", {"NotoSansTamil"}),
+        ("محمد", {"NotoSansArabic-Regular"}),
+        ("שרה", {"NotoSansHebrew-Regular"}),
+        ("प्रिया", {"NotoSansDevanagari-Regular"}),
+        ("முருகன்", {"NotoSansTamil-Regular"}),
     ],
 )
 def test_only_the_needed_fallback_font_is_embedded(practice, name, expected_fonts):
     font_names = list_font_names(practice, f"/clients/{create_client(practice, name)}")
 
-    assert font_names - {"Inter", "InterSemiBold"} == expected_fonts
+    assert font_names - {"Inter-Regular", "Inter-SemiBold"} == expected_fonts
 
 
 @pytest.mark.parametrize(
@@ -140,6 +141,18 @@ def test_client_record_holds_every_part(practice, expected_text):
     upload_file(practice, clientId=client_id)
 
     assert expected_text in read_text(practice, f"/clients/{client_id}")
+
+
+def test_client_record_marks_a_payment_that_was_entered_by_mistake(practice):
+    client_id = create_client(practice)
+    payment = create_payment(
+        practice, create_appointment(practice, client_id=client_id), method="cash"
+    )
+    practice.api.post(f"/payments/{payment['id']}/void")
+
+    text = read_text(practice, f"/clients/{client_id}")
+
+    assert "Cash Entered by mistake · Receipt 0001" in text
 
 
 def test_intake_answer_continues_over_pages(practice):
