@@ -28,10 +28,11 @@ _PAYMENT_COLUMNS = (
     TableColumn("Date", 8),
     TableColumn("For the visit on", 8),
     TableColumn("Method", 6),
-    TableColumn("Status", 10),
+    TableColumn("Status", 8),
+    TableColumn("Receipt", 4),
     TableColumn("Amount", 5, is_right_aligned=True),
 )
-_FILE_COLUMNS = (TableColumn("Added", 8), TableColumn("Name", 29))
+_FILE_COLUMNS = (TableColumn("Added", 8), TableColumn("Name", 31))
 
 
 def render_client_record(record: ClientRecord) -> bytes:
@@ -155,6 +156,7 @@ def _add_payments(document: PdfDocument, record: ClientRecord) -> None:
             format_local_date(start_by_visit_id[payment.appointment_id]),
             METHOD_LABELS[payment.method],
             _describe_payment(payment),
+            format_receipt_number(payment.receipt_number) if payment.receipt_number else "",
             format_exact_money(payment.amount_pence),
         )
         for payment in record.payments
@@ -167,9 +169,6 @@ def _describe_payment(payment: PaymentResponse) -> str:
         describe_payment_status(payment.status, payment.method),
         payment.failure_reason,
         format_local_date(payment.refunded_at) if payment.refunded_at else None,
-        f"Receipt {format_receipt_number(payment.receipt_number)}"
-        if payment.receipt_number
-        else None,
     )
 
 
