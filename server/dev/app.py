@@ -9,7 +9,8 @@ from dev import calendar_provider, card_processor, commands, mailbox, routes
 from dev.clock import SettableClock
 from dev.config import build_dev_config, get_data_directory
 from dev.file_storage import DirectoryFileStorage
-from handspan.app import Adapters, create_app
+from handspan.app import create_app
+from handspan.base_app import Adapters
 from handspan.core.config import Config
 from handspan.operations.migrations import configure_migrations
 

@@ -1,21 +1,22 @@
-"""Builds the application with the production adapters, from the environment's settings."""
+"""Builds an application with the production adapters, from the environment's settings."""
 
 import gc
 import logging.config
+from collections.abc import Callable
 
-from apiflask import APIFlask
+from flask import Flask
 
-from handspan.app import Adapters, create_app
+from handspan.base_app import Adapters
 from handspan.calendar_sync.providers import create_calendar_provider
 from handspan.core.clock import SystemClock
-from handspan.core.config import load_config
+from handspan.core.config import Config, load_config
 from handspan.mail.smtp import SmtpMailer
 from handspan.media.s3 import S3FileStorage
 from handspan.operations.log_format import LOGGING_CONFIG
 from handspan.payments.processor import load_card_processor
 
 
-def create_production_app() -> APIFlask:
+def create_production_app(create_app: Callable[[Config, Adapters], Flask]) -> Flask:
     config = load_config()
     logging.config.dictConfig(LOGGING_CONFIG)
     logging.captureWarnings(True)

@@ -4,8 +4,9 @@ from celery.signals import setup_logging
 
 from handspan.core.tasks import create_celery
 from handspan.production import create_production_app
+from handspan.worker_app import create_worker_app
 
-celery = create_celery(create_production_app())
+celery = create_celery(create_production_app(create_worker_app))
 
 
 @setup_logging.connect

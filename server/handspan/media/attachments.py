@@ -4,22 +4,31 @@ import uuid
 from datetime import timedelta
 from pathlib import PureWindowsPath
 
+from apiflask.fields import UploadFile
+
 from handspan.accounts.idempotency import find_stored_response
 from handspan.accounts.practice_scope import lock_therapist
 from handspan.clients.models import Client
 from handspan.core.database import db
 from handspan.core.errors import ConflictError, NotFoundError
-from handspan.core.schemas import MAX_NAME_LENGTH
+from handspan.core.schemas import MAX_NAME_LENGTH, Schema
 from handspan.core.scope import get_or_404
 from handspan.media.content import FileContent, sanitize_upload
 from handspan.media.deletion import schedule_file_deletion
 from handspan.media.files import read_file_content, write_file_content
 from handspan.media.models import MediaFile
-from handspan.media.schemas import NewMediaFile
 from handspan.media.storage import report_store_outage
 from handspan.scheduling.models import Appointment
 
 ABANDONED_UPLOAD_LIFETIME = timedelta(hours=1)
+
+
+# Not in schemas.py, which the worker imports, because UploadFile loads all of APIFlask.
+class NewMediaFile(Schema):
+    file: UploadFile
+    client_id: uuid.UUID
+    # Attaches the file to this appointment's note.
+    appointment_id: uuid.UUID | None = None
 
 
 def add_attachment(upload: NewMediaFile) -> MediaFile:

@@ -8,10 +8,15 @@ from handspan.accounts.authentication import AuthenticatedBlueprint
 from handspan.core.errors import NotFoundError
 from handspan.core.request_limits import allow_upload
 from handspan.core.scope import get_or_404
-from handspan.media.attachments import add_attachment, delete_attachment, read_attachment
+from handspan.media.attachments import (
+    NewMediaFile,
+    add_attachment,
+    delete_attachment,
+    read_attachment,
+)
 from handspan.media.content import JPEG_CONTENT_TYPE, MAX_FILE_BYTES, THUMBNAIL_SIDE_PX, encode_jpeg
 from handspan.media.models import MediaFile
-from handspan.media.schemas import MediaFileResponse, NewMediaFile
+from handspan.media.schemas import MediaFileResponse
 
 blueprint = AuthenticatedBlueprint("media", __name__)
 BLUEPRINTS = [blueprint]

@@ -4,7 +4,6 @@ from handspan.notifications.history import load_event_page, mark_read_through
 from handspan.notifications.schemas import DeviceRegistration, EventList, EventQuery, ReadPosition
 
 blueprint = AuthenticatedBlueprint("notifications", __name__)
-blueprint.template_folder = "templates"
 BLUEPRINTS = [blueprint]
 
 

@@ -7,6 +7,7 @@ import subprocess
 import pytest
 import redis
 import requests
+import socketio
 
 from tests.support.exports import read_csv
 from tests.support.processes import TIMEOUT_SECONDS, RemoteApi, wait_until
@@ -37,6 +38,12 @@ def exhaust_reset_limit(web_server, forwarded_for):
         request_password_reset(web_server, "nobody@example.com", forwarded_for)
 
 
+def get_therapist_id(deployment, api):
+    statement = "SELECT id FROM therapists WHERE email = %s"
+    [[therapist_id]] = deployment.execute_sql(statement, [api.credentials["email"]])
+    return therapist_id
+
+
 def wait_for_log_text(process, text):
     offset = len(process.read_log())
     wait_until(lambda: text in process.read_log()[offset:])
@@ -65,6 +72,36 @@ def test_worker_sends_the_booking_confirmation(deployment, api):
     book_appointment(api, deployment.web_server, "confirmation@example.com")
 
     assert b"Massage" in wait_for_mail(deployment, "confirmation@example.com")[0].content
+
+
+def test_worker_renders_a_feature_template(deployment, api):
+    book_appointment(api, deployment.web_server, "reminder@example.com")
+    deployment.execute_sql(
+        "UPDATE appointments SET reminder_due_at = now() WHERE therapist_id = %s RETURNING id",
+        [get_therapist_id(deployment, api)],
+    )
+
+    deployment.send_task("handspan.appointment_mail.tasks.queue_due_reminders")
+
+    assert wait_until(lambda: wait_for_mail(deployment, "reminder@example.com")[1:])
+
+
+def test_worker_closes_the_socket_of_an_expired_session(deployment, api):
+    client = socketio.Client(reconnection=False)
+    client.connect(
+        deployment.web_server.url,
+        auth={"token": api.token},
+        transports=["websocket"],
+        wait_timeout=TIMEOUT_SECONDS,
+    )
+    deployment.execute_sql(
+        "UPDATE auth_sessions SET last_used_at = '2000-01-01' WHERE therapist_id = %s RETURNING id",
+        [get_therapist_id(deployment, api)],
+    )
+
+    deployment.send_task("handspan.accounts.tasks.delete_expired_sessions")
+
+    assert wait_until(lambda: not client.connected)
 
 
 def test_worker_builds_an_export_that_the_web_server_streams(api):

@@ -16,6 +16,7 @@ from types import SimpleNamespace
 import boto3
 import psycopg
 import requests
+from celery import Celery
 from flask import Flask
 from psycopg import sql
 from sqlalchemy import NullPool
@@ -189,6 +190,11 @@ class Deployment:
 
     def start_scheduler(self):
         return self._start_module("scheduler", "celery", "--app", "handspan.worker", "beat")
+
+    def send_task(self, name):
+        """Have a worker run a periodic task now."""
+        with Celery(broker=self.settings["REDIS_URL"], set_as_current=False) as celery:
+            celery.send_task(name)
 
     @contextmanager
     def simulate_redis_outage(self):
