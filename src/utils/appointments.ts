@@ -11,7 +11,11 @@ export function isOverdue(
   {status, start}: AppointmentResponse,
   now: number,
 ): boolean {
-  return status === 'booked' && countDaysBetween(start, now) > 0;
+  return (
+    status === 'booked' &&
+    Date.parse(start) < now &&
+    countDaysBetween(start, now) > 0
+  );
 }
 
 export function isNoteDue({status, noteState}: AppointmentResponse): boolean {

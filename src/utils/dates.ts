@@ -1,43 +1,55 @@
 /** Dates and times, always in the therapist's time zone. A local date is "YYYY-MM-DD". */
-import moment from 'moment-timezone';
+import moment, {type Moment} from 'moment-timezone';
 
 /** An ISO 8601 instant, a local date, or epoch milliseconds. */
 export type DateInput = string | number;
 
 const LOCAL_DATE_FORMAT = 'YYYY-MM-DD';
+const UTC_OFFSET = /(Z|[+-]\d\d:\d\d)$/;
 
 export function setTimeZone(timeZone: string): void {
   moment.tz.setDefault(timeZone);
 }
 
+/** Passes Moment numbers, since its own string parser is about ten times slower. */
+export function parseDate(value: DateInput): Moment {
+  if (typeof value === 'number' || UTC_OFFSET.test(value)) {
+    return moment(new Date(value));
+  }
+  const [year, month, ...dayAndTime] = value.split(/\D/).map(Number);
+  return moment([year, month - 1, ...dayAndTime]);
+}
+
 export function getLocalDate(value: DateInput): string {
-  return moment(value).format(LOCAL_DATE_FORMAT);
+  return parseDate(value).format(LOCAL_DATE_FORMAT);
 }
 
 export function getLocalHour(value: DateInput): number {
-  return moment(value).hour();
+  return parseDate(value).hour();
 }
 
 export function addDays(localDate: string, dayCount: number): string {
-  return moment(localDate).add(dayCount, 'days').format(LOCAL_DATE_FORMAT);
+  return parseDate(localDate).add(dayCount, 'days').format(LOCAL_DATE_FORMAT);
 }
 
 /** The ISO 8601 instant of a wall-clock time ("HH:mm") on a local date. */
 export function getInstant(localDate: string, time = '00:00'): string {
-  return moment(`${localDate}T${time}`).toISOString();
+  return parseDate(`${localDate}T${time}`).toISOString();
 }
 
 /** The number of calendar days from `from` to `to`. */
 export function countDaysBetween(from: DateInput, to: DateInput): number {
-  return moment(to).startOf('day').diff(moment(from).startOf('day'), 'days');
+  return parseDate(to)
+    .startOf('day')
+    .diff(parseDate(from).startOf('day'), 'days');
 }
 
 export function getAge(dateOfBirth: string, now: number): number {
-  return moment(now).diff(dateOfBirth, 'years');
+  return parseDate(now).diff(parseDate(dateOfBirth), 'years');
 }
 
 const createFormatter = (pattern: string) => (value: DateInput) =>
-  moment(value).format(pattern);
+  parseDate(value).format(pattern);
 
 /** 14:00 */
 export const formatTime = createFormatter('HH:mm');

@@ -3,11 +3,10 @@ import type {WidgetEntry, WidgetRow} from '../adapters/widget';
 import type {AppointmentResponse} from '../api/generated';
 import {isOccupying} from '../utils/appointments';
 import {
-  addDays,
+  countDaysBetween,
   formatLongDay,
   formatTime,
-  getInstant,
-  getLocalDate,
+  parseDate,
 } from '../utils/dates';
 import {buildAppointmentUrl} from '../utils/deepLinks';
 import {getFirstName} from '../utils/names';
@@ -28,15 +27,17 @@ export interface TimelineInput {
 /** Everything that either platform's widget will show over the next week, without the app running. */
 export function buildTimeline(input: TimelineInput): WidgetEntry[] {
   const {now, lastStoredDate} = input;
-  const today = getLocalDate(now);
   // A day's entries also count the next day's appointments, so that day must be stored too.
-  const dates = Array.from({length: TIMELINE_DAY_COUNT}, (_, index) =>
-    addDays(today, index),
-  ).filter(date => lastStoredDate !== null && date < lastStoredDate);
-  const outdatedAt = Math.max(now, getMidnight(today, dates.length));
+  const storedDayCount = lastStoredDate
+    ? countDaysBetween(now, lastStoredDate)
+    : 0;
+  const dayCount = Math.max(0, Math.min(storedDayCount, TIMELINE_DAY_COUNT));
+  const midnights = listMidnights(now, dayCount + 2);
   return [
-    ...dates.flatMap(date => buildDayEntries(date, input)),
-    buildNoticeEntry(outdatedAt, 'outdated'),
+    ...midnights
+      .slice(0, dayCount)
+      .flatMap((_, index) => buildDayEntries(midnights.slice(index), input)),
+    buildNoticeEntry(Math.max(now, midnights[dayCount]), 'outdated'),
   ];
 }
 
@@ -57,18 +58,12 @@ export function buildNoticeEntry(
 }
 
 function buildDayEntries(
-  date: string,
+  [dayStart, dayEnd, nextDayEnd]: number[],
   {appointments, now, namesHiddenFrom}: TimelineInput,
 ): WidgetEntry[] {
-  const dayStart = getMidnight(date, 0);
-  const dayEnd = getMidnight(date, 1);
   const dayAppointments = listBetween(appointments, dayStart, dayEnd);
-  const tomorrowCount = listBetween(
-    appointments,
-    dayEnd,
-    getMidnight(date, 2),
-  ).length;
-  const heading = formatLongDay(date);
+  const tomorrowCount = listBetween(appointments, dayEnd, nextDayEnd).length;
+  const heading = formatLongDay(dayStart);
 
   const firstTime = Math.max(now, dayStart);
   const changeTimes = [
@@ -109,8 +104,13 @@ function buildDayEntries(
     });
 }
 
-function getMidnight(date: string, dayOffset: number): number {
-  return Date.parse(getInstant(addDays(date, dayOffset)));
+/** The start of the local day that contains `now`, and of the days that follow it. */
+function listMidnights(now: number, count: number): number[] {
+  const today = parseDate(now).startOf('day');
+  return Array.from(
+    {length: count},
+    (_, index) => +today.clone().add(index, 'days'),
+  );
 }
 
 function listBetween(

@@ -1,11 +1,16 @@
 import moment from 'moment-timezone';
-import {addDays, getLocalDate, type DateInput} from '../../utils/dates';
+import {
+  addDays,
+  getLocalDate,
+  parseDate,
+  type DateInput,
+} from '../../utils/dates';
 
 export const DAY_MINUTES = 24 * 60;
 
 /** From 1 for Monday to 7 for Sunday. */
 export function getWeekday(date: string): number {
-  return moment(date).isoWeekday();
+  return parseDate(date).isoWeekday();
 }
 
 /** Monday to Sunday of the week that contains `date`. */
@@ -16,7 +21,9 @@ export function listWeekDates(date: string): string[] {
 
 /** The first date of the month that is `monthCount` months after the one that contains `date`. */
 export function getMonthStart(date: string, monthCount = 0): string {
-  return getLocalDate(+moment(date).startOf('month').add(monthCount, 'months'));
+  return getLocalDate(
+    +parseDate(date).startOf('month').add(monthCount, 'months'),
+  );
 }
 
 /** Wall-clock minutes since midnight on `date`, clamped to that date. */
@@ -25,7 +32,7 @@ export function getMinuteOnDate(instant: DateInput, date: string): number {
   if (localDate !== date) {
     return localDate < date ? 0 : DAY_MINUTES;
   }
-  const localTime = moment(instant);
+  const localTime = parseDate(instant);
   return localTime.hour() * 60 + localTime.minute();
 }
 
