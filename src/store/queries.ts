@@ -1,5 +1,6 @@
 /** Hooks that read the phone's copy of the practice. Each returns a `Query` for `QueryState`. */
 import {useEffect, useMemo} from 'react';
+import {shallowEqual} from 'react-redux';
 import type {
   AppointmentResponse,
   ClientRecord,
@@ -14,6 +15,7 @@ import {syncPractice} from './sync/syncPractice';
 
 export interface Query<Data> {
   data?: Data;
+  /** Why there is no `data`. */
   error?: unknown;
   /** True until the phone's own storage has been read, which is too brief for a skeleton. */
   isReadingStorage?: boolean;
@@ -23,8 +25,8 @@ export interface Query<Data> {
 export function useDirectory(): Query<DirectoryEntry[]> {
   const dispatch = useAppDispatch();
   const data = useAppSelector(selectDirectoryEntries);
-  const error = useAppSelector(
-    ({status}) => status.syncError ?? status.downloadError,
+  const error = useAppSelector(({status}) =>
+    data ? undefined : (status.syncError ?? status.downloadError),
   );
   useEffect(() => {
     dispatch(loadDirectory());
@@ -34,8 +36,21 @@ export function useDirectory(): Query<DirectoryEntry[]> {
 
 export function useClientRecord(clientId: string): Query<ClientRecord> {
   const dispatch = useAppDispatch();
-  const entry = useAppSelector(state => state.records[clientId]);
-  const storedAppointments = useAppSelector(selectAppointments);
+  const {record, error, isReadingStorage} = useAppSelector(({records}) => {
+    const entry = records[clientId];
+    return {
+      record: entry?.record,
+      error: entry?.record ? undefined : entry?.error,
+      isReadingStorage: entry?.isReadingStorage ?? true,
+    };
+  }, shallowEqual);
+  const storedAppointments = useAppSelector(
+    state =>
+      selectAppointments(state).filter(
+        appointment => appointment.clientId === clientId,
+      ),
+    shallowEqual,
+  );
   useEffect(() => {
     dispatch(openRecord(clientId));
     return () => {
@@ -43,7 +58,6 @@ export function useClientRecord(clientId: string): Query<ClientRecord> {
     };
   }, [dispatch, clientId]);
 
-  const record = entry?.record;
   // The schedule's copies include what was done offline.
   const data = useMemo(() => {
     const storedById = new Map(
@@ -61,8 +75,8 @@ export function useClientRecord(clientId: string): Query<ClientRecord> {
 
   return {
     data,
-    error: entry?.error,
-    isReadingStorage: entry?.isReadingStorage ?? true,
+    error,
+    isReadingStorage,
     refetch: () => dispatch(downloadRecord(clientId)),
   };
 }
@@ -100,13 +114,14 @@ export function useVisit({appointmentId, clientId}: VisitIds): Query<Visit> {
   }, [dispatch, currentClientId, isRecordOutdated]);
 
   // Waiting for the stored record keeps a visit from ever showing without its alerts.
-  return {
-    ...query,
-    data:
+  const data = useMemo(
+    () =>
       appointment && !query.isReadingStorage
         ? {appointment, record}
         : undefined,
-  };
+    [appointment, record, query.isReadingStorage],
+  );
+  return {...query, data};
 }
 
 export function getVisitIds(appointment: AppointmentResponse): VisitIds {

@@ -6,16 +6,18 @@ import type {RootState} from './types';
 export const selectIsOffline = ({status}: RootState) =>
   !status.isNetworkConnected || !status.isServerReachable;
 
+const selectSortedAppointments = createSelector(
+  [(state: RootState) => state.schedule.appointments],
+  appointments => Object.values(appointments).sort(compareByStart),
+);
+
 /** The stored appointments in time order, with the queued Live Session actions applied. */
 export const selectAppointments = createSelector(
-  [
-    (state: RootState) => state.schedule.appointments,
-    (state: RootState) => state.queue.pending,
-  ],
+  [selectSortedAppointments, (state: RootState) => state.queue.pending],
   (appointments, pendingActions) =>
-    Object.values(appointments)
-      .map(appointment => applyPendingActions(appointment, pendingActions))
-      .sort(compareByStart),
+    appointments.map(appointment =>
+      applyPendingActions(appointment, pendingActions),
+    ),
 );
 
 export const selectSessionAppointment = (state: RootState) =>

@@ -10,7 +10,8 @@ export function useWeekSchedule(
   visibleDates: string[],
 ): Query<Schedule> {
   const appointments = useAppSelector(selectAppointments);
-  const {busyBlocks, window} = useAppSelector(state => state.schedule);
+  const busyBlocks = useAppSelector(state => state.schedule.busyBlocks);
+  const window = useAppSelector(state => state.schedule.window);
   const isStored = (date: string) =>
     window !== null && window.startDate <= date && date <= window.endDate;
   const isWeekStored = weekDates.every(isStored);

@@ -1,6 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {ApiError} from '../../api/errors';
 import type {ClientRecord} from '../../api/generated';
+import {mergeChanges} from './replaceState';
 
 /** A client's record, held in memory while a screen shows it. */
 export interface OpenRecord {
@@ -32,7 +33,7 @@ export const recordsSlice = createSlice({
     ) {
       const openRecord = state[payload.clientId];
       if (openRecord) {
-        Object.assign(openRecord, payload.changes);
+        state[payload.clientId] = mergeChanges(openRecord, payload.changes);
       }
     },
   },

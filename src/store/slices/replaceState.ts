@@ -8,3 +8,15 @@ export function replaceState<State>(
 ): State {
   return copyWithStructuralSharing(original(state), action.payload);
 }
+
+/** Returns `state` with `changes` applied. Unchanged parts keep their identity here too. */
+export function mergeChanges<State extends object>(
+  state: Draft<State>,
+  changes: Partial<State>,
+): State {
+  const previousState = original(state);
+  return copyWithStructuralSharing(previousState, {
+    ...previousState,
+    ...changes,
+  } as State);
+}

@@ -1,5 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {ApiError} from '../../api/errors';
+import {mergeChanges} from './replaceState';
 
 interface StatusState {
   isNetworkConnected: boolean;
@@ -27,9 +28,8 @@ export const statusSlice = createSlice({
   name: 'status',
   initialState,
   reducers: {
-    statusChanged(state, action: PayloadAction<Partial<StatusState>>) {
-      Object.assign(state, action.payload);
-    },
+    statusChanged: (state, action: PayloadAction<Partial<StatusState>>) =>
+      mergeChanges(state, action.payload),
   },
 });
 

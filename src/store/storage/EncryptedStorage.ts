@@ -1,10 +1,12 @@
 import {xchacha20poly1305} from '@noble/ciphers/chacha.js';
 import {
   bytesToHex,
+  concatBytes,
   hexToBytes,
   randomBytes,
   utf8ToBytes,
 } from '@noble/ciphers/utils.js';
+import {fromByteArray, toByteArray} from 'base64-js';
 import {Buffer} from 'buffer';
 import type {Keychain, KeyValueStorage} from '../../adapters/device';
 
@@ -72,10 +74,11 @@ export class EncryptedStorage {
     for (let index = 1; index < Number(chunkCount); index++) {
       chunks.push((await this.storage.getItem(`${fullKey}#${index}`)) ?? '');
     }
-    const bytes = Buffer.from(chunks.join(''), 'base64');
-    const nonce = bytes.subarray(0, NONCE_BYTE_COUNT);
-    const ciphertext = bytes.subarray(NONCE_BYTE_COUNT);
     try {
+      const bytes = toByteArray(chunks.join(''));
+      const nonce = bytes.subarray(0, NONCE_BYTE_COUNT);
+      const ciphertext = bytes.subarray(NONCE_BYTE_COUNT);
+      // Hermes has no TextDecoder.
       return Buffer.from(
         this.createCipher(fullKey, nonce).decrypt(ciphertext),
       ).toString();
@@ -145,10 +148,7 @@ export class EncryptedStorage {
     const ciphertext = this.createCipher(fullKey, nonce).encrypt(
       utf8ToBytes(value),
     );
-    const text = Buffer.concat([
-      Buffer.from(nonce),
-      Buffer.from(ciphertext),
-    ]).toString('base64');
+    const text = fromByteArray(concatBytes(nonce, ciphertext));
     const chunkCount = Math.ceil(text.length / MAX_CHUNK_LENGTH);
     return Array.from({length: chunkCount}, (_, index) => {
       const chunk = text.slice(
@@ -162,7 +162,7 @@ export class EncryptedStorage {
   }
 
   private createCipher(fullKey: string, nonce: Uint8Array) {
-    return xchacha20poly1305(this.secretKey, nonce, Buffer.from(fullKey));
+    return xchacha20poly1305(this.secretKey, nonce, utf8ToBytes(fullKey));
   }
 
   private removeKeys(isMatch: (fullKey: string) => boolean): Promise<void> {

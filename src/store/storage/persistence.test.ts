@@ -110,3 +110,13 @@ test('a corrupt cache is replaced by signing in, which keeps unsent drafts', asy
   expect(status).toBe('signed_out');
   expect(phone.server.data.soapNotes[0].subjective).toBe('Sore neck');
 });
+
+test('a launch rewrites nothing that is unchanged', async () => {
+  const phone = createPhone();
+  await signInWithUnsentDraft(phone);
+  phone.storage.setMany.mockClear();
+
+  await launch(phone);
+
+  expect(phone.storage.setMany).not.toHaveBeenCalled();
+});

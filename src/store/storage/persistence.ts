@@ -21,10 +21,11 @@ export async function loadPersistedReducer<State extends object>(
   encryptedStorage: EncryptedStorage,
   onWriteResult?: WriteListener,
 ): Promise<Reducer<State>> {
+  const storedValue = await encryptedStorage.getItem(slice.name);
   const storage = {
-    getItem: (key: string) => encryptedStorage.getItem(key),
+    getItem: async () => storedValue,
     removeItem: (key: string) => encryptedStorage.removeItem(key),
-    setItem: createRetryingWriter(encryptedStorage, onWriteResult),
+    setItem: createWriter(encryptedStorage, storedValue, onWriteResult),
   };
   const config = {
     key: slice.name,
@@ -41,24 +42,35 @@ export async function loadPersistedReducer<State extends object>(
   return reducer as unknown as Reducer<State>;
 }
 
-/** redux-persist would not write again after a failure until the slice next changes. */
-function createRetryingWriter(
+function createWriter(
   encryptedStorage: EncryptedStorage,
+  storedValue: string | null,
   onWriteResult?: WriteListener,
 ) {
-  let latestValue: string;
-  return async function writeValue(key: string, value: string): Promise<void> {
-    latestValue = value;
+  let latestValue = storedValue;
+  let latestWrite = Promise.resolve();
+
+  /** redux-persist would not write again after a failure until the slice next changes. */
+  async function writeWithRetry(key: string, value: string): Promise<void> {
     try {
       await encryptedStorage.setItem(key, value);
     } catch {
       setTimeout(
-        () => value === latestValue && writeValue(key, value),
+        () => value === latestValue && writeWithRetry(key, value),
         WRITE_RETRY_DELAY_MS,
       );
       onWriteResult?.(key, true);
       return;
     }
     onWriteResult?.(key, false);
+  }
+
+  // At each launch, redux-persist writes back the value that it has just read.
+  return (key: string, value: string): Promise<void> => {
+    if (value !== latestValue) {
+      latestValue = value;
+      latestWrite = writeWithRetry(key, value);
+    }
+    return latestWrite;
   };
 }

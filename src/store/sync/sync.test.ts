@@ -19,6 +19,7 @@ import {
 import {saveDraft} from '../draftActions';
 import {recordSessionAction} from '../sessionActions';
 import {draftOpened, draftUpdated, listDrafts} from '../slices/drafts';
+import {openRecord} from './clientRecords';
 import {syncPractice} from './syncPractice';
 
 test('a deleted client’s record leaves the phone', async () => {
@@ -181,4 +182,27 @@ test('an action that the server keeps failing does not hold up drafts', async ()
   await dispatch(manager, syncPractice());
 
   expect(phone.server.data.soapNotes).toHaveLength(1);
+});
+
+test('a repeated failure to sync changes no state, so it re-renders nothing', async () => {
+  const phone = createPhone();
+  const manager = await signIn(phone);
+  await dispatch(manager, openRecord(CLIENT_ID));
+  phone.server.isReachable = false;
+  await dispatch(manager, syncPractice());
+  const previousState = getStoreState(manager);
+
+  await dispatch(manager, syncPractice());
+
+  expect(getStoreState(manager)).toBe(previousState);
+});
+
+test('downloading an unchanged record keeps the open copy', async () => {
+  const manager = await signIn(createPhone());
+  await dispatch(manager, openRecord(CLIENT_ID));
+  const previousRecords = getStoreState(manager).records;
+
+  await dispatch(manager, syncPractice());
+
+  expect(getStoreState(manager).records).toBe(previousRecords);
 });

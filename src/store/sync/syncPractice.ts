@@ -6,12 +6,12 @@ import {
   type Schedule,
   type Today,
 } from '../../api/generated';
-import {addDays, getLocalDate, setTimeZone} from '../../utils/dates';
+import {addDays, getLocalDate, parseDate, setTimeZone} from '../../utils/dates';
 import {practiceReceived, subscriptionStatusReceived} from '../slices/practice';
 import {scheduleReceived} from '../slices/schedule';
 import {statusChanged} from '../slices/status';
 import type {AppThunk} from '../types';
-import {pullChanges} from './changesFeed';
+import {loadDirectory, pullChanges} from './changesFeed';
 import {refreshOpenRecords} from './clientRecords';
 import {sendQueuedActions} from './sendActions';
 import {sendDrafts} from './sendDrafts';
@@ -68,6 +68,8 @@ const runSync: AppThunk<Promise<void>> = async dispatch => {
     }
   }
   dispatch(statusChanged({syncError}));
+  // With or without a connection, the client list is then ready before it is opened.
+  dispatch(loadDirectory());
 };
 
 const pullLatestData: AppThunk<Promise<void>> = async dispatch => {
@@ -108,7 +110,8 @@ const pullWorkingSet: AppThunk<Promise<void>> = async (
       window,
       omittedOutstandingCount:
         today.outstandingCount - today.outstanding.length,
-      updatedAt: adapters.clock.getNow(),
+      // To the minute, so that a run of syncs that change nothing rewrites nothing.
+      updatedAt: +parseDate(adapters.clock.getNow()).startOf('minute'),
     }),
   );
 };
