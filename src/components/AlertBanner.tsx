@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import type {AlertLevel, AlertResponse} from '../api/generated';
 import {useAdapters} from '../context/AdaptersContext';
 import {countDaysBetween} from '../utils/dates';
@@ -24,7 +24,6 @@ export function listOpenAlerts(alerts: AlertResponse[]): AlertResponse[] {
 export function useAlertDetails(): (
   alert: Pick<AlertResponse, 'dueDate' | 'details'>,
 ) => string {
-  const {t} = useTranslation();
   const {clock} = useAdapters();
 
   function describePregnancy(dueDate: string) {
@@ -48,7 +47,6 @@ export function AlertBanner({
   alerts: AlertResponse[];
   onPress?(): void;
 }) {
-  const {t} = useTranslation();
   const getDetails = useAlertDetails();
   const openAlerts = listOpenAlerts(alerts);
   if (openAlerts.length === 0) {

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import type {
   AppointmentResponse,
   AppointmentStatus,
@@ -48,7 +48,6 @@ export function AppointmentChips({
 }: {
   appointment: AppointmentResponse;
 }) {
-  const {t} = useTranslation();
   const {status, intakeState, alertCount, paymentState} = appointment;
   const {clock} = useAdapters();
   const isUnrecorded = isOverdue(appointment, clock.getNow());

@@ -1,8 +1,9 @@
+import {t} from 'i18next';
 import type {PropsWithChildren} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useStyles, useTheme} from '../context/ThemeContext';
+import {useStyles} from '../context/ThemeContext';
 import {TONES, type Theme, type Tone} from '../theme';
+import {createTokenStyles} from '../theme/tokenStyles';
 import {Icon, type IconName} from './Icon';
 import {IconButton} from './IconButton';
 import {Stack} from './Stack';
@@ -36,8 +37,7 @@ export function Banner({
   onDismiss,
   children,
 }: BannerProps) {
-  const {t} = useTranslation();
-  const {colors} = useTheme();
+  const tokenStyles = useStyles(createTokenStyles);
   const styles = useStyles(createStyles);
   const {foreground, background} = TONES[tone];
   const content = (
@@ -62,7 +62,7 @@ export function Banner({
     </>
   );
   return (
-    <View style={[styles.banner, {backgroundColor: colors[background]}]}>
+    <View style={[styles.banner, tokenStyles.background[background]]}>
       {onPress ? (
         <Touchable onPress={onPress} style={styles.content}>
           {content}

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {IconButton} from './IconButton';
 import {ListRow, type ListRowProps} from './ListRow';
@@ -17,7 +17,6 @@ export function BottomSheet({
   children,
   ...overlayProps
 }: BottomSheetProps) {
-  const {t} = useTranslation();
   return (
     <Overlay {...overlayProps} position="bottom">
       <Row>

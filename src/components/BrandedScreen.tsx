@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {PropsWithChildren} from 'react';
-import {useTranslation} from 'react-i18next';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStyles} from '../context/ThemeContext';
@@ -10,7 +10,6 @@ import {Text} from './Text';
 
 /** The logo and name above a card, for the screens that come before any practice data. */
 export function BrandedScreen({children}: PropsWithChildren) {
-  const {t} = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   return (

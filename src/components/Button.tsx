@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {
   ActivityIndicator,
   StyleSheet,
@@ -49,7 +49,6 @@ export function Button({
   fill,
   style,
 }: ButtonProps) {
-  const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles(createStyles);
   const action = useAction(onPress);

@@ -1,3 +1,4 @@
+import {t} from 'i18next';
 import {
   createContext,
   useCallback,
@@ -6,7 +7,6 @@ import {
   useState,
   type PropsWithChildren,
 } from 'react';
-import {useTranslation} from 'react-i18next';
 import {ConfirmingContext} from '../context/ConfirmingContext';
 import {Button} from './Button';
 import {Overlay} from './Overlay';
@@ -31,7 +31,6 @@ export function useConfirm(): Confirm {
 }
 
 export function ConfirmProvider({children}: PropsWithChildren) {
-  const {t} = useTranslation();
   const [request, setRequest] = useState<
     Confirmation & {resolve(isConfirmed: boolean): void}
   >();

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {PropsWithChildren} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {getErrorMessage, isUnreachableError} from '../api/errors';
 import {useStyles} from '../context/ThemeContext';
@@ -55,7 +55,6 @@ export function ErrorState({
   error: unknown;
   onRetry(): unknown;
 }) {
-  const {t} = useTranslation();
   const isUnreachable = isUnreachableError(error);
   return (
     <EmptyState

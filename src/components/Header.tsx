@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
+import {t} from 'i18next';
 import type {PropsWithChildren, ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useStyles} from '../context/ThemeContext';
 import type {Theme} from '../theme';
@@ -17,7 +17,6 @@ interface HeaderProps extends PropsWithChildren {
 
 /** The header of a pushed screen. Its children go below the title row. */
 export function Header({title, subtitle, actions, children}: HeaderProps) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   return (

@@ -1,5 +1,5 @@
 import {MaterialDesignIcons} from '@react-native-vector-icons/material-design-icons/static';
-import type {ComponentProps} from 'react';
+import {memo, type ComponentProps} from 'react';
 import {useTheme} from '../context/ThemeContext';
 import type {ColorName} from '../theme';
 
@@ -12,7 +12,11 @@ interface IconProps {
 }
 
 /** Decorative: the control or text beside it carries the meaning. */
-export function Icon({name, size = 22, color = 'textSecondary'}: IconProps) {
+export const Icon = memo(function MemoizedIcon({
+  name,
+  size = 22,
+  color = 'textSecondary',
+}: IconProps) {
   const {colors} = useTheme();
   return (
     <MaterialDesignIcons
@@ -22,4 +26,4 @@ export function Icon({name, size = 22, color = 'textSecondary'}: IconProps) {
       color={colors[color]}
     />
   );
-}
+});

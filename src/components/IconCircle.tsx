@@ -1,7 +1,8 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useTheme} from '../context/ThemeContext';
-import {TONES, type ColorName, type Tone} from '../theme';
+import {useStyles} from '../context/ThemeContext';
+import {TONES, type ColorName, type Theme, type Tone} from '../theme';
+import {createTokenStyles} from '../theme/tokenStyles';
 import {getInitials} from '../utils/names';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
@@ -49,24 +50,26 @@ export function Circle({
   color,
   children,
 }: PropsWithChildren<{size: number; color: ColorName}>) {
-  const {colors} = useTheme();
+  const styles = useStyles(createStyles);
+  const tokenStyles = useStyles(createTokenStyles);
   return (
     <View
       aria-hidden
       style={[
         styles.circle,
-        {
-          width: size,
-          height: size,
-          borderRadius: size / 2,
-          backgroundColor: colors[color],
-        },
+        tokenStyles.background[color],
+        {width: size, height: size},
       ]}>
       {children}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  circle: {alignItems: 'center', justifyContent: 'center'},
-});
+const createStyles = ({radii}: Theme) =>
+  StyleSheet.create({
+    circle: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      borderRadius: radii.full,
+    },
+  });

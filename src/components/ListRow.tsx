@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {Switch} from 'react-native-paper';
 import {useIsConfirming} from '../context/ConfirmingContext';
@@ -42,7 +42,6 @@ export function ListRow({
   needsConnection,
   ...accessibilityProps
 }: ListRowProps) {
-  const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles(createStyles);
   const {runAction, isRunning} = useAction(() => onPress?.());

@@ -1,21 +1,21 @@
-import {useTranslation} from 'react-i18next';
-import {useAdapters} from '../context/AdaptersContext';
+import {t} from 'i18next';
+import {memo} from 'react';
 import {useIsOffline} from '../context/OfflineContext';
+import {useTodayDate} from '../context/useNow';
 import {useAppSelector} from '../store/hooks';
-import {countDaysBetween, formatDayAndTime, formatTime} from '../utils/dates';
+import {formatDayAndTime, formatTime, getLocalDate} from '../utils/dates';
 import {Banner} from './Banner';
 import {Text} from './Text';
 
-export function OfflineBanner() {
+export const OfflineBanner = memo(function MemoizedOfflineBanner() {
   return useIsOffline() ? <OfflineNotice /> : null;
-}
+});
 
 function OfflineNotice() {
-  const {t} = useTranslation();
-  const {clock} = useAdapters();
+  const todayDate = useTodayDate();
   const updatedAt = useAppSelector(state => state.schedule.updatedAt);
   const isFromToday =
-    updatedAt !== null && countDaysBetween(updatedAt, clock.getNow()) === 0;
+    updatedAt !== null && getLocalDate(updatedAt) === todayDate;
   const formatUpdateTime = isFromToday ? formatTime : formatDayAndTime;
   return (
     <Banner tone="warning" icon="cloud-off-outline">

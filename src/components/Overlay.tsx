@@ -1,4 +1,4 @@
-import type {PropsWithChildren} from 'react';
+import {useState, type PropsWithChildren} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -28,7 +28,13 @@ export function Overlay({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isSheet = position === 'bottom';
-  if (useIsLocked()) {
+  const isLocked = useIsLocked();
+  // Most of a screen's overlays are never opened, so each one mounts when it first is.
+  const [hasOpened, setHasOpened] = useState(isVisible);
+  if (isVisible && !hasOpened) {
+    setHasOpened(true);
+  }
+  if (isLocked || !hasOpened) {
     return null;
   }
   return (

@@ -19,7 +19,7 @@ import {OfflineBanner} from './OfflineBanner';
 import {Row} from './Stack';
 import {useAction} from './useAction';
 
-const FLOATING_BUTTON_CLEARANCE = 88;
+export const FLOATING_BUTTON_CLEARANCE = 88;
 
 interface ScreenProps extends PropsWithChildren {
   header: ReactNode;

@@ -1,4 +1,4 @@
-import {useTranslation} from 'react-i18next';
+import {t} from 'i18next';
 import {View, type DimensionValue} from 'react-native';
 import {useTheme} from '../context/ThemeContext';
 import {Card} from './Card';
@@ -26,7 +26,6 @@ export function Skeleton({
 
 /** The shape of a list of cards. */
 export function SkeletonCards({count = 3}: {count?: number}) {
-  const {t} = useTranslation();
   return (
     <Stack accessible role="progressbar" aria-label={t('common.loading')}>
       {Array.from({length: count}, (_, index) => (

@@ -1,6 +1,7 @@
 import {StyleSheet, View, type ViewProps} from 'react-native';
-import {useTheme} from '../context/ThemeContext';
+import {useStyles} from '../context/ThemeContext';
 import type {Theme} from '../theme';
+import {createTokenStyles} from '../theme/tokenStyles';
 
 interface StackProps extends ViewProps {
   gap?: keyof Theme['spacing'] | 'none';
@@ -10,8 +11,8 @@ interface StackProps extends ViewProps {
 
 /** Lays its children out in a column. */
 export function Stack({gap = 'md', fill, style, ...props}: StackProps) {
-  const {spacing} = useTheme();
-  const gapStyle = gap === 'none' ? null : {gap: spacing[gap]};
+  const tokenStyles = useStyles(createTokenStyles);
+  const gapStyle = gap !== 'none' && tokenStyles.gap[gap];
   return <View {...props} style={[gapStyle, fill && styles.fill, style]} />;
 }
 

@@ -1,6 +1,7 @@
 import {StyleSheet} from 'react-native';
-import {useStyles, useTheme} from '../context/ThemeContext';
+import {useStyles} from '../context/ThemeContext';
 import {TONES, type Theme, type Tone} from '../theme';
+import {createTokenStyles} from '../theme/tokenStyles';
 import {Icon, type IconName} from './Icon';
 import {Row} from './Stack';
 import {Text} from './Text';
@@ -12,11 +13,11 @@ export interface StatusChipProps {
 }
 
 export function StatusChip({label, tone = 'primary', icon}: StatusChipProps) {
-  const {colors} = useTheme();
+  const tokenStyles = useStyles(createTokenStyles);
   const styles = useStyles(createStyles);
   const {foreground, background} = TONES[tone];
   return (
-    <Row gap="xs" style={[styles.chip, {backgroundColor: colors[background]}]}>
+    <Row gap="xs" style={[styles.chip, tokenStyles.background[background]]}>
       {icon && <Icon name={icon} size={14} color={foreground} />}
       <Text
         variant="caption"

@@ -1,9 +1,11 @@
 import {
+  StyleSheet,
   Text as NativeText,
   type TextProps as NativeTextProps,
 } from 'react-native';
-import {useTheme} from '../context/ThemeContext';
+import {useStyles} from '../context/ThemeContext';
 import type {ColorName, FontWeight, TextVariant} from '../theme';
+import {createTokenStyles} from '../theme/tokenStyles';
 
 const MAX_HEADLINE_SCALE = 1.4;
 /** For text outside the scroll view, which must leave room for a field and the keyboard. */
@@ -27,19 +29,26 @@ export function Text({
   style,
   ...props
 }: TextProps) {
-  const {typography, colors, fonts} = useTheme();
+  const tokenStyles = useStyles(createTokenStyles);
   const isHeadline = variant === 'display' || variant === 'headline';
   return (
     <NativeText
       maxFontSizeMultiplier={isHeadline ? MAX_HEADLINE_SCALE : undefined}
       {...props}
       style={[
-        typography[variant],
-        {color: colors[color], textAlign: align},
-        weight && {fontFamily: fonts[weight]},
-        tabular && {fontVariant: ['tabular-nums']},
+        tokenStyles.variant[variant],
+        tokenStyles.color[color],
+        weight && tokenStyles.weight[weight],
+        align && styles[align],
+        tabular && styles.tabular,
         style,
       ]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
+  tabular: {fontVariant: ['tabular-nums']},
+});

@@ -1,22 +1,32 @@
 import {useEffect, useState} from 'react';
+import {getLocalDate} from '../utils/dates';
 import {useAdapters} from './AdaptersContext';
 
-const DEFAULT_INTERVAL_MS = 30_000;
+const UPDATE_INTERVAL_MS = 30_000;
 
 /** The current time in epoch milliseconds, updated at an interval and on returning to the app. */
-export function useNow(intervalMs = DEFAULT_INTERVAL_MS): number {
+export function useNow(): number {
+  return useClockValue(Number);
+}
+
+/** The current local date. It re-renders its caller only at midnight. */
+export function useTodayDate(): string {
+  return useClockValue(getLocalDate);
+}
+
+function useClockValue<Value>(getValue: (now: number) => Value): Value {
   const {clock, appState} = useAdapters();
-  const [now, setNow] = useState(() => clock.getNow());
+  const [value, setValue] = useState(() => getValue(clock.getNow()));
 
   useEffect(() => {
-    const updateNow = () => setNow(clock.getNow());
-    const timer = setInterval(updateNow, intervalMs);
-    const unsubscribe = appState.subscribe(updateNow);
+    const updateValue = () => setValue(getValue(clock.getNow()));
+    const timer = setInterval(updateValue, UPDATE_INTERVAL_MS);
+    const unsubscribe = appState.subscribe(updateValue);
     return () => {
       clearInterval(timer);
       unsubscribe();
     };
-  }, [clock, appState, intervalMs]);
+  }, [clock, appState, getValue]);
 
-  return now;
+  return value;
 }

@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {AccountScreen} from '../screens/account/AccountScreen';
 import {ChangePasswordScreen} from '../screens/account/ChangePasswordScreen';
 import {ExportPracticeScreen} from '../screens/account/ExportPracticeScreen';
@@ -37,7 +38,7 @@ import {TimeOffFormScreen} from '../screens/timeOff/TimeOffFormScreen';
 import {DETAIL_SCREENS, Stack, STACK_OPTIONS} from './stack';
 import {TabNavigator} from './TabNavigator';
 
-export function RootNavigator() {
+export const RootNavigator = memo(function MemoizedRootNavigator() {
   return (
     <Stack.Navigator screenOptions={STACK_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -90,4 +91,4 @@ export function RootNavigator() {
       <Stack.Screen name="TimeOffForm" component={TimeOffFormScreen} />
     </Stack.Navigator>
   );
-}
+});

@@ -3,7 +3,7 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import {useState} from 'react';
+import {useMemo, useState, type PropsWithChildren} from 'react';
 import {ConfirmProvider} from '../components/ConfirmDialog';
 import {ToastHost} from '../components/ToastHost';
 import {OfflineContext} from '../context/OfflineContext';
@@ -21,9 +21,8 @@ import type {Routes} from './routes';
 import {useDeepLinks} from './useDeepLinks';
 
 export function SignedInApp() {
-  const isOffline = useAppSelector(selectIsOffline);
   return (
-    <OfflineContext value={isOffline}>
+    <OfflineProvider>
       <BackgroundWork />
       <LockGate>
         <ConfirmProvider>
@@ -33,8 +32,13 @@ export function SignedInApp() {
           <ToastHost />
         </ConfirmProvider>
       </LockGate>
-    </OfflineContext>
+    </OfflineProvider>
   );
+}
+
+function OfflineProvider({children}: PropsWithChildren) {
+  const isOffline = useAppSelector(selectIsOffline);
+  return <OfflineContext value={isOffline}>{children}</OfflineContext>;
 }
 
 /** A component of its own, so that the state these hooks watch re-renders no screen. */
@@ -52,11 +56,14 @@ function Navigation() {
   const [isReady, setIsReady] = useState(false);
   useDeepLinks(navigation, isReady);
 
-  const navigationTheme = {
-    ...DefaultTheme,
-    dark: isDark,
-    colors: {...DefaultTheme.colors, background: colors.background},
-  };
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: {...DefaultTheme.colors, background: colors.background},
+    }),
+    [isDark, colors],
+  );
   return (
     <NavigationContainer
       ref={navigation}

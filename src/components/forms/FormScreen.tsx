@@ -1,11 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
+import {t} from 'i18next';
 import type {PropsWithChildren} from 'react';
 import {
   useFormState,
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {useAppDispatch} from '../../store/hooks';
 import {syncPractice} from '../../store/sync/syncPractice';
 import {Button} from '../Button';
@@ -35,7 +35,6 @@ export function FormScreen<Values extends FieldValues, Output>({
   onSave,
   children,
 }: FormScreenProps<Values, Output>) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const {isDirty} = useFormState({control: form.control});

@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {BottomSheet} from '../BottomSheet';
 import {Icon, type IconName} from '../Icon';
@@ -21,7 +21,6 @@ export function PressableField({
   onPress,
   ...fieldProps
 }: PressableFieldProps) {
-  const {t} = useTranslation();
   const text = valueText ?? placeholder ?? t('common.choose');
   return (
     <Field {...fieldProps}>

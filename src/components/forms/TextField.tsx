@@ -1,3 +1,4 @@
+import {t} from 'i18next';
 import {useState, type ReactNode, type Ref} from 'react';
 import {
   useController,
@@ -5,7 +6,6 @@ import {
   type FieldPathByValue,
   type FieldValues,
 } from 'react-hook-form';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {useStyles, useTheme} from '../../context/ThemeContext';
 import type {Theme} from '../../theme';
@@ -31,7 +31,6 @@ export function TextField({
   style,
   ...inputProps
 }: TextFieldProps) {
-  const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles(createStyles);
   const [isFocused, setIsFocused] = useState(false);

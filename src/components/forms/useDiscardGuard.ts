@@ -1,11 +1,10 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
+import {t} from 'i18next';
 import {useRef} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../ConfirmDialog';
 
 /** Asks before leaving a form with changes. After saving, call the result, then navigate. */
 export function useDiscardGuard(hasChanges: boolean): () => void {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const isLeavingAllowed = useRef(false);

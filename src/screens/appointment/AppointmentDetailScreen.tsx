@@ -65,7 +65,12 @@ function VisitDetails({visit}: {visit: Visit}) {
           message={t('appointment.clash.message')}
         />
       )}
-      <BookingPhoneCard appointment={appointment} />
+      {!!appointment.bookingPhone && (
+        <BookingPhoneCard
+          appointment={appointment}
+          phone={appointment.bookingPhone}
+        />
+      )}
       <VisitCard appointment={appointment} />
       <VisitTasks visit={visit} />
       {isBooked && <BookingActions visit={visit} />}

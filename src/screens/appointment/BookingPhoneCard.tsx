@@ -11,17 +11,16 @@ import {Text} from '../../components/Text';
 import {getFirstName} from '../../utils/names';
 import {formatPhone} from '../../utils/phones';
 
-/** Offers the phone number from an online booking, if it differs from the client's stored one. */
+/** Offers the phone number from an online booking, which differs from the client's stored one. */
 export function BookingPhoneCard({
-  appointment: {id, clientName, bookingPhone},
+  appointment: {id, clientName},
+  phone,
 }: {
   appointment: AppointmentResponse;
+  phone: string;
 }) {
   const {t} = useTranslation();
   const [updateAppointment] = useUpdateAppointmentMutation();
-  if (!bookingPhone) {
-    return null;
-  }
   const sendDecision = (bookingPhoneAction: BookingPhoneAction) =>
     updateAppointment({
       appointmentId: id,
@@ -32,7 +31,7 @@ export function BookingPhoneCard({
       <Text variant="label" color="textSecondary">
         {t('appointment.newPhone.message', {
           name: getFirstName(clientName),
-          phone: formatPhone(bookingPhone),
+          phone: formatPhone(phone),
         })}
       </Text>
       <Row>

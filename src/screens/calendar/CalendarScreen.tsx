@@ -7,7 +7,7 @@ import {Button} from '../../components/Button';
 import {FloatingButton} from '../../components/IconButton';
 import {OfflineBanner} from '../../components/OfflineBanner';
 import {QueryState} from '../../components/QueryState';
-import {Screen} from '../../components/Screen';
+import {FLOATING_BUTTON_CLEARANCE, Screen} from '../../components/Screen';
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {useAction} from '../../components/useAction';
@@ -221,7 +221,7 @@ const createStyles = ({colors, spacing, radii}: Theme) =>
   StyleSheet.create({
     banner: {padding: spacing.sm, backgroundColor: colors.card},
     scrollView: {backgroundColor: colors.card},
-    content: {paddingTop: spacing.lg, paddingBottom: 88},
+    content: {paddingTop: spacing.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE},
     todayButton: {
       paddingHorizontal: spacing.lg,
       borderRadius: radii.full,

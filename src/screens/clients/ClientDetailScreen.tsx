@@ -49,7 +49,12 @@ export function ClientDetailScreen({
           header={<ClientHeader record={record} />}
           heroCard={<QuickActions client={record.client} />}
           onRefresh={refetch}>
-          <ArchivedBanner record={record} />
+          {!!record.client.archivedAt && (
+            <ArchivedBanner
+              record={record}
+              archivedAt={record.client.archivedAt}
+            />
+          )}
           <AlertsSummary record={record} />
           <AmountDueBanner
             record={record}
@@ -70,22 +75,25 @@ export function ClientDetailScreen({
   );
 }
 
-function ArchivedBanner({record}: {record: ClientRecord}) {
+function ArchivedBanner({
+  record,
+  archivedAt,
+}: {
+  record: ClientRecord;
+  archivedAt: string;
+}) {
   const {t} = useTranslation();
   const {runAction: restoreClient} = useAction(
     useRecordActions(record).restoreClient,
   );
-  const {archivedAt} = record.client;
   return (
-    archivedAt && (
-      <Banner
-        tone="neutral"
-        icon="archive-outline"
-        title={t('clients.archive.archivedOn', {date: formatDate(archivedAt)})}
-        message={t('clients.archive.restoreHint')}
-        onPress={restoreClient}
-      />
-    )
+    <Banner
+      tone="neutral"
+      icon="archive-outline"
+      title={t('clients.archive.archivedOn', {date: formatDate(archivedAt)})}
+      message={t('clients.archive.restoreHint')}
+      onPress={restoreClient}
+    />
   );
 }
 

@@ -7,9 +7,8 @@ import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
 import {SkeletonCards} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
-import {useNow} from '../../context/useNow';
+import {useTodayDate} from '../../context/useNow';
 import type {ScreenProps} from '../../navigation/routes';
-import {getLocalDate} from '../../utils/dates';
 import {ClientList} from './list/ClientList';
 import {NoClients, NoClientsInFilter, NoMatches} from './list/EmptyStates';
 import {FilterBar} from './list/FilterBar';
@@ -22,10 +21,9 @@ import {useClientIndex} from './useClientIndex';
 export function ClientsScreen({navigation}: ScreenProps<'Clients'>) {
   const {t} = useTranslation();
   const directory = useClientIndex();
-  const todayDate = getLocalDate(useNow());
+  const todayDate = useTodayDate();
   const [filter, setFilter] = useState<ClientFilter>('all');
-  const [typedText, setTypedText] = useState('');
-  const searchText = typedText.trim();
+  const [searchText, setSearchText] = useState('');
 
   const clients = useMemo(
     () => selectClients(directory.data ?? [], filter, searchText, todayDate),
@@ -92,7 +90,7 @@ export function ClientsScreen({navigation}: ScreenProps<'Clients'>) {
       scrolls={false}
       header={
         <TabHeader title={t('clients.title')} actions={headerActions}>
-          <SearchField value={typedText} onChange={setTypedText} />
+          <SearchField onSearch={setSearchText} />
         </TabHeader>
       }
       floatingButton={

@@ -6,10 +6,9 @@ import {EmptyState} from '../../components/EmptyState';
 import {Header} from '../../components/Header';
 import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
-import {useNow} from '../../context/useNow';
+import {useTodayDate} from '../../context/useNow';
 import type {ScreenProps} from '../../navigation/routes';
 import {findLikelyDuplicates, searchClients} from '../../utils/clientSearch';
-import {getLocalDate} from '../../utils/dates';
 import {ClientList} from './list/ClientList';
 import {NoMatches} from './list/EmptyStates';
 import {ListHeader} from './list/ListHeader';
@@ -32,11 +31,10 @@ export function MergeClientsScreen({route}: ScreenProps<'MergeClients'>) {
 function DuplicatePicker({record}: {record: ClientRecord}) {
   const {t} = useTranslation();
   const directory = useClientIndex();
-  const todayDate = getLocalDate(useNow());
-  const [typedText, setTypedText] = useState('');
+  const todayDate = useTodayDate();
+  const [searchText, setSearchText] = useState('');
   const [otherClientId, setOtherClientId] = useState<string>();
   const [isReviewOpen, setIsReviewOpen] = useState(false);
-  const searchText = typedText.trim();
   const {client} = record;
 
   const sections = useMemo(() => {
@@ -81,7 +79,7 @@ function DuplicatePicker({record}: {record: ClientRecord}) {
       scrolls={!directory.data}
       header={
         <Header title={t('clients.merge.title')} subtitle={client.name}>
-          <SearchField value={typedText} onChange={setTypedText} />
+          <SearchField onSearch={setSearchText} />
         </Header>
       }>
       <QueryState query={directory}>

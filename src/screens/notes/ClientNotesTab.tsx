@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useDeferredValue, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ClientRecord} from '../../api/generated';
 import {Button} from '../../components/Button';
@@ -10,6 +10,8 @@ import {useAppSelector} from '../../store/hooks';
 import {listNoteEntries, listSearchTerms} from './noteSearch';
 import {NoteSummaryCard} from './NoteSummaryCard';
 
+/** As many as fit on the screen. The others follow once it has been drawn. */
+const FIRST_FRAME_NOTE_COUNT = 3;
 const PAGE_SIZE = 10;
 
 export function ClientNotesTab({record}: {record: ClientRecord}) {
@@ -21,6 +23,7 @@ export function ClientNotesTab({record}: {record: ClientRecord}) {
   );
   const [query, setQuery] = useState('');
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const renderedCount = useDeferredValue(visibleCount, FIRST_FRAME_NOTE_COUNT);
   const terms = listSearchTerms(query);
   const matches = entries.filter(entry =>
     terms.every(term => entry.searchText.includes(term)),
@@ -64,7 +67,7 @@ export function ClientNotesTab({record}: {record: ClientRecord}) {
           message={t('notes.list.noMatchMessage')}
         />
       )}
-      {matches.slice(0, visibleCount).map(entry => (
+      {matches.slice(0, renderedCount).map(entry => (
         <NoteSummaryCard
           key={entry.appointment.id}
           entry={entry}

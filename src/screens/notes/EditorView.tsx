@@ -5,6 +5,7 @@ import {Keyboard, type ScrollView} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {useConfirm} from '../../components/ConfirmDialog';
+import {DeferredContent} from '../../components/DeferredContent';
 import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/toasts';
 import {useAdapters} from '../../context/AdaptersContext';
@@ -113,12 +114,16 @@ export const EditorView = memo(function EditorViewContent({
       {TEXT_FIELDS.map(field => (
         <NoteTextCard key={field} editor={editor} field={field} />
       ))}
-      <BodyAreasCard editor={editor} />
-      <PainCard
-        editor={editor}
-        lastNote={earlierNotes.find(({note}) => note.painScore !== null)?.note}
-      />
-      {record && <FilesCard record={record} appointmentId={appointment.id} />}
+      <DeferredContent>
+        <BodyAreasCard editor={editor} />
+        <PainCard
+          editor={editor}
+          lastNote={
+            earlierNotes.find(({note}) => note.painScore !== null)?.note
+          }
+        />
+        {record && <FilesCard record={record} appointmentId={appointment.id} />}
+      </DeferredContent>
     </Screen>
   );
 });

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {PropsWithChildren} from 'react';
+import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {AppointmentResponse} from '../../api/generated';
 import {
@@ -20,25 +20,27 @@ import {
   formatShortMonth,
   formatTime,
 } from '../../utils/dates';
+import {SessionButton} from '../appointment/SessionButton';
 
-interface AppointmentCardProps extends PropsWithChildren {
+interface AppointmentCardProps {
   appointment: AppointmentResponse;
   /** Leads with the date instead of the time. */
   showsDate?: boolean;
+  /** Outlines the card and adds the session's button. */
+  isNext?: boolean;
 }
 
-/** A card with a child, its action, is outlined as the one to do next. */
-export function AppointmentCard({
+export const AppointmentCard = memo(function MemoizedAppointmentCard({
   appointment,
   showsDate,
-  children,
+  isNext,
 }: AppointmentCardProps) {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const {start, end} = appointment;
   const color = isOccupying(appointment) ? 'text' : 'textSecondary';
   return (
-    <Card style={[styles.card, !!children && styles.highlighted]}>
+    <Card style={[styles.card, isNext && styles.highlighted]}>
       <Touchable
         onPress={() =>
           navigation.navigate('AppointmentDetail', getVisitIds(appointment))
@@ -66,10 +68,10 @@ export function AppointmentCard({
           <AppointmentChips appointment={appointment} />
         </Stack>
       </Touchable>
-      {children}
+      {isNext && <SessionButton appointment={appointment} />}
     </Card>
   );
-}
+});
 
 const createStyles = ({colors, spacing}: Theme) =>
   StyleSheet.create({

@@ -7,7 +7,6 @@ import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {getTravelMinutes} from '../../utils/appointments';
 import {formatTime} from '../../utils/dates';
-import {SessionButton} from '../appointment/SessionButton';
 import {AppointmentCard} from './AppointmentCard';
 
 export function DayList({
@@ -23,11 +22,10 @@ export function DayList({
       {appointment.status === 'booked' && (
         <TravelNotice appointment={appointment} />
       )}
-      <AppointmentCard appointment={appointment}>
-        {appointment === nextAppointment && (
-          <SessionButton appointment={appointment} />
-        )}
-      </AppointmentCard>
+      <AppointmentCard
+        appointment={appointment}
+        isNext={appointment === nextAppointment}
+      />
     </Fragment>
   ));
 }

@@ -40,7 +40,9 @@ export function TodayScreen() {
   const hasSchedule = useAppSelector(
     state => state.schedule.updatedAt !== null,
   );
-  const syncError = useAppSelector(state => state.status.syncError);
+  const syncError = useAppSelector(state =>
+    hasSchedule ? null : state.status.syncError,
+  );
   const day = hasSchedule ? groupAppointments(appointments, now) : undefined;
   const refresh = () => dispatch(refreshPractice());
 

@@ -29,7 +29,6 @@ export function QuickActions({client}: {client: ClientResponse}) {
     <Card style={styles.card}>
       {phone ? (
         <>
-          {' '}
           <QuickAction
             icon="phone-outline"
             label={t('clients.detail.call')}

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ClientRecord} from '../../../api/generated';
 import {Button} from '../../../components/Button';
@@ -10,6 +10,8 @@ import {PainChart} from './PainChart';
 import {VisitCard} from './VisitCard';
 import {isUpcoming, listPainScores} from './visits';
 
+/** As many as fit on the screen. The others follow once it has been drawn. */
+const FIRST_FRAME_VISIT_COUNT = 3;
 const INITIAL_VISIT_COUNT = 6;
 const VISITS_PER_PAGE = 20;
 
@@ -18,6 +20,7 @@ export function VisitsTab({record}: {record: ClientRecord}) {
   const navigation = useNavigation();
   const now = useNow();
   const [visibleCount, setVisibleCount] = useState(INITIAL_VISIT_COUNT);
+  const renderedCount = useDeferredValue(visibleCount, FIRST_FRAME_VISIT_COUNT);
   const {client, appointments} = record;
 
   if (appointments.length === 0) {
@@ -60,7 +63,7 @@ export function VisitsTab({record}: {record: ClientRecord}) {
         <VisitCard key={appointment.id} appointment={appointment} />
       ))}
       {past.length > 0 && <SectionTitle>{historyTitle}</SectionTitle>}
-      {past.slice(0, visibleCount).map(appointment => (
+      {past.slice(0, renderedCount).map(appointment => (
         <VisitCard key={appointment.id} appointment={appointment} />
       ))}
       {past.length > visibleCount && (

@@ -2,6 +2,7 @@ import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useEffect, useMemo, useRef, type ReactElement} from 'react';
 import {RefreshControl, StyleSheet} from 'react-native';
 import type {DirectoryEntry} from '../../../api/generated';
+import {FLOATING_BUTTON_CLEARANCE} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
 import {useAction} from '../../../components/useAction';
 import {useStyles, useTheme} from '../../../context/ThemeContext';
@@ -10,7 +11,8 @@ import {ClientRow} from './ClientRow';
 import {ListCell} from './ListCell';
 import type {ClientSection} from './sections';
 
-const FLOATING_BUTTON_CLEARANCE = 88;
+// Two rows beyond the screen. A keystroke in the search renders every mounted row.
+const DRAW_DISTANCE = 140;
 // By default the list keeps the first visible row in view, which would hide new search results.
 const NO_SCROLL_ANCHORING = {disabled: true};
 
@@ -51,6 +53,7 @@ export function ClientList({
     <FlashList
       ref={list}
       data={items}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getItemKey}
       getItemType={getItemType}
       renderItem={({item}) =>

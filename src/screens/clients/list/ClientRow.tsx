@@ -1,5 +1,5 @@
+import {t} from 'i18next';
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {DirectoryEntry} from '../../../api/generated';
 import {Avatar} from '../../../components/IconCircle';
@@ -28,7 +28,6 @@ export const ClientRow = memo(function MemoizedClientRow({
   isLast,
   onSelect,
 }: ClientRowProps) {
-  const {t} = useTranslation();
   const styles = useStyles(createStyles);
   const isNew = !entry.lastVisitAt && !!entry.nextVisitAt;
   return (

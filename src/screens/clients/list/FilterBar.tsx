@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Chip} from '../../../components/Chip';
@@ -10,7 +11,10 @@ interface FilterBarProps {
   onChange(filter: ClientFilter): void;
 }
 
-export function FilterBar({value, onChange}: FilterBarProps) {
+export const FilterBar = memo(function MemoizedFilterBar({
+  value,
+  onChange,
+}: FilterBarProps) {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
   return (
@@ -32,7 +36,7 @@ export function FilterBar({value, onChange}: FilterBarProps) {
       ))}
     </ScrollView>
   );
-}
+});
 
 const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({

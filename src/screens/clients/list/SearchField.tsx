@@ -1,3 +1,4 @@
+import {memo, startTransition, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, TextInput} from 'react-native';
 import {Icon} from '../../../components/Icon';
@@ -7,14 +8,23 @@ import {useStyles, useTheme} from '../../../context/ThemeContext';
 import type {Theme} from '../../../theme';
 
 interface SearchFieldProps {
-  value: string;
-  onChange(value: string): void;
+  /** Called in a transition, so that rendering the results never holds up typing. */
+  onSearch(searchText: string): void;
 }
 
-export function SearchField({value, onChange}: SearchFieldProps) {
+export const SearchField = memo(function MemoizedSearchField({
+  onSearch,
+}: SearchFieldProps) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles(createStyles);
+  const [value, setValue] = useState('');
+
+  function changeValue(newValue: string) {
+    setValue(newValue);
+    startTransition(() => onSearch(newValue.trim()));
+  }
+
   return (
     <Row style={styles.frame}>
       <Icon name="magnify" />
@@ -24,7 +34,7 @@ export function SearchField({value, onChange}: SearchFieldProps) {
         placeholder={t('clients.search.placeholder')}
         placeholderTextColor={colors.textSecondary}
         value={value}
-        onChangeText={onChange}
+        onChangeText={changeValue}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}
@@ -35,12 +45,12 @@ export function SearchField({value, onChange}: SearchFieldProps) {
         <IconButton
           icon="close"
           label={t('clients.search.clear')}
-          onPress={() => onChange('')}
+          onPress={() => changeValue('')}
         />
       )}
     </Row>
   );
-}
+});
 
 const createStyles = ({colors, spacing, radii, sizes, typography}: Theme) =>
   StyleSheet.create({
