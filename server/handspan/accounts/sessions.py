@@ -2,6 +2,7 @@
 
 import uuid
 from datetime import timedelta
+from functools import cache
 
 import jwt
 from blinker import Signal
@@ -56,11 +57,17 @@ def create_session(email: str, password: str) -> str:
 
 def decode_session_id(token: str) -> uuid.UUID:
     """Verify with PyJWT, because Flask-JWT-Extended's `decode_token` parses a token three times."""
+    key = _load_signing_key(get_config().secret_key.get_secret_value())
     try:
-        claims = jwt.decode(token, get_config().secret_key.get_secret_value(), ["HS256"])
+        claims = jwt.decode(token, key, [key.algorithm_name])
         return uuid.UUID(claims["sub"])
     except jwt.PyJWTError as error:
         raise SessionRefusedError from error
+
+
+@cache
+def _load_signing_key(secret_key: str) -> jwt.Key:
+    return jwt.Key.from_secret(secret_key, "HS256")
 
 
 def enter_session(session_id: uuid.UUID, *, lock: bool) -> Therapist:

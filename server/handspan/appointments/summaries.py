@@ -167,4 +167,4 @@ def _build_response(fields: dict[str, Any]) -> AppointmentResponse:
         fields[name] = field.decrypt(fields["id"], fields[name])
     fields["client_name"] = Client.name.decrypt(fields["client_id"], fields["client_name"])
     fields["duration_min"] = compute_duration_min(fields["start"], fields["end"])
-    return AppointmentResponse.model_validate(fields)
+    return AppointmentResponse.build_from(fields)

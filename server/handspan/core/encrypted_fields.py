@@ -17,7 +17,9 @@ ValueT = TypeVar("ValueT")
 
 class Encrypted(Generic[ValueT]):
     def __init__(self, value_type: type[ValueT]) -> None:
-        self._adapter: TypeAdapter[Any] = TypeAdapter(value_type)
+        adapter: TypeAdapter[Any] = TypeAdapter(value_type)
+        self._parse_json = adapter.validator.validate_json
+        self._encode_json = adapter.serializer.to_json
 
     def __set_name__(self, model: type[Entity], name: str) -> None:
         self._column_name = f"{name}_enc"
@@ -39,7 +41,7 @@ class Encrypted(Generic[ValueT]):
         if value is None:
             return None
         return get_scope().cipher.encrypt(
-            self._adapter.dump_json(value), self._associated_data_prefix + row_id.bytes
+            self._encode_json(value), self._associated_data_prefix + row_id.bytes
         )
 
     def decrypt(self, row_id: uuid.UUID, ciphertext: bytes | None) -> ValueT:
@@ -47,9 +49,7 @@ class Encrypted(Generic[ValueT]):
         value: Any = None
         if ciphertext is not None:
             associated_data = self._associated_data_prefix + row_id.bytes
-            value = self._adapter.validate_json(
-                get_scope().cipher.decrypt(ciphertext, associated_data)
-            )
+            value = self._parse_json(get_scope().cipher.decrypt(ciphertext, associated_data))
         return value  # type: ignore[no-any-return]
 
 

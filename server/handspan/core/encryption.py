@@ -7,6 +7,7 @@ associated data names what is encrypted, so a ciphertext copied elsewhere fails 
 import hmac
 import os
 import uuid
+from functools import cached_property
 
 from cryptography.exceptions import InvalidTag
 from cryptography.hazmat.primitives.ciphers.aead import AESGCM
@@ -20,8 +21,12 @@ _HEADER_BYTE_COUNT = len(FORMAT_VERSION) + _NONCE_BYTE_COUNT
 
 class Cipher:
     def __init__(self, key: bytes) -> None:
+        self._key = key
         self._aes = AESGCM(key)
-        self._hash_key = hmac.digest(key, b"keyed-hash", "sha256")
+
+    @cached_property
+    def _hash_key(self) -> bytes:
+        return hmac.digest(self._key, b"keyed-hash", "sha256")
 
     def encrypt(self, plaintext: bytes, associated_data: bytes) -> bytes:
         nonce = os.urandom(_NONCE_BYTE_COUNT)

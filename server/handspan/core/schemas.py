@@ -1,7 +1,7 @@
 """Base classes and shared field types for request and response bodies."""
 
 from datetime import UTC, date, datetime
-from typing import Annotated
+from typing import Annotated, Self
 
 from email_validator import EmailNotValidError, validate_email
 from pydantic import (
@@ -32,6 +32,11 @@ class Schema(BaseModel):
         from_attributes=True,
         hide_input_in_errors=True,
     )
+
+    @classmethod
+    def build_from(cls, source: object) -> Self:
+        """Validate an entity or a snake_case mapping, without first trying each camelCase alias."""
+        return cls.model_validate(source, by_alias=False, by_name=True)
 
 
 class PatchSchema(Schema):

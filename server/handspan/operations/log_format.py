@@ -71,8 +71,6 @@ LOGGING_CONFIG: dict[str, Any] = {
         "handspan": {"level": "INFO"},
         "alembic.runtime.migration": {"level": "INFO"},
         "gunicorn.error": {"level": "INFO", "propagate": True},
-        # Its records hold request paths, and so link tokens.
-        "gunicorn.access": {"level": "WARNING"},
         # Each of these adds a plain-text handler of its own unless it has a level.
         "socketio.server": {"level": "ERROR"},
         "engineio.server": {"level": "ERROR"},

@@ -1,8 +1,8 @@
 """Deletes a client with everything held about them."""
 
+import json
 import uuid
 
-from flask import current_app
 from sqlalchemy import select
 
 from handspan.accounts.models import IdempotencyRecord
@@ -62,8 +62,9 @@ def erase_client(client: Client) -> None:
 
 def _delete_stored_responses(client: Client) -> None:
     """Delete the idempotency records that mention `client`. An import report has names only."""
-    identifiers = (str(client.id), current_app.json.dumps(client.name))
+    identifiers = (str(client.id), json.dumps(client.name))
     for record in db.session.scalars(select(IdempotencyRecord)):
-        body = record.body
+        # Encoded again, because JSON has several spellings of a character that is not ASCII.
+        body = json.dumps(json.loads(record.body))
         if any(identifier in body for identifier in identifiers):
             db.session.delete(record)

@@ -65,7 +65,7 @@ def load_client_records(client_ids: Collection[uuid.UUID]) -> list[ClientRecord]
         for row in db.session.scalars(query, parameters):
             parts[row.client_id][name].append(row)
     return [
-        ClientRecord.model_validate({"client": clients[client_id], **parts[client_id]})
+        ClientRecord.build_from({"client": clients[client_id], **parts[client_id]})
         for client_id in client_ids
         if client_id in clients
     ]

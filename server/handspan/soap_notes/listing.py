@@ -27,6 +27,6 @@ def load_note_page(query: SoapNoteQuery) -> SoapNotePage:
             tuple_(Appointment.start, Appointment.id) < (last_visit.start, last_visit.id)
         )
     notes = db.session.scalars(statement).all()
-    items = [SoapNoteResponse.model_validate(note) for note in notes[:PAGE_SIZE]]
+    items = [SoapNoteResponse.build_from(note) for note in notes[:PAGE_SIZE]]
     next_cursor = items[-1].appointment_id if len(notes) > PAGE_SIZE else None
     return SoapNotePage(items=items, next_cursor=next_cursor)

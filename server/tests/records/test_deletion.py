@@ -137,3 +137,15 @@ def test_untreated_client_has_no_retention_date(practice, status):
     create_appointment(practice, client_id=client_id, status=status)
 
     assert get_summary(practice, client_id)["retentionEndDate"] is None
+
+
+@pytest.mark.parametrize("encoded_name", ['"Zoë Hart"', '"Zo\\u00eb Hart"'])
+def test_deletion_removes_stored_response_that_holds_only_the_name(practice, encoded_name):
+    client_id = create_client(practice, name="Zoë Hart")
+    with practice.open():
+        body = f'{{"name": {encoded_name}}}'
+        db.session.add(IdempotencyRecord(key_hash=b"key", status_code=200, body=body))
+
+    practice.api.delete(f"/clients/{client_id}")
+
+    assert list_stored_responses(practice) == []
