@@ -12,7 +12,7 @@ from handspan.appointments.schemas import (
     PaymentState,
 )
 from handspan.clients.models import Alert, Client
-from handspan.core.clock import get_now
+from handspan.core.clock import NOW
 from handspan.core.database import db, inline_enum
 from handspan.core.errors import NotFoundError
 from handspan.intake.models import FORM_VALIDITY, IntakeForm, IntakeStatus
@@ -70,14 +70,14 @@ _INTAKE_STATE = (
     select(
         case(
             (
-                func.max(IntakeForm.completed_at) > bindparam("intake_cutoff"),
+                func.max(IntakeForm.completed_at) > NOW - FORM_VALIDITY,
                 inline_enum(IntakeState.DONE),
             ),
             (
                 func.max(IntakeForm.expires_at).filter(
                     IntakeForm.status == inline_enum(IntakeStatus.SENT)
                 )
-                > bindparam("now"),
+                > NOW,
                 inline_enum(IntakeState.SENT),
             ),
             else_=inline_enum(IntakeState.MISSING),
@@ -147,10 +147,7 @@ def list_appointment_responses(
     query: ResponseQuery, **parameters: object
 ) -> list[AppointmentResponse]:
     """Execute a `query` from `select_appointment_responses`, with its bound `parameters`."""
-    now = get_now()
-    result = db.session.execute(
-        query, {"now": now, "intake_cutoff": now - FORM_VALIDITY, **parameters}
-    )
+    result = db.session.execute(query, parameters)
     field_names = list(result.keys())
     return [_build_response(dict(zip(field_names, row, strict=True))) for row in result.all()]
 

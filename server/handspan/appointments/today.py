@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sqlalchemy import and_, bindparam, func, not_, select, union_all
+from sqlalchemy import any_, func, not_, select, union_all
 
 from handspan.accounts.practice_scope import get_therapist
 from handspan.appointments.outstanding import IS_OUTSTANDING
@@ -8,23 +8,26 @@ from handspan.appointments.schemas import Today
 from handspan.appointments.summaries import list_appointment_responses, select_appointment_responses
 from handspan.core.clock import get_instant, get_local_date, get_now
 from handspan.core.database import db, inline_enum
+from handspan.scheduling.intervals import APPOINTMENT_STARTS_IN_RANGE, build_range_parameters
 from handspan.scheduling.models import Appointment, AppointmentStatus
 
 MAX_LISTED_OUTSTANDING = 20
 MAX_COUNTED_OUTSTANDING = 1_000
 
-_IS_TODAY = and_(
-    Appointment.start >= bindparam("day_start"), Appointment.start < bindparam("day_end")
-)
 _OUTSTANDING_IDS = (
-    select(Appointment.id).where(IS_OUTSTANDING, not_(_IS_TODAY)).order_by(Appointment.start.desc())
+    select(Appointment.id)
+    .where(IS_OUTSTANDING, not_(APPOINTMENT_STARTS_IN_RANGE))
+    .order_by(Appointment.start.desc())
 )
 _LISTED_IDS = union_all(
-    select(Appointment.id).where(_IS_TODAY),
+    select(Appointment.id).where(APPOINTMENT_STARTS_IN_RANGE),
     select(Appointment.id).where(Appointment.status == inline_enum(AppointmentStatus.IN_SESSION)),
     _OUTSTANDING_IDS.limit(MAX_LISTED_OUTSTANDING),
 )
-_LIST_QUERY = select_appointment_responses(Appointment.id.in_(_LISTED_IDS))
+# Against an array, PostgreSQL always looks the IDs up; against a subquery, it may scan the table.
+_LIST_QUERY = select_appointment_responses(
+    Appointment.id == any_(func.array(_LISTED_IDS.scalar_subquery()))
+)
 _COUNT_QUERY = select(func.count()).select_from(
     _OUTSTANDING_IDS.limit(MAX_COUNTED_OUTSTANDING).subquery()
 )
@@ -34,13 +37,15 @@ def build_today() -> Today:
     zone = get_therapist().zone
     today = get_local_date(get_now(), zone)
     start, end = get_instant(today, zone), get_instant(today + timedelta(days=1), zone)
-    parameters = {"day_start": start, "day_end": end}
+    parameters = build_range_parameters(start, end)
     responses = list_appointment_responses(_LIST_QUERY, **parameters)
+    outstanding = [visit for visit in reversed(responses) if not start <= visit.start < end]
+    outstanding_count = sum(visit.status is AppointmentStatus.COMPLETED for visit in outstanding)
+    if outstanding_count == MAX_LISTED_OUTSTANDING:
+        outstanding_count = db.session.execute(_COUNT_QUERY, parameters).scalar_one()
     return Today(
         date=today,
-        appointments=[response for response in responses if start <= response.start < end],
-        outstanding=[
-            response for response in reversed(responses) if not start <= response.start < end
-        ],
-        outstanding_count=db.session.execute(_COUNT_QUERY, parameters).scalar_one(),
+        appointments=[visit for visit in responses if start <= visit.start < end],
+        outstanding=outstanding,
+        outstanding_count=outstanding_count,
     )

@@ -32,8 +32,8 @@ def show_booking_page(slug: str) -> Response:
 
     service = _find_chosen_option(services, "serviceId")
     location = _find_chosen_option(locations, "locationId")
-    options_by_step = {"service": services, "location": locations}
-    choice_steps = [step for step, options in options_by_step.items() if len(options) > 1]
+    option_counts = {"service": len(services), "location": len(locations)}
+    choice_steps = [step for step, option_count in option_counts.items() if option_count > 1]
     context = {"steps": [*choice_steps, "time", "details"], "service": service}
     if service is None:
         return render_page("choose_service", services=services, **context)

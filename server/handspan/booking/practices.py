@@ -1,23 +1,27 @@
 """Finds the practice behind a booking link, and what it offers."""
 
 import uuid
-from collections.abc import Sequence
 
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, select, true
 
 from handspan.accounts.models import SubscriptionStatus, Therapist
 from handspan.accounts.practice_scope import add_therapist_lock, enter_practice
 from handspan.booking.schemas import PublicSlotDay, PublicSlots
 from handspan.core.database import db
 from handspan.core.errors import ApiError, NotFoundError
-from handspan.core.scope import get_or_404
 from handspan.scheduling.availability import SlotRequest, get_booking_dates, list_free_slots
+from handspan.scheduling.catalog import load_locations, load_services
 from handspan.scheduling.models import Location, Service
 
 _SLUG_QUERY = select(Therapist).where(
     Therapist.booking_slug == bindparam("slug"), Therapist.deleted_at.is_(None)
 )
 _LOCKING_SLUG_QUERY = add_therapist_lock(_SLUG_QUERY)
+_SELECTION_QUERY = (
+    select(Service, Location)
+    .join(Location, true())
+    .where(Service.id == bindparam("service_id"), Location.id == bindparam("location_id"))
+)
 
 
 def enter_practice_by_slug(slug: str, *, lock: bool) -> Therapist:
@@ -41,18 +45,20 @@ def require_online_booking(therapist: Therapist) -> None:
         raise ApiError(403, "booking_unavailable", "Online booking is unavailable")
 
 
-def list_offered_services() -> Sequence[Service]:
-    query = select(Service).where(Service.active).order_by(Service.created_at, Service.name)
-    return db.session.scalars(query).all()
+def list_offered_services() -> list[Service]:
+    return [service for service in load_services() if service.active]
 
 
 def list_offered_locations() -> list[Location]:
-    query = select(Location).where(Location.active).order_by(Location.created_at, Location.name)
-    return [location for location in db.session.scalars(query).unique() if location.opening_hours]
+    return [location for location in load_locations() if location.active and location.opening_hours]
 
 
 def load_slot_request(service_id: uuid.UUID, location_id: uuid.UUID) -> SlotRequest:
-    service, location = get_or_404(Service, service_id), get_or_404(Location, location_id)
+    parameters = {"service_id": service_id, "location_id": location_id}
+    row = db.session.execute(_SELECTION_QUERY, parameters).unique().one_or_none()
+    if row is None:
+        raise NotFoundError
+    service, location = row
     if not (service.active and location.active):
         raise ApiError(
             404, "not_offered", "That treatment or location is no longer offered. Choose another."

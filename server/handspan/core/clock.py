@@ -5,6 +5,7 @@ from typing import Protocol
 from zoneinfo import ZoneInfo
 
 from flask import current_app
+from sqlalchemy import DateTime, bindparam
 
 
 class Clock(Protocol):
@@ -20,6 +21,10 @@ class SystemClock:
 def get_now() -> datetime:
     clock: Clock = current_app.extensions["adapters"].clock
     return clock.get_now()
+
+
+# The clock's time at each execution, for a statement that is built once.
+NOW = bindparam("now", type_=DateTime(timezone=True), callable_=get_now)
 
 
 def get_local_date(instant: datetime, zone: ZoneInfo) -> date:

@@ -4,7 +4,7 @@ import enum
 import uuid
 from collections.abc import Callable
 from datetime import datetime
-from typing import Any, ClassVar
+from typing import Any, ClassVar, TypeVar
 
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import (
@@ -16,6 +16,7 @@ from sqlalchemy import (
     event,
     literal_column,
     make_url,
+    select,
 )
 from sqlalchemy.orm import DeclarativeBase, Mapped, Session, mapped_column
 
@@ -23,6 +24,8 @@ from handspan.core.config import Config
 
 CONNECT_TIMEOUT_SECONDS = 5
 _COMMIT_CALLBACKS_KEY = "commit_callbacks"
+
+ValueT = TypeVar("ValueT")
 
 
 class Base(DeclarativeBase):
@@ -81,6 +84,15 @@ def build_database_settings(config: Config) -> dict[str, object]:
 def inline_enum(member: enum.StrEnum) -> ColumnElement[str]:
     """Write `member` into the SQL text, so that a prepared statement can use a partial index."""
     return literal_column(f"'{member.value}'", Text())
+
+
+def hide_from_planner(value: ColumnElement[ValueT]) -> ColumnElement[ValueT]:
+    """Wrap a range bound in a subquery, so that PostgreSQL reuses a prepared statement's plan.
+
+    It plans every execution again while the actual bounds promise fewer rows than its default
+    estimate, and for a short range planning takes longer than running.
+    """
+    return select(value).scalar_subquery()
 
 
 def run_after_commit(callback: Callable[[], None]) -> None:

@@ -2,11 +2,12 @@
 
 import uuid
 from dataclasses import dataclass
+from functools import cache
 from typing import TypeVar
 from weakref import WeakKeyDictionary
 
 from flask import g
-from sqlalchemy import Executable, ForeignKey, Uuid, bindparam, event
+from sqlalchemy import Executable, ForeignKey, Select, Uuid, bindparam, event, inspect, select
 from sqlalchemy.orm import Mapped, ORMExecuteState, Session, mapped_column, with_loader_criteria
 
 from handspan.core.database import Entity, db
@@ -82,7 +83,16 @@ EntityT = TypeVar("EntityT", bound=Entity)
 
 
 def get_or_404(model: type[EntityT], entity_id: uuid.UUID) -> EntityT:
-    entity = db.session.get(model, entity_id)
+    """As `Session.get`, which would build and analyse a new statement at each call."""
+    entity: EntityT | None = db.session.identity_map.get(Session.identity_key(model, entity_id))
+    if entity is None or inspect(entity).expired:
+        entities = db.session.scalars(_build_id_query(model), {"entity_id": entity_id})
+        entity = entities.unique().one_or_none()
     if entity is None:
         raise NotFoundError
     return entity
+
+
+@cache
+def _build_id_query(model: type[EntityT]) -> Select[EntityT]:
+    return select(model).where(model.id == bindparam("entity_id"))

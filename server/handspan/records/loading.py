@@ -3,7 +3,7 @@
 import uuid
 from collections.abc import Collection
 
-from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, select
+from sqlalchemy import Select, Uuid, bindparam, select
 
 from handspan.appointments.summaries import (
     NEWEST_FIRST,
@@ -20,29 +20,33 @@ from handspan.records.schemas import ClientRecord
 from handspan.scheduling.models import Appointment
 from handspan.soap_notes.models import SoapNote
 
-_ANY_CLIENT_ID = any_(bindparam("client_ids", type_=ARRAY(Uuid)))
+# Not an array: PostgreSQL would assume ten elements, and so plan one client's statements each time.
+_CLIENT_IDS = bindparam("client_ids", type_=Uuid(), expanding=True)
 _APPOINTMENTS_QUERY = select_appointment_responses(
-    Appointment.client_id == _ANY_CLIENT_ID, order=NEWEST_FIRST
+    Appointment.client_id.in_(_CLIENT_IDS), order=NEWEST_FIRST
 )
 _CLIENTS_WITH_ALERTS_QUERY = (
     select(Client, Alert)
     .outerjoin(Alert, Alert.client_id == Client.id)
-    .where(Client.id == _ANY_CLIENT_ID)
+    .where(Client.id.in_(_CLIENT_IDS))
     .order_by(Alert.created_at.desc(), Alert.id)
+)
+# Not a join, for which PostgreSQL would read all the practice's appointments.
+_NOTE_VISIT_START = (
+    select(Appointment.start).where(Appointment.id == SoapNote.appointment_id).scalar_subquery()
 )
 _QUERIES_BY_PART: dict[str, Select[ClientOwned]] = {
     "soap_notes": select(SoapNote)
-    .join(Appointment, Appointment.id == SoapNote.appointment_id)
-    .where(SoapNote.client_id == _ANY_CLIENT_ID)
-    .order_by(*NEWEST_FIRST),
+    .where(SoapNote.client_id.in_(_CLIENT_IDS))
+    .order_by(_NOTE_VISIT_START.desc(), SoapNote.appointment_id.desc()),
     "intake_forms": select(IntakeForm)
-    .where(IntakeForm.client_id == _ANY_CLIENT_ID)
+    .where(IntakeForm.client_id.in_(_CLIENT_IDS))
     .order_by(IntakeForm.sent_at.desc(), IntakeForm.id),
     "payments": select(Payment)
-    .where(Payment.client_id == _ANY_CLIENT_ID)
+    .where(Payment.client_id.in_(_CLIENT_IDS))
     .order_by(Payment.created_at.desc(), Payment.id),
     "files": select(MediaFile)
-    .where(MediaFile.client_id == _ANY_CLIENT_ID)
+    .where(MediaFile.client_id.in_(_CLIENT_IDS))
     .order_by(MediaFile.created_at.desc(), MediaFile.id),
 }
 

@@ -1,46 +1,60 @@
-"""The availability rules. `DayRules.find_violations` alone decides what is bookable."""
+"""Loads a practice's schedule into the rules for each date, and applies them to a request."""
 
-import uuid
+from bisect import bisect_left, bisect_right
 from collections import defaultdict
 from dataclasses import dataclass
 from datetime import date, datetime, timedelta
-from typing import NamedTuple
+from typing import Any
 
-from sqlalchemy import select
+from sqlalchemy import CompoundSelect, null, select, union_all
 
 from handspan.accounts.practice_scope import get_therapist
 from handspan.core.clock import get_instant, get_local_date, get_now
 from handspan.core.database import db, inline_enum
+from handspan.scheduling.day_rules import (
+    DayRules,
+    Obstacle,
+    Violation,
+    build_appointment_obstacle,
+    build_busy_block_obstacle,
+)
 from handspan.scheduling.intervals import (
     APPOINTMENT_OVERLAPS_RANGE,
+    BUSY_BLOCK_OVERLAPS_RANGE,
     build_range_parameters,
-    list_busy_blocks,
 )
 from handspan.scheduling.limits import load_limits
 from handspan.scheduling.models import (
     OCCUPYING_STATUSES,
     Appointment,
+    BusyBlock,
     Location,
     LocationType,
     Service,
+    compute_duration_min,
 )
 from handspan.scheduling.schemas import ConflictCode
 
-SLOT_STEP = timedelta(minutes=15)
 MIN_BOOKING_NOTICE = timedelta(hours=2)
 BOOKING_WINDOW = timedelta(days=60)
 _DAY = timedelta(days=1)
 _MINUTE = timedelta(minutes=1)
-_OCCUPYING_APPOINTMENTS_QUERY = select(
-    Appointment.id,
-    Appointment.start,
-    Appointment.end,
-    Appointment.location_type,
-    Appointment.travel_buffer_min,
-).where(
-    APPOINTMENT_OVERLAPS_RANGE,
-    Appointment.status.in_([inline_enum(status) for status in OCCUPYING_STATUSES]),
-)
+# Appointments and busy blocks. A busy block's location type is NULL.
+_OCCUPIED_INTERVALS_QUERY: CompoundSelect[*tuple[Any, ...]] = union_all(
+    select(
+        Appointment.id,
+        Appointment.start,
+        Appointment.end,
+        Appointment.location_type,
+        Appointment.travel_buffer_min,
+    ).where(
+        APPOINTMENT_OVERLAPS_RANGE,
+        Appointment.status.in_([inline_enum(status) for status in OCCUPYING_STATUSES]),
+    ),
+    select(BusyBlock.id, BusyBlock.start, BusyBlock.end, null(), null()).where(
+        BUSY_BLOCK_OVERLAPS_RANGE
+    ),
+).order_by("start")
 
 
 @dataclass(frozen=True)
@@ -70,86 +84,23 @@ class SlotRequest:
         return _get_travel_min(self.location.type, self.location.travel_buffer_min)
 
 
-class Violation(NamedTuple):
-    """A broken rule, with the values that explain it."""
-
-    code: ConflictCode
-    # The required gap in minutes, or the limit that would be exceeded.
-    amount: int = 0
-    # The appointment or busy block that conflicts.
-    entity_id: uuid.UUID | None = None
-
-
-class _Obstacle(NamedTuple):
-    """An appointment or busy block. The padded interval includes the gap that it requires."""
-
-    padded_start: datetime
-    padded_end: datetime
-    start: datetime
-    end: datetime
-    overlap_violation: Violation
-    gap_violation: Violation
-
-
-@dataclass(frozen=True, slots=True)
-class DayRules:
-    """The rules for slots that start on one local date."""
-
-    duration: timedelta
-    opening_intervals: list[tuple[datetime, datetime]]
-    obstacles: list[_Obstacle]
-    limit_violations: list[Violation]
-    # None unless the request is public.
-    booking_window: tuple[datetime, datetime] | None
-
-    def find_violations(self, start: datetime) -> list[Violation]:
-        end = start + self.duration
-        violations = []
-        for obstacle in self.obstacles:
-            if obstacle.padded_start < end and start < obstacle.padded_end:
-                is_overlap = obstacle.start < end and start < obstacle.end
-                violations.append(
-                    obstacle.overlap_violation if is_overlap else obstacle.gap_violation
-                )
-        for opening, closing in self.opening_intervals:
-            if opening <= start and end <= closing:
-                if self.booking_window and (start - opening) % SLOT_STEP:
-                    violations.append(Violation(ConflictCode.NOT_OFFERED))
-                break
-        else:
-            violations.append(Violation(ConflictCode.OUTSIDE_OPENING_HOURS))
-        if self.booking_window and not self.booking_window[0] <= start < self.booking_window[1]:
-            violations.append(Violation(ConflictCode.NOT_OFFERED))
-        return violations + self.limit_violations
-
-    def list_free_starts(self, earliest_start: datetime) -> list[datetime]:
-        free_starts = []
-        for opening, closing in self.opening_intervals:
-            start, last_start = opening, closing - self.duration
-            while start <= last_start:
-                if start >= earliest_start and not self.find_violations(start):
-                    free_starts.append(start)
-                start += SLOT_STEP
-        return free_starts
-
-
 def find_violations(request: SlotRequest, start: datetime) -> list[Violation]:
-    """Return the rules that booking `request` at `start` would break, in three statements."""
+    """Return the rules that booking `request` at `start` would break, in two statements."""
     local_date = get_local_date(start, get_therapist().zone)
-    rules = _Availability(request, local_date, local_date).build_day_rules(local_date)
-    return rules.find_violations(start)
+    rules_by_date = _Schedule(request, local_date, local_date).build_rules_by_date()
+    return rules_by_date[local_date].find_violations(start)
 
 
 def list_free_slots(
     request: SlotRequest, first_date: date, last_date: date
 ) -> dict[date, list[datetime]]:
-    """Return the future free start times of each local date that has any, in three statements."""
-    availability = _Availability(request, first_date, last_date)
-    dates = (first_date + index * _DAY for index in range((last_date - first_date).days + 1))
+    """Return the future free start times of each local date that has any, in two statements."""
+    now = get_now()
+    rules_by_date = _Schedule(request, first_date, last_date).build_rules_by_date()
     return {
         local_date: starts
-        for local_date in dates
-        if (starts := availability.build_day_rules(local_date).list_free_starts(availability.now))
+        for local_date, rules in rules_by_date.items()
+        if (starts := rules.list_free_starts(now))
     }
 
 
@@ -159,75 +110,79 @@ def get_booking_dates() -> tuple[date, date]:
     return today, today + BOOKING_WINDOW
 
 
-class _Availability:
+class _Schedule:
     """The stored data that affects `request` from `first_date` to `last_date` inclusive."""
 
     def __init__(self, request: SlotRequest, first_date: date, last_date: date) -> None:
-        self.now = get_now()
+        self._request = request
+        self._dates = [
+            first_date + index * _DAY for index in range((last_date - first_date).days + 1)
+        ]
         self._zone = get_therapist().zone
         self._limits = load_limits()
         self._duration_min = request.duration_min
-        self._opening_hours = [
-            (hours.weekday, hours.start, hours.end) for hours in request.location.opening_hours
-        ]
-        self._booking_window = None
-        if request.is_public:
-            window_end = get_instant(get_booking_dates()[1] + _DAY, self._zone)
-            self._booking_window = (self.now + MIN_BOOKING_NOTICE, window_end)
-        self._obstacles: list[_Obstacle] = []
+        self._obstacles: list[Obstacle] = []
         self._durations_by_date: dict[date, list[int]] = defaultdict(list)
         # Whole weeks for the weekly limit, and a day more for gaps that cross midnight.
-        range_start = get_instant(_get_monday(first_date) - _DAY, self._zone)
-        range_end = get_instant(_get_monday(last_date) + 8 * _DAY, self._zone)
-        self._load_appointments(request, range_start, range_end)
-        for block in list_busy_blocks(range_start, range_end):
-            violation = Violation(ConflictCode.BUSY_BLOCK_OVERLAP, entity_id=block.id)
-            interval = (block.start, block.end)
-            self._obstacles.append(_Obstacle(*interval, *interval, violation, violation))
-
-    def _load_appointments(
-        self, request: SlotRequest, range_start: datetime, range_end: datetime
-    ) -> None:
-        query = _OCCUPYING_APPOINTMENTS_QUERY
-        if request.moved_appointment:
-            query = query.where(Appointment.id != request.moved_appointment.id)
-        rows = db.session.execute(query, build_range_parameters(range_start, range_end)).all()
-        break_min, own_travel_min = self._limits.min_break_min, request.travel_min
-        for row_id, start, end, location_type, buffer_min in rows:
-            travel_min = max(own_travel_min, _get_travel_min(location_type, buffer_min))
-            gap_code = ConflictCode.TRAVEL_TIME if travel_min > break_min else ConflictCode.BREAK
-            gap_min = max(travel_min, break_min)
-            gap = gap_min * _MINUTE
-            overlap_violation = Violation(ConflictCode.APPOINTMENT_OVERLAP, 0, row_id)
-            gap_violation = Violation(gap_code, gap_min, row_id)
-            self._obstacles.append(
-                _Obstacle(start - gap, end + gap, start, end, overlap_violation, gap_violation)
-            )
-            local_date = get_local_date(start, self._zone)
-            self._durations_by_date[local_date].append((end - start) // _MINUTE)
-
-    def build_day_rules(self, local_date: date) -> DayRules:
-        duration = self._duration_min * _MINUTE
-        day_start = get_instant(local_date, self._zone)
-        latest_end = get_instant(local_date + _DAY, self._zone) + duration
-        return DayRules(
-            duration=duration,
-            opening_intervals=[
-                (
-                    get_instant(local_date, self._zone, opening_time),
-                    get_instant(local_date, self._zone, closing_time),
-                )
-                for weekday, opening_time, closing_time in self._opening_hours
-                if weekday == local_date.isoweekday()
-            ],
-            obstacles=[
-                obstacle
-                for obstacle in self._obstacles
-                if obstacle.padded_start < latest_end and day_start < obstacle.padded_end
-            ],
-            limit_violations=self._find_limit_violations(local_date),
-            booking_window=self._booking_window,
+        self._load_occupied_intervals(
+            get_instant(_get_monday(first_date) - _DAY, self._zone),
+            get_instant(_get_monday(last_date) + 8 * _DAY, self._zone),
         )
+
+    def build_rules_by_date(self) -> dict[date, DayRules]:
+        duration = self._duration_min * _MINUTE
+        booking_window = None
+        if self._request.is_public:
+            window_end = get_instant(get_booking_dates()[1] + _DAY, self._zone)
+            booking_window = (get_now() + MIN_BOOKING_NOTICE, window_end)
+        times_by_weekday = defaultdict(list)
+        for hours in self._request.location.opening_hours:
+            times_by_weekday[hours.weekday].append((hours.start, hours.end))
+        return {
+            local_date: DayRules(
+                duration=duration,
+                opening_intervals=[
+                    (
+                        get_instant(local_date, self._zone, opening_time),
+                        get_instant(local_date, self._zone, closing_time),
+                    )
+                    for opening_time, closing_time in times_by_weekday[local_date.isoweekday()]
+                ],
+                obstacles=obstacles,
+                limit_violations=self._find_limit_violations(local_date),
+                booking_window=booking_window,
+            )
+            for local_date, obstacles in zip(
+                self._dates, self._group_obstacles(duration), strict=True
+            )
+        }
+
+    def _load_occupied_intervals(self, range_start: datetime, range_end: datetime) -> None:
+        moved_appointment = self._request.moved_appointment
+        break_min, own_travel_min = self._limits.min_break_min, self._request.travel_min
+        rows = db.session.execute(
+            _OCCUPIED_INTERVALS_QUERY, build_range_parameters(range_start, range_end)
+        )
+        for row_id, start, end, location_type, buffer_min in rows.all():
+            if location_type is None:
+                self._obstacles.append(build_busy_block_obstacle(row_id, start, end))
+            elif moved_appointment is None or row_id != moved_appointment.id:
+                travel_min = max(own_travel_min, _get_travel_min(location_type, buffer_min))
+                self._obstacles.append(
+                    build_appointment_obstacle(row_id, start, end, travel_min, break_min)
+                )
+                local_date = get_local_date(start, self._zone)
+                self._durations_by_date[local_date].append(compute_duration_min(start, end))
+
+    def _group_obstacles(self, duration: timedelta) -> list[list[Obstacle]]:
+        """Return, for each date, the obstacles that a slot which starts on it can meet."""
+        midnights = [get_instant(day, self._zone) for day in (*self._dates, self._dates[-1] + _DAY)]
+        groups: list[list[Obstacle]] = [[] for _ in self._dates]
+        for obstacle in self._obstacles:
+            first_index = max(bisect_right(midnights, obstacle.padded_start - duration) - 1, 0)
+            for group in groups[first_index : bisect_left(midnights, obstacle.padded_end)]:
+                group.append(obstacle)
+        return groups
 
     def _find_limit_violations(self, local_date: date) -> list[Violation]:
         limits = self._limits

@@ -10,8 +10,8 @@ from handspan.core.clock import get_instant, get_local_date, get_now
 from handspan.core.database import db
 from handspan.core.errors import ConflictError, InvalidInputError
 from handspan.core.scope import get_or_404
-from handspan.scheduling.availability import Violation
 from handspan.scheduling.conflicts import CONFLICT_RESPONSES, build_conflict_error
+from handspan.scheduling.day_rules import Violation
 from handspan.scheduling.inputs import BusyBlockPatch, BusyBlockQuery, NewBusyBlock
 from handspan.scheduling.intervals import APPOINTMENT_OVERLAPS_RANGE, build_range_parameters
 from handspan.scheduling.models import OCCUPYING_STATUSES, Appointment, BusyBlock, BusyBlockSource

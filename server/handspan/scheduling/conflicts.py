@@ -10,7 +10,7 @@ from handspan.clients.models import Client
 from handspan.core.database import db
 from handspan.core.errors import ConflictError
 from handspan.core.formatting import format_short_day, format_time
-from handspan.scheduling.availability import Violation
+from handspan.scheduling.day_rules import Violation
 from handspan.scheduling.models import Appointment, BusyBlock, BusyBlockSource
 from handspan.scheduling.schemas import Conflict, ConflictCode
 

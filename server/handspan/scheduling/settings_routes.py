@@ -3,11 +3,10 @@
 import uuid
 from typing import Any
 
-from sqlalchemy import select
-
 from handspan.accounts.authentication import AuthenticatedBlueprint
 from handspan.core.database import db
 from handspan.core.scope import get_or_404
+from handspan.scheduling.catalog import load_locations, load_services
 from handspan.scheduling.inputs import (
     LimitsPatch,
     LocationPatch,
@@ -31,8 +30,7 @@ blueprint = AuthenticatedBlueprint("scheduling_settings", __name__)
 @blueprint.get("/locations")
 @blueprint.output(LocationList)
 def list_locations() -> dict[str, object]:
-    locations = db.session.scalars(select(Location).order_by(Location.created_at, Location.name))
-    return {"items": locations.unique().all(), "next_cursor": None}
+    return {"items": load_locations(), "next_cursor": None}
 
 
 @blueprint.post("/locations")
@@ -57,8 +55,7 @@ def update_location(location_id: uuid.UUID, json_data: LocationPatch) -> Locatio
 @blueprint.get("/services")
 @blueprint.output(ServiceList)
 def list_services() -> dict[str, object]:
-    services = db.session.scalars(select(Service).order_by(Service.created_at, Service.name))
-    return {"items": services.all(), "next_cursor": None}
+    return {"items": load_services(), "next_cursor": None}
 
 
 @blueprint.post("/services")

@@ -116,10 +116,19 @@ def test_today_omits_another_practice(practice, other_practice):
 
 
 @pytest.mark.usefixtures("unpaid_ids")
-def test_today_takes_three_statements(practice, statements):
+def test_today_with_a_full_outstanding_list_takes_three_statements(practice, statements):
     create_appointment(practice, date=TODAY)
     statements.clear()
 
     practice.api.get("/today")
 
     assert len(statements) == 3
+
+
+def test_short_outstanding_list_is_counted_without_the_running_session(practice):
+    create_completed_visit(practice)
+    create_appointment(practice, start="14:00", status=AppointmentStatus.IN_SESSION)
+
+    today = practice.api.get("/today").json
+
+    assert (len(today["outstanding"]), today["outstandingCount"]) == (2, 1)

@@ -142,6 +142,12 @@ def test_home_visit_keeps_the_address_and_access_notes(practice):
     assert list_appointment_values(practice, "access_notes") == ["Side gate"]
 
 
+def test_location_of_another_practice_is_not_found(practice, other_practice):
+    location_id = str(other_practice.clinic_location.id)
+
+    assert post_booking(practice, locationId=location_id).status_code == 404
+
+
 def test_service_of_another_practice_is_not_found(practice, other_practice):
     assert post_booking(practice, serviceId=str(other_practice.service.id)).status_code == 404
 
@@ -195,13 +201,13 @@ def test_day_at_its_limit_is_absent_from_the_slots(practice):
     assert get_public_slots(practice).json["days"][0]["date"] == "2027-01-12"
 
 
-def test_slots_take_six_statements(practice, statements):
+def test_slots_take_four_statements(practice, statements):
     create_appointment(practice)
     statements.clear()
 
     get_public_slots(practice)
 
-    assert len(statements) == 6
+    assert len(statements) == 4
 
 
 @pytest.mark.parametrize(("name", "max_count"), [("Tom Whitfield", 16), ("New Client", 17)])

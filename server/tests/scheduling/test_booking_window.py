@@ -38,7 +38,7 @@ def test_public_booking_must_start_on_a_slot(practice):
     assert list_public_codes(practice, build_instant("10:05")) == [ConflictCode.NOT_OFFERED]
 
 
-def test_whole_window_is_listed_in_three_statements(practice, statements):
+def test_whole_window_is_listed_in_two_statements(practice, statements):
     create_appointment(practice)
 
     with practice.open():
@@ -47,4 +47,4 @@ def test_whole_window_is_listed_in_three_statements(practice, statements):
         slots = list_free_slots(request, *get_booking_dates())
 
     assert (min(slots), max(slots)) == (date(2027, 1, 11), date(2027, 3, 12))
-    assert len(statements) == 3
+    assert len(statements) == 2
