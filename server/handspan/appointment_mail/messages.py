@@ -28,10 +28,13 @@ _SUBJECT_PREFIXES: dict[MessageKind, str] = {
 }
 
 
-def queue_confirmation(appointment: Appointment, client: Client) -> None:
-    """Confirm a new appointment to the client and arm its reminder."""
+def prepare_client_mail(appointment: Appointment) -> None:
+    """Issue the manage link and arm the reminder, when `appointment` gets its client."""
     issue_manage_token(appointment)
     _arm_reminder(appointment)
+
+
+def queue_confirmation(appointment: Appointment, client: Client) -> None:
     _queue_message("confirmed", appointment, client)
 
 

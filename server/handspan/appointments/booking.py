@@ -8,13 +8,13 @@ from datetime import datetime, timedelta
 
 from handspan.accounts.practice_scope import lock_therapist
 from handspan.appointment_mail.messages import (
+    prepare_client_mail,
     queue_cancellation_notice,
     queue_confirmation,
     queue_move_notice,
 )
 from handspan.appointments.transitions import require_status
 from handspan.clients.models import Client
-from handspan.core.clock import get_now
 from handspan.core.database import db
 from handspan.core.errors import ConflictError, InvalidInputError
 from handspan.core.scope import get_or_404
@@ -45,6 +45,7 @@ def book_appointment(
     address: str | None = None,
     access_notes: str | None = None,
     booking_phone: str | None = None,
+    booking_request_hash: bytes | None = None,
 ) -> Appointment:
     """Book a flushed `client`, and queue the confirmation and any intake form that is due.
 
@@ -59,10 +60,13 @@ def book_appointment(
         source=AppointmentSource.BOOKING_PAGE if is_public else AppointmentSource.APP,
         note=note,
         booking_phone=booking_phone,
+        booking_request_hash=booking_request_hash,
     )
     _assign_slot(appointment, request, start, limit_override)
     assign_address(appointment, location, client, address, access_notes)
-    client.archived_at = None
+    prepare_client_mail(appointment)
+    if client.archived_at:
+        client.archived_at = None
     db.session.add(appointment)
     db.session.flush()
     notify_new_client(appointment, client)
@@ -117,8 +121,7 @@ def cancel_booking(appointment: Appointment, occurred_at: datetime) -> None:
 
 def notify_new_client(appointment: Appointment, client: Client) -> None:
     queue_confirmation(appointment, client)
-    if appointment.start > get_now():
-        send_form_if_due(appointment, client)
+    send_form_if_due(appointment, client)
 
 
 def assign_address(

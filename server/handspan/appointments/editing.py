@@ -2,7 +2,11 @@
 
 from sqlalchemy import delete, exists, select, update
 
-from handspan.appointment_mail.messages import queue_cancellation_notice, queue_move_notice
+from handspan.appointment_mail.messages import (
+    prepare_client_mail,
+    queue_cancellation_notice,
+    queue_move_notice,
+)
 from handspan.appointments.booking import (
     assign_address,
     notify_new_client,
@@ -53,6 +57,7 @@ def edit_appointment(appointment: Appointment, patch: AppointmentPatch) -> None:
         appointment.booking_phone = None
 
     if is_new_client:
+        prepare_client_mail(appointment)
         notify_new_client(appointment, client)
     elif is_moved:
         queue_move_notice(appointment, client)
@@ -78,6 +83,6 @@ def _replace_client(appointment: Appointment, client: Client) -> None:
         .values(appointment_id=None)
     )
     appointment.client_id = client.id
-    appointment.manage_token = appointment.manage_token_hash = appointment.booking_phone = None
+    appointment.booking_phone = None
     assign_address(appointment, get_or_404(Location, appointment.location_id), client)
     client.archived_at = None

@@ -29,7 +29,7 @@ def submit_booking(booking: PublicBooking, idempotency_key: str) -> Appointment:
 
     slot_request = load_slot_request(booking.service_id, booking.location_id)
     client = client or add_client(NewClient.model_validate(booking))
-    # The three e-mails and the later changes to the appointment are then written in one flush.
+    # The three e-mails are then written in one statement.
     with db.session.no_autoflush:
         appointment = book_appointment(
             client,
@@ -40,8 +40,8 @@ def submit_booking(booking: PublicBooking, idempotency_key: str) -> Appointment:
             address=booking.address,
             access_notes=booking.access_notes,
             booking_phone=None if booking.phone == client.phone else booking.phone,
+            booking_request_hash=request_hash,
         )
-    appointment.booking_request_hash = request_hash
     publish_event(EventType.BOOKING_CREATED, client, appointment=appointment)
     return appointment
 

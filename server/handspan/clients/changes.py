@@ -3,7 +3,7 @@
 import uuid
 from collections.abc import Iterable
 
-from sqlalchemy import event
+from sqlalchemy import ARRAY, BigInteger, Uuid, bindparam, event, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -12,9 +12,22 @@ from handspan.clients.models import Client, ClientChange, ClientOwned
 from handspan.core.database import db
 
 _CHANGED_CLIENT_IDS_KEY = "changed_client_ids"
-_INSERT_STATEMENT = insert(ClientChange)
+_CHANGES_TABLE = db.metadata.tables[ClientChange.__tablename__]
+_NUMBERED_IDS = (
+    func.unnest(bindparam("client_ids", type_=ARRAY(Uuid)))
+    .table_valued("client_id", with_ordinality="position")
+    .render_derived()
+)
+_INSERT_STATEMENT = insert(_CHANGES_TABLE).from_select(
+    ["therapist_id", "client_id", "sequence_number"],
+    select(
+        bindparam("therapist_id", type_=Uuid),
+        _NUMBERED_IDS.c.client_id,
+        bindparam("change_counter", type_=BigInteger) + _NUMBERED_IDS.c.position,
+    ),
+)
 _UPSERT_STATEMENT = _INSERT_STATEMENT.on_conflict_do_update(
-    index_elements=[ClientChange.client_id],
+    index_elements=["client_id"],
     set_={"sequence_number": _INSERT_STATEMENT.excluded.sequence_number},
 )
 
@@ -39,12 +52,15 @@ def _append_changes_to_feed(session: Session) -> None:
         return
     # Numbering under the row lock makes feed order equal commit order, which timestamps are not.
     therapist = lock_therapist()
-    rows = [
-        {"therapist_id": therapist.id, "client_id": client_id, "sequence_number": sequence_number}
-        for sequence_number, client_id in enumerate(client_ids, therapist.change_counter + 1)
-    ]
-    session.execute(_UPSERT_STATEMENT, rows)
-    therapist.change_counter += len(rows)
+    session.execute(
+        _UPSERT_STATEMENT,
+        {
+            "therapist_id": therapist.id,
+            "client_ids": list(client_ids),
+            "change_counter": therapist.change_counter,
+        },
+    )
+    therapist.change_counter += len(client_ids)
 
 
 @event.listens_for(Session, "after_rollback")

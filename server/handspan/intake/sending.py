@@ -2,11 +2,11 @@
 
 from datetime import timedelta
 
-from sqlalchemy import ColumnElement, and_, exists, or_, select
+from sqlalchemy import and_, bindparam, exists, or_, select
 
 from handspan.accounts.practice_scope import get_therapist
 from handspan.clients.models import Client
-from handspan.core.clock import get_now
+from handspan.core.clock import NOW, get_now
 from handspan.core.database import db
 from handspan.core.errors import InvalidInputError
 from handspan.core.formatting import format_greeting_name
@@ -16,6 +16,25 @@ from handspan.mail.outbox import queue_mail, withdraw_mail
 from handspan.scheduling.models import Appointment, AppointmentStatus
 
 AUTOMATIC_SENDING_NOTICE = timedelta(days=7)
+
+_IS_FORM_OPEN = and_(IntakeForm.status == IntakeStatus.SENT, IntakeForm.expires_at > NOW)
+# Matches the appointments for which a form is to be sent automatically now.
+IS_FORM_DUE = and_(
+    Appointment.status == AppointmentStatus.BOOKED,
+    Appointment.start > NOW,
+    Appointment.start <= NOW + AUTOMATIC_SENDING_NOTICE,
+    ~exists().where(
+        IntakeForm.client_id == Appointment.client_id,
+        or_(
+            IntakeForm.completed_at > NOW - FORM_VALIDITY,
+            _IS_FORM_OPEN,
+            and_(IntakeForm.is_automatic, IntakeForm.appointment_id == Appointment.id),
+        ),
+    ),
+)
+_DUE_QUERY = select(Appointment.id).where(
+    Appointment.id == bindparam("appointment_id"), IS_FORM_DUE
+)
 
 
 def send_form(client: Client, appointment: Appointment | None, *, send_email: bool) -> IntakeForm:
@@ -35,32 +54,13 @@ def send_form(client: Client, appointment: Appointment | None, *, send_email: bo
 def send_form_if_due(appointment: Appointment, client: Client) -> None:
     """E-mail a form for the flushed `appointment` if `client` needs one now."""
     recipient = client.email
-    due_query = select(Appointment.id).where(Appointment.id == appointment.id, build_due_filter())
-    if recipient and db.session.scalar(due_query):
+    if recipient and db.session.scalar(_DUE_QUERY, {"appointment_id": appointment.id}):
         form = _create_form(client, appointment, is_automatic=True)
         _queue_invitation(form, client, appointment, recipient)
 
 
-def build_due_filter() -> ColumnElement[bool]:
-    """Match the appointments for which a form is to be sent automatically now."""
-    now = get_now()
-    return and_(
-        Appointment.status == AppointmentStatus.BOOKED,
-        Appointment.start > now,
-        Appointment.start <= now + AUTOMATIC_SENDING_NOTICE,
-        ~exists().where(
-            IntakeForm.client_id == Appointment.client_id,
-            or_(
-                IntakeForm.completed_at > now - FORM_VALIDITY,
-                _build_open_filter(),
-                and_(IntakeForm.is_automatic, IntakeForm.appointment_id == Appointment.id),
-            ),
-        ),
-    )
-
-
 def expire_open_links(client: Client) -> None:
-    open_forms = select(IntakeForm).where(IntakeForm.client_id == client.id, _build_open_filter())
+    open_forms = select(IntakeForm).where(IntakeForm.client_id == client.id, _IS_FORM_OPEN)
     for form in db.session.scalars(open_forms).all():
         form.status = IntakeStatus.EXPIRED
         form.expires_at = get_now()
@@ -69,10 +69,6 @@ def expire_open_links(client: Client) -> None:
 
 def withdraw_invitation(form: IntakeForm) -> None:
     withdraw_mail(_get_mail_topic(form))
-
-
-def _build_open_filter() -> ColumnElement[bool]:
-    return and_(IntakeForm.status == IntakeStatus.SENT, IntakeForm.expires_at > get_now())
 
 
 def _get_mail_topic(form: IntakeForm) -> str:

@@ -9,7 +9,7 @@ from handspan.accounts.practice_scope import open_practice
 from handspan.clients.models import Client
 from handspan.core.database import db
 from handspan.core.tasks import run_periodically
-from handspan.intake.sending import build_due_filter, send_form_if_due
+from handspan.intake.sending import IS_FORM_DUE, send_form_if_due
 from handspan.scheduling.models import Appointment
 
 logger = logging.getLogger(__name__)
@@ -38,7 +38,7 @@ def _select_due_appointments() -> Select[Appointment, Client]:
         .join(Client, Client.id == Appointment.client_id)
         .join(Therapist, Therapist.id == Appointment.therapist_id)
         .where(
-            build_due_filter(),
+            IS_FORM_DUE,
             Client.email_enc.is_not(None),
             Therapist.deleted_at.is_(None),
             Therapist.subscription_status != SubscriptionStatus.INACTIVE,

@@ -210,7 +210,7 @@ def test_slots_take_four_statements(practice, statements):
     assert len(statements) == 4
 
 
-@pytest.mark.parametrize(("name", "max_count"), [("Tom Whitfield", 16), ("New Client", 17)])
+@pytest.mark.parametrize(("name", "max_count"), [("Tom Whitfield", 14), ("New Client", 14)])
 def test_booking_with_an_intake_form_takes_few_statements(practice, statements, name, max_count):
     create_client(practice, "Tom Whitfield", email=CLIENT_EMAIL)
     statements.clear()
