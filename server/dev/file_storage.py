@@ -1,3 +1,4 @@
+from collections.abc import Iterator
 from pathlib import Path
 
 
@@ -12,6 +13,11 @@ class DirectoryFileStorage:
 
     def get_object(self, key: str) -> bytes:
         return (self.directory / key).read_bytes()
+
+    def stream_object(self, key: str, chunk_byte_count: int) -> Iterator[bytes]:
+        with (self.directory / key).open("rb") as file:
+            while chunk := file.read(chunk_byte_count):
+                yield chunk
 
     def delete_objects(self, key_prefix: str) -> None:
         for path in list(self.directory.rglob("*")):

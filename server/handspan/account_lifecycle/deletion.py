@@ -11,7 +11,7 @@ from handspan.account_lifecycle.models import AccountDeletion
 from handspan.account_lifecycle.object_deletion import schedule_object_deletion
 from handspan.accounts.models import AuthSession, Therapist
 from handspan.accounts.practice_scope import get_therapist, open_practice
-from handspan.accounts.sessions import revoke_sessions
+from handspan.accounts.revocation import revoke_sessions
 from handspan.calendar_sync.disconnection import remove_external_events
 from handspan.core.clock import get_now
 from handspan.core.database import db

@@ -9,7 +9,7 @@ from handspan.account_lifecycle.models import PasswordResetLink
 from handspan.accounts.models import AuthSession, Therapist
 from handspan.accounts.passwords import hash_password, verify_password
 from handspan.accounts.practice_scope import add_therapist_lock, enter_practice, get_therapist
-from handspan.accounts.sessions import revoke_sessions
+from handspan.accounts.revocation import revoke_sessions
 from handspan.core.clock import get_now
 from handspan.core.database import db
 from handspan.core.errors import InvalidInputError

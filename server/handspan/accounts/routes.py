@@ -1,7 +1,8 @@
 from handspan.accounts.authentication import get_session_id
 from handspan.accounts.models import AuthSession
+from handspan.accounts.revocation import revoke_sessions
 from handspan.accounts.schemas import Credentials, SessionToken
-from handspan.accounts.sessions import create_session, revoke_sessions
+from handspan.accounts.sessions import create_session
 from handspan.core.blueprints import JsonBlueprint
 from handspan.core.rate_limits import limiter
 

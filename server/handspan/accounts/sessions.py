@@ -1,23 +1,22 @@
-"""Session tokens: issuing, checking and revoking."""
+"""Session tokens: issuing and checking."""
 
 import uuid
 from datetime import timedelta
 from functools import cache
 
 import jwt
-from blinker import Signal
 from flask_jwt_extended import create_access_token
-from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy import bindparam, select
 
 from handspan.accounts.models import AuthSession, SubscriptionStatus, Therapist
 from handspan.accounts.passwords import hash_password, verify_password
 from handspan.accounts.practice_scope import add_therapist_lock, enter_practice
+from handspan.accounts.revocation import SESSION_LIFETIME
 from handspan.core.clock import get_now
 from handspan.core.config import get_config
-from handspan.core.database import db, run_after_commit
+from handspan.core.database import db
 from handspan.core.errors import ApiError
 
-SESSION_LIFETIME = timedelta(days=30)
 _LAST_USE_RESOLUTION = timedelta(minutes=10)
 _LIVE_SESSION_QUERY = (
     select(Therapist, AuthSession)
@@ -29,9 +28,6 @@ _LIVE_SESSION_QUERY = (
     )
 )
 _LOCKING_LIVE_SESSION_QUERY = add_therapist_lock(_LIVE_SESSION_QUERY)
-
-# Sent after the commit with `session_ids`, so that their sockets can be disconnected.
-sessions_revoked = Signal()
 
 
 class SessionRefusedError(ApiError):
@@ -92,15 +88,3 @@ def require_subscription(therapist: Therapist) -> None:
         raise ApiError(
             403, "subscription_inactive", "Your subscription is inactive; manage it on the web"
         )
-
-
-def revoke_sessions(*conditions: ColumnElement[bool]) -> None:
-    """Delete the AuthSession rows that match `conditions`."""
-    session_ids = db.session.scalars(
-        delete(AuthSession).where(*conditions).returning(AuthSession.id)
-    ).all()
-
-    def send_signal() -> None:
-        sessions_revoked.send(session_ids=session_ids)
-
-    run_after_commit(send_signal)

@@ -3,7 +3,7 @@ from datetime import timedelta
 from sqlalchemy import delete
 
 from handspan.accounts.models import AuthSession, IdempotencyRecord
-from handspan.accounts.sessions import SESSION_LIFETIME, revoke_sessions
+from handspan.accounts.revocation import SESSION_LIFETIME, revoke_sessions
 from handspan.core.clock import get_now
 from handspan.core.database import db
 from handspan.core.tasks import run_periodically

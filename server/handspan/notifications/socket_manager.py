@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from flask import Flask, current_app
 from socketio import RedisManager  # type: ignore[import-untyped]
 
-from handspan.accounts.sessions import sessions_revoked
+from handspan.accounts.revocation import sessions_revoked
 
 _REDIS_TIMEOUT_SECONDS = 1
 
