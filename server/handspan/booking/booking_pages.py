@@ -16,7 +16,7 @@ from handspan.core.rate_limits import limiter
 from handspan.scheduling.availability import SlotRequest
 from handspan.scheduling.models import Location, Service
 
-blueprint = Blueprint("booking_pages", __name__, template_folder="templates")
+blueprint = Blueprint("booking_pages", __name__)
 
 OptionT = TypeVar("OptionT", Service, Location)
 

@@ -3,14 +3,14 @@
 from flask_limiter import Limiter
 from flask_limiter.util import get_remote_address
 
-REDIS_TIMEOUT_SECONDS = 1
+_REDIS_TIMEOUT_SECONDS = 1
 
 # During a Redis outage each process counts in memory, so that bookings still succeed.
 limiter = Limiter(
     get_remote_address,
     in_memory_fallback_enabled=True,
     storage_options={
-        "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
-        "socket_timeout": REDIS_TIMEOUT_SECONDS,
+        "socket_connect_timeout": _REDIS_TIMEOUT_SECONDS,
+        "socket_timeout": _REDIS_TIMEOUT_SECONDS,
     },
 )

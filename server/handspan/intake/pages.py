@@ -24,7 +24,7 @@ from handspan.intake.sending import withdraw_invitation
 from handspan.notifications.events import publish_event
 from handspan.notifications.models import EventType
 
-blueprint = Blueprint("intake_pages", __name__, url_prefix="/intake", template_folder="templates")
+blueprint = Blueprint("intake_pages", __name__, url_prefix="/intake")
 
 
 @blueprint.after_request

@@ -22,7 +22,7 @@ from tests.support.times import DEFAULT_NOW
 GUARDIAN_KEYS = ["guardian_name", "guardian_relationship"]
 
 
-def test_acceptance_check_10_intake_link(app, form, anonymous_api):
+def test_submitted_link_says_that_the_form_is_completed(app, form, anonymous_api):
     submit_form(app, form)
 
     response = anonymous_api.get(form["url"])
