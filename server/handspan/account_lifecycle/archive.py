@@ -7,20 +7,21 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from pathlib import PurePosixPath
 from typing import IO
-from zipfile import ZIP_DEFLATED, ZipFile
+from zipfile import ZIP_DEFLATED, ZipFile, ZipInfo
 
 from flask import render_template
 from sqlalchemy import select
 
-from handspan.account_lifecycle.csv_tables import write_csv_tables
+from handspan.account_lifecycle.csv_tables import generate_csv_tables, stream_entities
 from handspan.accounts.models import Therapist
 from handspan.accounts.practice_scope import get_therapist, open_practice
 from handspan.clients.models import Client
-from handspan.core.clock import get_local_date, get_now
+from handspan.core.clock import get_now
+from handspan.core.csv_files import CSV_ENCODING, write_csv
 from handspan.core.database import db
-from handspan.core.formatting import format_date
 from handspan.documents.client_record import render_client_record
-from handspan.media.files import read_file_content
+from handspan.documents.labels import format_local_date
+from handspan.media.files import stream_file_content
 from handspan.media.models import MediaFile
 from handspan.records.loading import load_client_records
 
@@ -55,14 +56,25 @@ def write_archive(
         client_id: f"clients/{_build_entry_name(name, client_id)}"
         for client_id, name in client_names.items()
     }
-    with ZipFile(output, "w", ZIP_DEFLATED) as archive:
-        archive.writestr("README.txt", _render_readme())
-        write_csv_tables(archive, client_names)
+    with ZipFile(output, "w") as archive:
+        with _open_entry(archive, "README.txt") as entry:
+            entry.write(_render_readme().encode())
+        for filename, rows in generate_csv_tables(client_names):
+            with io.TextIOWrapper(_open_entry(archive, filename), CSV_ENCODING, newline="") as text:
+                write_csv(text, rows)
         for client_id, directory in directories.items():
-            archive.writestr(f"{directory}/record.pdf", load_record_pdf(client_id))
-        for media_file in db.session.scalars(select(MediaFile)).all():
+            with _open_entry(archive, f"{directory}/record.pdf") as entry:
+                entry.write(load_record_pdf(client_id))
+        for media_file in stream_entities(select(MediaFile)):
             path = f"{directories[media_file.client_id]}/{_build_attachment_name(media_file)}"
-            archive.writestr(path, read_file_content(media_file))
+            with _open_entry(archive, path) as entry:
+                entry.writelines(stream_file_content(media_file))
+
+
+def _open_entry(archive: ZipFile, path: str) -> IO[bytes]:
+    entry = ZipInfo(path, get_now().astimezone(get_therapist().zone).timetuple()[:6])
+    entry.compress_type = ZIP_DEFLATED
+    return archive.open(entry, "w")
 
 
 def _render_readme() -> str:
@@ -70,7 +82,7 @@ def _render_readme() -> str:
     return render_template(
         "export/readme.txt",
         practice_name=therapist.practice_name,
-        exported_on=format_date(get_local_date(get_now(), therapist.zone)),
+        exported_on=format_local_date(get_now()),
         timezone=therapist.timezone,
     )
 

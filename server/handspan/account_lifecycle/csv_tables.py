@@ -1,20 +1,17 @@
 """The CSV files of an export. Rows are streamed from the database, so memory use is constant."""
 
 import enum
-import io
-import time
 import uuid
 from collections.abc import Iterator, Mapping
 from datetime import datetime
 from decimal import Decimal
+from itertools import chain
 from typing import TypeVar
-from zipfile import ZipFile, ZipInfo
 
 from sqlalchemy import Select, select
 
 from handspan.accounts.practice_scope import get_therapist
 from handspan.clients.models import Alert, Client
-from handspan.core.csv_files import CSV_ENCODING, write_csv
 from handspan.core.database import db
 from handspan.core.phones import format_phone
 from handspan.documents.labels import describe_payment_status
@@ -28,14 +25,15 @@ from handspan.soap_notes.models import SoapNote
 ClientNames = Mapping[uuid.UUID, str]
 # Maps each column's heading to its value.
 Row = dict[str, object]
+Cells = list[object]
 EntityT = TypeVar("EntityT")
 
 _FETCH_ROW_COUNT = 200
 _WEEKDAY_NAMES = ("Mon", "Tue", "Wed", "Thu", "Fri", "Sat", "Sun")
 
 
-def write_csv_tables(archive: ZipFile, client_names: ClientNames) -> None:
-    """Write one file for each kind of record that the practice has."""
+def generate_csv_tables(client_names: ClientNames) -> Iterator[tuple[str, Iterator[Cells]]]:
+    """Yield a filename and its rows, headings first, for each kind of record that exists."""
     rows_by_filename = {
         "practice.csv": _generate_practice_rows(),
         "services.csv": _generate_service_rows(),
@@ -50,14 +48,10 @@ def write_csv_tables(archive: ZipFile, client_names: ClientNames) -> None:
     }
     for filename, rows in rows_by_filename.items():
         if first_row := next(rows, None):
-            entry = ZipInfo(filename, time.localtime()[:6])
-            entry.compress_type = archive.compression
-            with io.TextIOWrapper(archive.open(entry, "w"), CSV_ENCODING, newline="") as output:
-                write_csv(output, [list(first_row), _format_row(first_row)])
-                write_csv(output, map(_format_row, rows))
+            yield filename, chain([list(first_row)], map(_format_row, chain([first_row], rows)))
 
 
-def _format_row(row: Row) -> list[object]:
+def _format_row(row: Row) -> Cells:
     return [_format_cell(value) for value in row.values()]
 
 
@@ -75,7 +69,7 @@ def _convert_to_pounds(amount_pence: int) -> Decimal:
     return Decimal(amount_pence).scaleb(-2)
 
 
-def _stream_entities(query: Select[EntityT]) -> Iterator[EntityT]:
+def stream_entities(query: Select[EntityT]) -> Iterator[EntityT]:
     return iter(db.session.scalars(query.execution_options(yield_per=_FETCH_ROW_COUNT)))
 
 
@@ -128,12 +122,12 @@ def _generate_location_rows() -> Iterator[Row]:
 
 def _generate_busy_block_rows() -> Iterator[Row]:
     query = select(BusyBlock).where(BusyBlock.source == BusyBlockSource.MANUAL)
-    for block in _stream_entities(query.order_by(BusyBlock.start)):
+    for block in stream_entities(query.order_by(BusyBlock.start)):
         yield {"Start": block.start, "End": block.end, "Label": block.label}
 
 
 def _generate_client_rows() -> Iterator[Row]:
-    for client in _stream_entities(select(Client).order_by(Client.created_at)):
+    for client in stream_entities(select(Client).order_by(Client.created_at)):
         phone = client.phone
         yield {
             "Name": client.name,
@@ -153,7 +147,7 @@ def _generate_client_rows() -> Iterator[Row]:
 
 
 def _generate_alert_rows(client_names: ClientNames) -> Iterator[Row]:
-    for alert in _stream_entities(select(Alert).order_by(Alert.created_at)):
+    for alert in stream_entities(select(Alert).order_by(Alert.created_at)):
         yield _build_client_cells(alert.client_id, client_names) | {
             "Level": alert.level,
             "Alert": alert.title,
@@ -165,7 +159,7 @@ def _generate_alert_rows(client_names: ClientNames) -> Iterator[Row]:
 
 
 def _generate_appointment_rows(client_names: ClientNames) -> Iterator[Row]:
-    for appointment in _stream_entities(select(Appointment).order_by(Appointment.start)):
+    for appointment in stream_entities(select(Appointment).order_by(Appointment.start)):
         yield _build_client_cells(appointment.client_id, client_names) | {
             "Start": appointment.start,
             "End": appointment.end,
@@ -203,7 +197,7 @@ def _generate_note_rows(client_names: ClientNames) -> Iterator[Row]:
 
 
 def _generate_intake_rows(client_names: ClientNames) -> Iterator[Row]:
-    for form in _stream_entities(select(IntakeForm).order_by(IntakeForm.completed_at)):
+    for form in stream_entities(select(IntakeForm).order_by(IntakeForm.completed_at)):
         for answer in form.answers or []:
             yield _build_client_cells(form.client_id, client_names) | {
                 "Completed": form.completed_at,
@@ -216,7 +210,7 @@ def _generate_intake_rows(client_names: ClientNames) -> Iterator[Row]:
 
 
 def _generate_payment_rows(client_names: ClientNames) -> Iterator[Row]:
-    for payment in _stream_entities(select(Payment).order_by(Payment.created_at)):
+    for payment in stream_entities(select(Payment).order_by(Payment.created_at)):
         net_pence = payment.amount_pence if payment.status is PaymentStatus.PAID else 0
         yield _build_client_cells(payment.client_id, client_names) | {
             "Amount (£)": _convert_to_pounds(payment.amount_pence),

@@ -8,7 +8,6 @@ from sqlalchemy import delete, func, select
 
 from handspan.account_lifecycle.exports import expire_exports
 from handspan.account_lifecycle.models import AccountDeletion
-from handspan.account_lifecycle.object_deletion import schedule_object_deletion
 from handspan.accounts.models import AuthSession, Therapist
 from handspan.accounts.practice_scope import get_therapist, open_practice
 from handspan.accounts.revocation import revoke_sessions
@@ -17,6 +16,7 @@ from handspan.core.clock import get_now
 from handspan.core.database import db
 from handspan.core.errors import ConflictError, ServiceUnavailableError
 from handspan.mail.models import OutboxMessage
+from handspan.media.deletion import schedule_object_deletion
 from handspan.payments.card_payments import cancel_card_payments
 from handspan.scheduling.models import Appointment, AppointmentStatus
 

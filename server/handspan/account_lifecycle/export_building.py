@@ -19,11 +19,11 @@ from handspan.account_lifecycle.archive import (
 from handspan.account_lifecycle.export_storage import ExportStorage, PartWriter
 from handspan.account_lifecycle.exports import EXPORT_LIFETIME, build_expiry_condition
 from handspan.account_lifecycle.models import ExportStatus, PracticeExport
-from handspan.account_lifecycle.object_deletion import schedule_object_deletion
 from handspan.accounts.practice_scope import open_practice
 from handspan.clients.models import Client, ClientChange
 from handspan.core.clock import get_now
 from handspan.core.database import db
+from handspan.media.deletion import schedule_object_deletion
 
 logger = logging.getLogger(__name__)
 

@@ -9,7 +9,8 @@ from handspan.account_lifecycle.models import PracticeExport
 from handspan.core.scope import get_scope
 from handspan.media.storage import get_file_storage
 
-PART_BYTE_COUNT = 4 * 1024 * 1024
+# Encrypting and uploading a part holds several copies of it in memory.
+PART_BYTE_COUNT = 1024 * 1024
 
 
 class ExportStorage:

@@ -20,7 +20,7 @@ from handspan.core.tasks import run_periodically
 logger = logging.getLogger(__name__)
 
 # Bounds one run, so that a worker can shut down promptly.
-_MAX_BATCH_COUNT_PER_RUN = 5
+_MAX_BATCH_COUNT_PER_RUN = 20
 
 
 @run_periodically(timedelta(seconds=2))

@@ -15,7 +15,7 @@ from handspan.core.schemas import MAX_NAME_LENGTH, Schema
 from handspan.core.scope import get_or_404
 from handspan.media.content import FileContent, sanitize_upload
 from handspan.media.deletion import schedule_file_deletion
-from handspan.media.files import read_file_content, write_file_content
+from handspan.media.files import stream_file_content, write_file_content
 from handspan.media.models import MediaFile
 from handspan.media.storage import report_store_outage
 from handspan.scheduling.models import Appointment
@@ -63,7 +63,7 @@ def add_attachment(upload: NewMediaFile) -> MediaFile:
 
 def read_attachment(media_file: MediaFile) -> bytes:
     with report_store_outage():
-        return read_file_content(media_file)
+        return b"".join(stream_file_content(media_file))
 
 
 def delete_attachment(media_file: MediaFile) -> None:

@@ -4,11 +4,18 @@ import uuid
 from datetime import timedelta
 
 from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
 
 from handspan.core.clock import get_now
 from handspan.core.database import db
 from handspan.media.files import build_object_key
 from handspan.media.models import MediaFile, PendingFileDeletion
+
+
+def schedule_object_deletion(key_prefix: str) -> None:
+    """Have the worker delete the objects under `key_prefix`, which may already be queued."""
+    statement = insert(PendingFileDeletion).values(key_prefix=key_prefix, due_at=get_now())
+    db.session.execute(statement.on_conflict_do_nothing())
 
 
 def schedule_file_deletion(

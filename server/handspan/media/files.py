@@ -1,10 +1,13 @@
 """Encrypted file content in the file store."""
 
 import uuid
+from collections.abc import Iterator
 
 from handspan.core.scope import get_scope
 from handspan.media.models import MediaFile
 from handspan.media.storage import get_file_storage
+
+CHUNK_BYTE_COUNT = 256 * 1024
 
 
 def build_object_key(file_id: uuid.UUID) -> str:
@@ -18,7 +21,8 @@ def write_file_content(media_file: MediaFile, content: bytes) -> None:
     get_file_storage().put_object(key, get_scope().cipher.encrypt(content, key.encode()))
 
 
-def read_file_content(media_file: MediaFile) -> bytes:
-    """Raise OSError if the store fails."""
+def stream_file_content(media_file: MediaFile) -> Iterator[bytes]:
+    """Raise OSError if the store fails. The content is authenticated only at its end."""
     key = build_object_key(media_file.id)
-    return get_scope().cipher.decrypt(get_file_storage().get_object(key), key.encode())
+    chunks = get_file_storage().stream_object(key, CHUNK_BYTE_COUNT)
+    return get_scope().cipher.decrypt_chunks(chunks, key.encode())

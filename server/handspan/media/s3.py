@@ -1,7 +1,7 @@
 """The file store, on any S3-compatible service."""
 
 from collections.abc import Iterator
-from contextlib import contextmanager
+from contextlib import closing, contextmanager
 
 import boto3
 import botocore.config
@@ -40,6 +40,12 @@ class S3FileStorage:
     def get_object(self, key: str) -> bytes:
         with _convert_errors(key):
             return self._client.get_object(Bucket=self._bucket, Key=key)["Body"].read()
+
+    def stream_object(self, key: str, chunk_byte_count: int) -> Iterator[bytes]:
+        with _convert_errors(key):
+            body = self._client.get_object(Bucket=self._bucket, Key=key)["Body"]
+            with closing(body):
+                yield from body.iter_chunks(chunk_byte_count)
 
     def delete_objects(self, key_prefix: str) -> None:
         with _convert_errors(key_prefix):

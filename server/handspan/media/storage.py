@@ -16,6 +16,9 @@ class FileStorage(Protocol):
 
     def get_object(self, key: str) -> bytes: ...
 
+    def stream_object(self, key: str, chunk_byte_count: int) -> Iterator[bytes]:
+        """Yield the content in chunks of `chunk_byte_count`; the last may be shorter."""
+
     def delete_objects(self, key_prefix: str) -> None:
         """Delete every object whose key starts with `key_prefix`; there may be none."""
 
