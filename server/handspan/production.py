@@ -29,7 +29,7 @@ def create_production_app(create_app: Callable[[Config, Adapters], Flask]) -> Fl
     )
     app = create_app(config, adapters)
     # Start-up's objects are permanent. The collection that follows freezing them resets the count
-    # that spaces full collections, so that cycles, such as a PDF's fonts, are freed promptly.
+    # that spaces full collections, so that later cycles are freed promptly.
     gc.freeze()
     gc.collect()
     return app

@@ -10,7 +10,7 @@ from handspan.core.scope import get_scope
 from handspan.media.storage import get_file_storage
 
 # Encrypting and uploading a part holds several copies of it in memory.
-PART_BYTE_COUNT = 1024 * 1024
+PART_BYTE_COUNT = 512 * 1024
 
 
 class ExportStorage:

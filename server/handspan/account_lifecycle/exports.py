@@ -5,10 +5,8 @@ from datetime import timedelta
 from sqlalchemy import ColumnElement, exists, select, update
 
 from handspan.account_lifecycle.models import ExportStatus, PracticeExport
-from handspan.account_lifecycle.schemas import PracticeExportResponse
-from handspan.accounts.practice_scope import get_therapist
 from handspan.clients.models import Client, ClientChange
-from handspan.core.clock import get_local_date, get_now
+from handspan.core.clock import get_now
 from handspan.core.database import db
 
 EXPORT_LIFETIME = timedelta(hours=24)
@@ -43,19 +41,3 @@ def start_export() -> PracticeExport:
 
 def expire_exports() -> None:
     db.session.execute(update(PracticeExport).values(expires_at=get_now()))
-
-
-def build_export_filename(export: PracticeExport) -> str:
-    return f"handspan-export-{get_local_date(export.created_at, get_therapist().zone)}.zip"
-
-
-def build_export_response(export: PracticeExport) -> PracticeExportResponse:
-    return PracticeExportResponse(
-        id=export.id,
-        status=export.status,
-        progress_percent=export.progress_percent,
-        filename=build_export_filename(export),
-        byte_count=export.byte_count,
-        created_at=export.created_at,
-        expires_at=export.expires_at,
-    )

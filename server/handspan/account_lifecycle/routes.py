@@ -6,12 +6,10 @@ from flask import Response
 from handspan.account_lifecycle.deletion import close_account, count_upcoming_appointments
 from handspan.account_lifecycle.export_storage import ExportStorage
 from handspan.account_lifecycle.exports import (
-    build_export_filename,
-    build_export_response,
     find_current_export,
     start_export,
 )
-from handspan.account_lifecycle.models import ExportStatus
+from handspan.account_lifecycle.models import ExportStatus, PracticeExport
 from handspan.account_lifecycle.passwords import replace_password, send_reset_link
 from handspan.account_lifecycle.reset_page import reset_page_blueprint
 from handspan.account_lifecycle.schemas import (
@@ -22,7 +20,9 @@ from handspan.account_lifecycle.schemas import (
     PracticeExportResponse,
 )
 from handspan.accounts.authentication import AuthenticatedBlueprint, get_session_id
+from handspan.accounts.practice_scope import get_therapist
 from handspan.core.blueprints import JsonBlueprint
+from handspan.core.clock import get_local_date
 from handspan.core.errors import ApiError
 from handspan.core.rate_limits import limiter
 from handspan.media.storage import report_store_outage
@@ -61,7 +61,7 @@ def change_password(json_data: PasswordChange) -> None:
 @blueprint.output(PracticeExportResponse, status_code=202)
 def start_practice_export() -> PracticeExportResponse:
     """Start an export, or return the one that is being built."""
-    return build_export_response(start_export())
+    return _build_export_response(start_export())
 
 
 @blueprint.get("/account/export")
@@ -69,7 +69,7 @@ def start_practice_export() -> PracticeExportResponse:
 def get_practice_export() -> CurrentPracticeExport:
     """Poll while the status is `building`."""
     export = find_current_export()
-    return CurrentPracticeExport(export=build_export_response(export) if export else None)
+    return CurrentPracticeExport(export=_build_export_response(export) if export else None)
 
 
 @blueprint.get("/account/export/download")
@@ -86,7 +86,7 @@ def download_practice_export() -> Response:
     response = Response(chain([first_part], parts), mimetype="application/zip")
     response.headers.set("Content-Length", export.byte_count)
     response.headers.set(
-        "Content-Disposition", "attachment", filename=build_export_filename(export)
+        "Content-Disposition", "attachment", filename=_build_export_filename(export)
     )
     return response
 
@@ -102,3 +102,19 @@ def get_account_deletion_preview() -> AccountDeletionPreview:
 @blueprint.output({}, status_code=204)
 def delete_account() -> None:
     close_account()
+
+
+def _build_export_filename(export: PracticeExport) -> str:
+    return f"handspan-export-{get_local_date(export.created_at, get_therapist().zone)}.zip"
+
+
+def _build_export_response(export: PracticeExport) -> PracticeExportResponse:
+    return PracticeExportResponse(
+        id=export.id,
+        status=export.status,
+        progress_percent=export.progress_percent,
+        filename=_build_export_filename(export),
+        byte_count=export.byte_count,
+        created_at=export.created_at,
+        expires_at=export.expires_at,
+    )

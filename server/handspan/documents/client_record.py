@@ -1,8 +1,10 @@
 """Everything held about one client, for a subject access request or a GP."""
 
 import itertools
+from operator import attrgetter
 
 from handspan.appointments.schemas import AppointmentResponse
+from handspan.clients.models import AlertLevel
 from handspan.clients.schemas import AlertResponse
 from handspan.core.formatting import format_date, format_exact_money
 from handspan.core.phones import format_phone
@@ -19,6 +21,7 @@ from handspan.documents.labels import (
 from handspan.documents.pdf import PdfDocument
 from handspan.documents.soap_note import add_note_content, describe_therapist, open_client_document
 from handspan.intake.models import IntakeAnswer
+from handspan.intake.questions import AGREED
 from handspan.payments.models import METHOD_LABELS
 from handspan.payments.schemas import PaymentResponse
 from handspan.records.schemas import ClientRecord
@@ -69,7 +72,10 @@ def _add_details(document: PdfDocument, record: ClientRecord) -> None:
 
 def _add_alerts(document: PdfDocument, record: ClientRecord) -> None:
     document.add_heading("Alerts")
-    alerts = sorted(record.alerts, key=lambda alert: alert.resolved_at is not None)
+    alerts = sorted(
+        record.alerts,
+        key=lambda alert: (alert.resolved_at is not None, list(AlertLevel).index(alert.level)),
+    )
     fields = [
         (
             "Resolved" if alert.resolved_at else ALERT_LEVEL_LABELS[alert.level],
@@ -90,7 +96,9 @@ def _describe_alert(alert: AlertResponse) -> str:
         f"Resolved {format_local_date(alert.resolved_at)}" if alert.resolved_at else None,
     )
     due_text = f"Due {format_date(alert.due_date)}" if alert.due_date else None
-    return f"{join_phrases(alert.title, alert.details, due_text)}\n{history}"
+    # The level is printed beside the title, and an intake form starts an allergy's title with it.
+    title = alert.title.removeprefix(f"{ALERT_LEVEL_LABELS[alert.level]}: ")
+    return f"{join_phrases(title, alert.details, due_text)}\n{history}"
 
 
 def _add_visits(document: PdfDocument, record: ClientRecord) -> None:
@@ -129,20 +137,24 @@ def _add_intake_forms(document: PdfDocument, record: ClientRecord) -> None:
         if form.completed_at is None:
             continue
         document.add_heading(f"Intake form, {format_local_date(form.completed_at)}")
-        for section, answers in itertools.groupby(
-            form.answers or [], lambda answer: answer.section
-        ):
+        alert_keys = {alert.answer_key for alert in form.reported_alerts or []}
+        for section, answers in itertools.groupby(form.answers or [], attrgetter("section")):
             document.add_subheading(section)
-            document.add_answers(
-                [(answer.question, _describe_answer(answer)) for answer in answers]
-            )
+            for answer in answers:
+                document.add_answer(
+                    *_describe_answer(answer), is_emphasized=answer.key in alert_keys
+                )
         consent = join_phrases(form.consent_name, format_local_datetime(form.completed_at))
         review = format_local_datetime(form.reviewed_at) if form.reviewed_at else "Not yet"
-        document.add_answers([("Consent given by", consent), ("Reviewed by the therapist", review)])
+        document.add_answer("Consent given by", consent)
+        document.add_answer("Reviewed by the therapist", review)
 
 
-def _describe_answer(answer: IntakeAnswer) -> str:
-    return join_phrases(answer.answer, answer.details) or "Not answered"
+def _describe_answer(answer: IntakeAnswer) -> tuple[str, str]:
+    """Return the question and the answer. An agreement's details are the notice agreed to."""
+    if answer.answer == AGREED and answer.details:
+        return f"{answer.question}\n{answer.details}", answer.answer
+    return answer.question, join_phrases(answer.answer, answer.details)
 
 
 def _add_payments(document: PdfDocument, record: ClientRecord) -> None:

@@ -1,7 +1,7 @@
 """The colours, text styles and columns that every PDF shares. All lengths are in points."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from handspan.documents.canvas import PAGE_HEIGHT, PAGE_WIDTH
 from handspan.documents.line_breaking import TextStyle
@@ -23,6 +23,7 @@ SUBHEADING_STYLE = TextStyle(10, _ON_PRIMARY_CONTAINER_COLOR, is_bold=True)
 BODY_STYLE = TextStyle(10, _TEXT_COLOR)
 LABEL_STYLE = TextStyle(10, _SECONDARY_TEXT_COLOR)
 SMALL_BODY_STYLE = TextStyle(9, _TEXT_COLOR)
+_SMALL_EMPHASIS_STYLE = TextStyle(9, _TEXT_COLOR, is_bold=True)
 _SMALL_LABEL_STYLE = TextStyle(9, _SECONDARY_TEXT_COLOR)
 TABLE_HEADING_STYLE = TextStyle(9, _SECONDARY_TEXT_COLOR, is_bold=True)
 
@@ -69,6 +70,9 @@ FIELD_COLUMNS = (
 ANSWER_COLUMNS = (
     Column(CONTENT_WIDTH * 0.55, _SMALL_LABEL_STYLE),
     Column(CONTENT_WIDTH * 0.42, SMALL_BODY_STYLE, MARGIN + CONTENT_WIDTH * 0.58),
+)
+EMPHASIZED_ANSWER_COLUMNS = tuple(
+    replace(column, style=_SMALL_EMPHASIS_STYLE) for column in ANSWER_COLUMNS
 )
 
 

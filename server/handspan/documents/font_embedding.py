@@ -45,7 +45,8 @@ class EmbeddedFont:
         self.name: str = font.face.get_name(uharfbuzz.OTNameIdPredefined.POSTSCRIPT_NAME)
         self._font = font
         # Code 0 is reserved for the missing glyph.
-        self._codes: dict[Glyph, str] = defaultdict(lambda: f"{len(self._codes) + 1:04x}")
+        counter = itertools.count(1)
+        self._codes: dict[Glyph, str] = defaultdict(lambda: f"{next(counter):04x}")
 
     def encode_glyphs(self, glyphs: Iterable[Glyph]) -> str:
         return f"<{''.join([self._codes[glyph] for glyph in glyphs])}>"

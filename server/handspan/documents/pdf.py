@@ -58,10 +58,10 @@ class PdfDocument:
                 self._add_row(design.FIELD_COLUMNS, (label, value.strip()))
                 self._top += design.ROW_GAP
 
-    def add_answers(self, answers: Iterable[tuple[str, str]]) -> None:
-        for question_and_answer in answers:
-            self._add_row(design.ANSWER_COLUMNS, question_and_answer)
-            self._top += design.ROW_GAP
+    def add_answer(self, question: str, answer: str, *, is_emphasized: bool = False) -> None:
+        columns = design.EMPHASIZED_ANSWER_COLUMNS if is_emphasized else design.ANSWER_COLUMNS
+        self._add_row(columns, (question, answer))
+        self._top += design.ROW_GAP
 
     def add_table(self, columns: Sequence[TableColumn], rows: Iterable[Sequence[str]]) -> None:
         headings = [column.heading for column in columns]

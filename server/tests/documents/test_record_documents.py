@@ -5,7 +5,7 @@ import pytest
 from pypdf import PdfReader
 
 from handspan.clients.models import Alert, AlertLevel
-from handspan.intake.models import IntakeAnswer, IntakeForm, IntakeStatus
+from handspan.intake.models import IntakeAnswer, IntakeForm, IntakeStatus, ReportedAlert
 from handspan.payments.models import Payment, PaymentMethod, PaymentStatus
 from tests.support.factories import create_appointment, create_client, create_row
 from tests.support.media import upload_file
@@ -28,9 +28,23 @@ def list_font_names(practice, resource_path):
     return {font["/BaseFont"].partition("+")[2] for font in fonts}
 
 
-def create_intake_form(practice, client_id, details):
+def list_bold_texts(practice, resource_path):
+    fonts_by_text = {}
+
+    def record_font(text, _matrix, _text_matrix, font, _size):
+        fonts_by_text[text.strip()] = font and font["/BaseFont"]
+
+    read_pdf(practice, resource_path).pages[0].extract_text(visitor_text=record_font)
+    return [text for text, font in fonts_by_text.items() if font and "SemiBold" in font]
+
+
+def create_intake_form(practice, client_id, details, answer_text="Yes", reported_alerts=None):
     answer = IntakeAnswer(
-        key="epilepsy", section="Your health", question="Epilepsy", answer="Yes", details=details
+        key="epilepsy",
+        section="Your health",
+        question="Epilepsy",
+        answer=answer_text,
+        details=details,
     )
     create_row(
         practice,
@@ -40,6 +54,7 @@ def create_intake_form(practice, client_id, details):
         token="token",
         token_hash=b"hash",
         answers=[answer],
+        reported_alerts=reported_alerts,
         consent_name="T Whitfield",
         expires_at=DEFAULT_NOW,
         completed_at=DEFAULT_NOW,
@@ -153,6 +168,40 @@ def test_client_record_marks_a_payment_that_was_entered_by_mistake(practice):
     text = read_text(practice, f"/clients/{client_id}")
 
     assert "Cash Entered by mistake 0001" in text
+
+
+def test_client_record_lists_the_most_serious_alert_first(practice):
+    client_id = create_client(practice)
+    owner = {"client_id": uuid.UUID(client_id)}
+    create_row(practice, Alert, **owner, level=AlertLevel.ADAPT, title="Left knee")
+    create_row(practice, Alert, **owner, level=AlertLevel.ALLERGY, title="Allergy: nut oils")
+    create_row(practice, Alert, **owner, level=AlertLevel.CHECK_FIRST, title="Warfarin")
+
+    text = read_text(practice, f"/clients/{client_id}").replace(" Added 11 January 2027", "")
+
+    assert "Alerts Allergy nut oils Check first Warfarin Avoid or adapt Left knee" in text
+
+
+def test_intake_answer_that_raised_an_alert_is_bold(practice):
+    client_id = create_client(practice)
+    alert = ReportedAlert(
+        alert_id=uuid.uuid4(),
+        answer_key="epilepsy",
+        level=AlertLevel.CHECK_FIRST,
+        title="Epilepsy",
+        details=None,
+        due_date=None,
+    )
+    create_intake_form(practice, client_id, "In 2019", reported_alerts=[alert])
+
+    assert "Yes · In 2019" in list_bold_texts(practice, f"/clients/{client_id}")
+
+
+def test_notice_is_not_printed_as_the_clients_words(practice):
+    client_id = create_client(practice)
+    create_intake_form(practice, client_id, "Your privacy", answer_text="Agreed")
+
+    assert "Epilepsy Agreed Your privacy" in read_text(practice, f"/clients/{client_id}")
 
 
 def test_intake_answer_continues_over_pages(practice):

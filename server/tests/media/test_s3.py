@@ -56,6 +56,12 @@ def test_deleted_object_raises_os_error(storage):
         storage.get_object("a/1")
 
 
+def test_object_is_streamed_in_chunks(storage):
+    storage.put_object("a/1", b"content")
+
+    assert list(storage.stream_object("a/1", 3)) == [b"con", b"ten", b"t"]
+
+
 def test_deletion_keeps_objects_under_another_prefix(storage):
     storage.put_object("b/1", b"content")
 
