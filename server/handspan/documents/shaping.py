@@ -55,8 +55,10 @@ def shape_text(text: str, is_bold: bool, is_rtl: bool = False) -> list[Glyph]:
     inter_glyphs = _load_inter_glyphs(is_bold)
     if not is_rtl and (text.isascii() or inter_glyphs.keys() >= set(text)):
         return [inter_glyphs[character] for character in text]
+    # Reordering also mirrors symbols, and a mirrored one may have no glyph.
+    display_text = map(_substitute_character, get_display(text, base_dir="R" if is_rtl else "L"))
     glyphs = []
-    for font_path, run in _split_runs(get_display(text, base_dir="R" if is_rtl else "L")):
+    for font_path, run in _split_runs("".join(display_text)):
         if font_path == _REGULAR_FONT_PATH:
             glyphs += [inter_glyphs[character] for character in run if character not in _JOINERS]
         else:
@@ -70,7 +72,7 @@ def _substitute_character(character: str) -> str:
         return " "
     if category == "Cf":
         return character if character in _JOINERS else ""
-    if _find_font_path(character):
+    if category != "Cc" and _find_font_path(character):
         return character
     return "" if category == "Mn" else _MISSING_GLYPH_CHARACTER
 

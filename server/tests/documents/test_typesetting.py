@@ -73,11 +73,17 @@ def test_wrapped_right_to_left_paragraph_is_right_aligned():
     assert {line.is_right_aligned for line in wrap_text("שלום " * 20, STYLE, WIDTH)} == {True}
 
 
+@pytest.mark.parametrize("is_rtl", [False, True])
 @pytest.mark.parametrize("is_bold", [False, True])
-def test_any_character_can_be_drawn(is_bold):
+def test_any_character_can_be_drawn(is_bold, is_rtl):
     text = normalize_text(" ".join(map(chr, range(0x3000))))
 
-    assert len(shape_text(text, is_bold)) > 0x3000
+    assert len(shape_text(text, is_bold, is_rtl)) > 0x3000
+
+
+@pytest.mark.parametrize(("text", "expected_text"), [("a\x00", "a□"), ("ש∠ש", "ש□ש")])
+def test_character_without_a_glyph_is_drawn_as_a_box(text, expected_text):
+    assert list_line_texts(text) == [expected_text]
 
 
 @settings(derandomize=True, deadline=None, database=None)
