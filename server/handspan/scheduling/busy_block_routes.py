@@ -2,7 +2,7 @@
 
 import uuid
 
-from sqlalchemy import select
+from sqlalchemy import Select, select
 
 from handspan.accounts.authentication import AuthenticatedBlueprint
 from handspan.accounts.practice_scope import get_therapist
@@ -13,11 +13,26 @@ from handspan.core.scope import get_or_404
 from handspan.scheduling.conflicts import CONFLICT_RESPONSES, build_conflict_error
 from handspan.scheduling.day_rules import Violation
 from handspan.scheduling.inputs import BusyBlockPatch, BusyBlockQuery, NewBusyBlock
-from handspan.scheduling.intervals import APPOINTMENT_OVERLAPS_RANGE, build_range_parameters
+from handspan.scheduling.intervals import (
+    APPOINTMENT_OVERLAPS_RANGE,
+    BUSY_BLOCK_OVERLAPS_RANGE,
+    build_range_parameters,
+)
 from handspan.scheduling.models import OCCUPYING_STATUSES, Appointment, BusyBlock, BusyBlockSource
 from handspan.scheduling.schemas import BusyBlockList, BusyBlockResponse, ConflictCode
 
 _MAX_LISTED_CONFLICT_COUNT = 20
+_APPOINTMENT_IDS = (
+    select(Appointment.id)
+    .where(APPOINTMENT_OVERLAPS_RANGE, Appointment.status.in_(OCCUPYING_STATUSES))
+    .order_by(Appointment.start)
+)
+# Time off may cover an external event, which the therapist cannot remove in the app.
+_MANUAL_BLOCK_IDS = (
+    select(BusyBlock.id)
+    .where(BUSY_BLOCK_OVERLAPS_RANGE, BusyBlock.source == BusyBlockSource.MANUAL)
+    .order_by(BusyBlock.start)
+)
 
 blueprint = AuthenticatedBlueprint("busy_blocks", __name__)
 
@@ -50,8 +65,10 @@ def create_busy_block(json_data: NewBusyBlock) -> BusyBlock:
 @blueprint.doc(responses=CONFLICT_RESPONSES)
 def update_busy_block(block_id: uuid.UUID, json_data: BusyBlockPatch) -> BusyBlock:
     block = _get_manual_block(block_id)
+    previous_interval = (block.start, block.end)
     json_data.apply_to(block)
-    _validate_interval(block)
+    if (block.start, block.end) != previous_interval:
+        _validate_interval(block)
     return block
 
 
@@ -71,18 +88,25 @@ def _get_manual_block(block_id: uuid.UUID) -> BusyBlock:
 def _validate_interval(block: BusyBlock) -> None:
     if block.end <= block.start:
         raise InvalidInputError({"end": "The end must be after the start."})
-    appointment_ids = db.session.scalars(
-        select(Appointment.id)
-        .where(APPOINTMENT_OVERLAPS_RANGE, Appointment.status.in_(OCCUPYING_STATUSES))
-        .order_by(Appointment.start)
-        .limit(_MAX_LISTED_CONFLICT_COUNT),
-        build_range_parameters(block.start, block.end),
+    _reject_overlaps(
+        block,
+        _APPOINTMENT_IDS,
+        ConflictCode.APPOINTMENT_OVERLAP,
+        "Move or cancel what’s booked first.",
     )
-    violations = [
-        Violation(ConflictCode.APPOINTMENT_OVERLAP, entity_id=appointment_id)
-        for appointment_id in appointment_ids
-    ]
-    if violations:
-        raise build_conflict_error(
-            "appointment_overlap", "Move or cancel what’s booked first.", violations
-        )
+    _reject_overlaps(
+        block,
+        _MANUAL_BLOCK_IDS.where(BusyBlock.id != block.id),
+        ConflictCode.BUSY_BLOCK_OVERLAP,
+        "You already have time off then. Change that instead.",
+    )
+
+
+def _reject_overlaps(
+    block: BusyBlock, id_query: Select[uuid.UUID], code: ConflictCode, message: str
+) -> None:
+    entity_ids = db.session.scalars(
+        id_query.limit(_MAX_LISTED_CONFLICT_COUNT), build_range_parameters(block.start, block.end)
+    )
+    if violations := [Violation(code, entity_id=entity_id) for entity_id in entity_ids]:
+        raise build_conflict_error(code, message, violations)

@@ -62,6 +62,39 @@ def test_block_may_not_be_extended_over_an_appointment(practice):
     assert practice.api.get("/busy-blocks").json["items"][0]["end"] == format_instant("13:00")
 
 
+def test_block_may_not_overlap_other_time_off(practice):
+    create_busy_block(practice, "12:00", "13:00")
+
+    response = post_block(practice, "12:30", "14:00")
+
+    assert (response.status_code, response.json["code"]) == (409, "busy_block_overlap")
+    assert [conflict["message"] for conflict in response.json["conflicts"]] == [
+        "Overlaps your time off, Tue 12 Jan 12:00–13:00."
+    ]
+
+
+def test_block_may_overlap_an_external_event(practice):
+    create_busy_block(practice, "12:00", "13:00", source=BusyBlockSource.EXTERNAL)
+
+    assert post_block(practice, "12:30", "14:00").status_code == 201
+
+
+def test_block_may_be_extended_over_its_own_time(practice):
+    block_id = create_busy_block(practice, "12:00", "13:00")
+
+    response = practice.api.patch(f"/busy-blocks/{block_id}", json={"end": format_instant("15:00")})
+
+    assert response.status_code == 200
+
+
+def test_stored_block_that_overlaps_another_can_be_renamed(practice):
+    create_busy_block(practice, "12:30", "14:00")
+    block_id = create_busy_block(practice, "12:00", "13:00")
+    body = {"start": format_instant("12:00"), "end": format_instant("13:00"), "label": "Dentist"}
+
+    assert practice.api.patch(f"/busy-blocks/{block_id}", json=body).json["label"] == "Dentist"
+
+
 def test_block_must_end_after_it_starts(practice):
     block_id = create_busy_block(practice, "12:00", "13:00")
 
