@@ -58,6 +58,17 @@ def set_subscription(email: str, status: str) -> None:
     click.echo(f"The subscription of account {therapist.id} is {status}.")
 
 
+@commands_blueprint.cli.command("set-payment-account")
+@click.argument("email")
+@click.argument("account_id", required=False)
+def set_payment_account(email: str, account_id: str | None) -> None:
+    """Set the therapist's account at the card processor or, without ACCOUNT_ID, clear it."""
+    therapist = _get_therapist_by_email(email)
+    therapist.payment_account_id = account_id or None
+    db.session.commit()
+    click.echo(f"The payment account of account {therapist.id} is {account_id or 'not set'}.")
+
+
 @commands_blueprint.cli.command("export-account")
 @click.argument("email")
 @click.argument("output_path", type=click.Path(dir_okay=False, path_type=Path))

@@ -1,7 +1,11 @@
+from unittest.mock import Mock
+
 import pytest
 
 from tests.support.accounts import list_client_names
 from tests.support.factories import create_client
+from tests.support.payments import create_payment, get_processor
+from tests.support.practice import update_therapist
 
 NEW_MASTER_KEY = b"n" * 32
 CREATE_ARGUMENTS = ["create-account", "Ana@Example.com", "--name", "Ana Silva"]
@@ -56,6 +60,18 @@ def test_subscription_status_is_set(cli, practice):
     cli.invoke(args=["set-subscription", practice.therapist.email, "past_due"])
 
     assert practice.api.get("/account").json["subscriptionStatus"] == "past_due"
+
+
+@pytest.mark.parametrize(("arguments", "expected"), [(["acct_2"], "acct_2"), ([], None)])
+def test_payment_account_reaches_the_card_processor(cli, practice, arguments, expected):
+    update_therapist(practice, payment_account_id="acct_1")
+    processor = get_processor(practice)
+    processor.create_payment = Mock(wraps=processor.create_payment)
+
+    cli.invoke(args=["set-payment-account", practice.therapist.email, *arguments])
+    create_payment(practice)
+
+    assert processor.create_payment.call_args.args[0].account_id == expected
 
 
 def test_unknown_email_is_named_in_the_error(cli):
