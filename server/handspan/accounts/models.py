@@ -12,6 +12,8 @@ from handspan.core.encrypted_fields import Encrypted
 from handspan.core.link_tokens import build_public_url
 from handspan.core.scope import TherapistOwned
 
+BOOKING_SLUG_LENGTHS = range(3, 61)
+
 
 class SubscriptionStatus(enum.StrEnum):
     ACTIVE = "active"

@@ -9,14 +9,13 @@ from pydantic import AfterValidator, Field, StrictBool, StringConstraints
 from sqlalchemy.exc import IntegrityError
 
 from handspan.accounts.authentication import AuthenticatedBlueprint
-from handspan.accounts.models import Therapist
+from handspan.accounts.models import BOOKING_SLUG_LENGTHS, Therapist
 from handspan.accounts.practice_scope import get_therapist
 from handspan.core.database import db
 from handspan.core.errors import InvalidInputError
 from handspan.core.schemas import Name, OptionalPhone, OptionalShortText, PatchSchema
 from handspan.practice.schemas import Account
 
-BOOKING_SLUG_LENGTHS = range(3, 61)
 _BOOKING_SLUG_PATTERN = re.compile(r"[a-z0-9]+(-[a-z0-9]+)*")
 _TIMEZONE_NAMES = available_timezones() - {"localtime", "Factory"}
 
