@@ -6,7 +6,7 @@ from functools import cache
 
 import jwt
 from flask_jwt_extended import create_access_token
-from sqlalchemy import bindparam, select
+from sqlalchemy import bindparam, select, update
 
 from handspan.accounts.models import AuthSession, SubscriptionStatus, Therapist
 from handspan.accounts.passwords import hash_password, verify_password
@@ -19,7 +19,7 @@ from handspan.core.errors import ApiError
 
 _LAST_USE_RESOLUTION = timedelta(minutes=10)
 _LIVE_SESSION_QUERY = (
-    select(Therapist, AuthSession)
+    select(Therapist, AuthSession.last_used_at)
     .join_from(Therapist, AuthSession)
     .where(
         AuthSession.id == bindparam("session_id"),
@@ -75,10 +75,12 @@ def enter_session(session_id: uuid.UUID, *, lock: bool) -> Therapist:
     ).one_or_none()
     if row is None:
         raise SessionRefusedError
-    therapist: Therapist = row.Therapist
-    session: AuthSession = row.AuthSession
-    if now - session.last_used_at > _LAST_USE_RESOLUTION:
-        session.last_used_at = now
+    therapist, last_used_at = row
+    if now - last_used_at > _LAST_USE_RESOLUTION:
+        # Unlike a flush, this does not fail if the session has just been revoked.
+        db.session.execute(
+            update(AuthSession).where(AuthSession.id == session_id).values(last_used_at=now)
+        )
     enter_practice(therapist, is_locked=lock)
     return therapist
 

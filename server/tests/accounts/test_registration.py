@@ -1,19 +1,12 @@
 import re
-from concurrent.futures import ThreadPoolExecutor
 
 import pytest
-from sqlalchemy import text
 
 from handspan.accounts.registration import NewAccount, create_therapist
 from handspan.core.database import db
 from handspan.core.errors import InvalidInputError
+from tests.support.locks import run_during_write
 from tests.support.practice import PASSWORD
-from tests.support.processes import wait_until
-
-WAITING_QUERY = text(
-    "SELECT count(*) FROM pg_locks WHERE NOT granted"
-    " AND pg_backend_pid() = ANY (pg_blocking_pids(pid))"
-)
 
 
 def build_account(email, display_name="Maya Ellis"):
@@ -28,13 +21,9 @@ def register_account(app, account):
 
 
 def register_concurrently(app, first_account, second_account):
-    """Commit the first account while the second's insert waits for it."""
-    with ThreadPoolExecutor() as executor, app.app_context():
-        create_therapist(first_account)
-        registration = executor.submit(register_account, app, second_account)
-        wait_until(lambda: db.session.scalar(WAITING_QUERY))
-        db.session.commit()
-    return registration.result()
+    return run_during_write(
+        app, lambda: create_therapist(first_account), lambda: register_account(app, second_account)
+    )
 
 
 def test_booking_slug_is_derived_from_the_name(app):

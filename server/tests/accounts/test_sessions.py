@@ -1,7 +1,11 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import delete
 
+from handspan.accounts.models import AuthSession
+from handspan.core.database import db
+from tests.support.locks import run_during_write
 from tests.support.practice import PASSWORD, update_therapist
 from tests.support.times import DEFAULT_NOW
 
@@ -67,6 +71,16 @@ def test_use_extends_the_session(practice, clock):
     clock.set_now(DEFAULT_NOW + timedelta(days=58))
 
     assert practice.api.get("/practice").status_code == 200
+
+
+def test_request_that_extends_its_session_during_a_sign_out_completes(app, practice, clock):
+    clock.set_now(DEFAULT_NOW + timedelta(days=1))
+
+    response = run_during_write(
+        app, lambda: db.session.execute(delete(AuthSession)), lambda: practice.api.get("/account")
+    )
+
+    assert response.status_code == 200
 
 
 @pytest.mark.parametrize("header", ["", "Bearer", "Bearer not-a-token", "Basic YTpi"])
