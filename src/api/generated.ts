@@ -1,7 +1,7 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "Account_Lifecycle",
-  "Account_Settings",
+  "Practice",
   "Clients",
   "Appointments",
   "Transitions",
@@ -21,7 +21,6 @@ export const addTagTypes = [
   "Payments",
   "Receipts",
   "Soap_Notes",
-  "Practice",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -38,7 +37,7 @@ const injectedRtkApi = api
       }),
       getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
         query: () => ({ url: `/account` }),
-        providesTags: ["Account_Settings"],
+        providesTags: ["Practice"],
       }),
       updateAccount: build.mutation<
         UpdateAccountApiResponse,
@@ -49,7 +48,7 @@ const injectedRtkApi = api
           method: "PATCH",
           body: queryArg,
         }),
-        invalidatesTags: ["Account_Settings"],
+        invalidatesTags: ["Practice"],
       }),
       getAccountDeletionPreview: build.query<
         GetAccountDeletionPreviewApiResponse,

@@ -3,20 +3,23 @@
 import uuid
 from collections.abc import Iterator
 from contextlib import contextmanager
-from typing import TypeVarTuple
+from datetime import date
+from typing import TypeVar, TypeVarTuple
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, select
 
 from handspan.accounts.models import Therapist
+from handspan.core.clock import get_local_date, get_now
 from handspan.core.database import db
 from handspan.core.encryption import Cipher, unwrap_data_key
 from handspan.core.errors import NotFoundError
-from handspan.core.scope import Scope, get_scope, set_scope
+from handspan.core.scope import Scope, TherapistOwned, get_scope, set_scope
 
 _THERAPIST_KEY = "therapist"
 _LOCKING_TRANSACTION_KEY = "locking_transaction"
 
 _ColumnsT = TypeVarTuple("_ColumnsT")
+_OwnedT = TypeVar("_OwnedT", bound=TherapistOwned)
 
 
 def add_therapist_lock(query: Select[*_ColumnsT]) -> Select[*_ColumnsT]:
@@ -49,9 +52,28 @@ def enter_practice_by_id(therapist_id: uuid.UUID, *, lock: bool) -> Therapist:
     return therapist
 
 
+def open_linked_row(model: type[_OwnedT], has_token: ColumnElement[bool], *, lock: bool) -> _OwnedT:
+    """Enter the practice that owns the row behind a link, and return that row."""
+    therapist_id = db.session.scalar(
+        select(model.therapist_id).where(has_token).execution_options(all_therapists=True)
+    )
+    if therapist_id is None or enter_practice_by_id(therapist_id, lock=lock).deleted_at:
+        raise NotFoundError
+    # Read after the lock is held, so that a concurrent change is seen.
+    row = db.session.scalar(select(model).where(has_token))
+    if row is None:
+        raise NotFoundError
+    return row
+
+
 def get_therapist() -> Therapist:
     therapist: Therapist = db.session.info[_THERAPIST_KEY]
     return therapist
+
+
+def get_today() -> date:
+    """Return the current date in the therapist's time zone."""
+    return get_local_date(get_now(), get_therapist().zone)
 
 
 def lock_therapist() -> Therapist:

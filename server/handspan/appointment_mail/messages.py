@@ -29,9 +29,9 @@ _SUBJECT_PREFIXES: dict[MessageKind, str] = {
 
 
 def prepare_client_mail(appointment: Appointment) -> None:
-    """Issue the manage link and arm the reminder, when `appointment` gets its client."""
+    """Issue the manage link and schedule the reminder, when `appointment` gets its client."""
     issue_manage_token(appointment)
-    _arm_reminder(appointment)
+    _schedule_reminder(appointment)
 
 
 def queue_confirmation(appointment: Appointment, client: Client) -> None:
@@ -39,15 +39,15 @@ def queue_confirmation(appointment: Appointment, client: Client) -> None:
 
 
 def queue_move_notice(appointment: Appointment, client: Client) -> None:
-    """Tell the client the new time or location and re-arm the reminder."""
+    """Tell the client the new time or location and reschedule the reminder."""
     withdraw_mail(_build_topic("reminder", appointment))
-    _arm_reminder(appointment)
+    _schedule_reminder(appointment)
     appointment.invitation_sequence += 1
     _queue_message("moved", appointment, client)
 
 
 def queue_cancellation_notice(appointment: Appointment, client: Client) -> None:
-    """Tell the client of the cancellation and disarm the reminder."""
+    """Tell the client of the cancellation and cancel the reminder."""
     withdraw_mail(_build_topic("reminder", appointment))
     appointment.reminder_due_at = None
     appointment.invitation_sequence += 1
@@ -58,7 +58,7 @@ def queue_reminder(appointment: Appointment, client: Client) -> None:
     _queue_message("reminder", appointment, client)
 
 
-def _arm_reminder(appointment: Appointment) -> None:
+def _schedule_reminder(appointment: Appointment) -> None:
     due_at = appointment.start - REMINDER_LEAD_TIME
     appointment.reminder_due_at = due_at if due_at > get_now() else None
 

@@ -16,11 +16,11 @@ from handspan.appointment_mail.messages import (
 from handspan.appointments.transitions import require_status
 from handspan.clients.models import Client
 from handspan.core.database import db
-from handspan.core.errors import ConflictError, InvalidInputError
+from handspan.core.errors import SLOT_TAKEN_MESSAGE, ConflictError, InvalidInputError
 from handspan.core.scope import get_or_404
 from handspan.intake.sending import send_form_if_due
 from handspan.scheduling.availability import SlotRequest, find_violations
-from handspan.scheduling.conflicts import SLOT_TAKEN_MESSAGE, build_conflict_error, can_override
+from handspan.scheduling.conflicts import build_conflict_error, can_override
 from handspan.scheduling.models import (
     Appointment,
     AppointmentSource,

@@ -2,9 +2,8 @@
 
 from datetime import date, datetime, timedelta
 
-from handspan.accounts.practice_scope import get_therapist
+from handspan.accounts.practice_scope import get_therapist, get_today
 from handspan.appointments.schemas import RebookingOption
-from handspan.core.clock import get_local_date, get_now
 from handspan.core.scope import get_or_404
 from handspan.scheduling.availability import SlotRequest, list_free_slots
 from handspan.scheduling.models import Appointment, Location, Service
@@ -24,7 +23,7 @@ def find_rebooking_options(appointment: Appointment) -> list[RebookingOption]:
     zone = get_therapist().zone
     local_start = appointment.start.astimezone(zone)
     # For a visit that is dealt with late, count from the latest date with the same weekday.
-    local_start += max((get_local_date(get_now(), zone) - local_start.date()) // _WEEK, 0) * _WEEK
+    local_start += max((get_today() - local_start.date()) // _WEEK, 0) * _WEEK
     slots = list_free_slots(
         SlotRequest(service, location, is_public=False),
         (local_start + _WEEK_COUNTS[0] * _WEEK - _SEARCH_RADIUS).date(),

@@ -2,11 +2,11 @@ from datetime import timedelta
 
 from sqlalchemy import any_, func, not_, select, union_all
 
-from handspan.accounts.practice_scope import get_therapist
+from handspan.accounts.practice_scope import get_therapist, get_today
 from handspan.appointments.outstanding import IS_OUTSTANDING
 from handspan.appointments.schemas import Today
 from handspan.appointments.summaries import list_appointment_responses, select_appointment_responses
-from handspan.core.clock import get_instant, get_local_date, get_now
+from handspan.core.clock import get_instant
 from handspan.core.database import db, inline_enum
 from handspan.scheduling.intervals import APPOINTMENT_STARTS_IN_RANGE, build_range_parameters
 from handspan.scheduling.models import Appointment, AppointmentStatus
@@ -35,7 +35,7 @@ _COUNT_QUERY = select(func.count()).select_from(
 
 def build_today() -> Today:
     zone = get_therapist().zone
-    today = get_local_date(get_now(), zone)
+    today = get_today()
     start, end = get_instant(today, zone), get_instant(today + timedelta(days=1), zone)
     parameters = build_range_parameters(start, end)
     responses = list_appointment_responses(_LIST_QUERY, **parameters)

@@ -2,16 +2,13 @@
 
 from datetime import datetime
 
-from sqlalchemy import select
-
-from handspan.accounts.practice_scope import enter_practice_by_id, get_therapist
+from handspan.accounts.practice_scope import get_therapist, open_linked_row
 from handspan.appointment_mail.manage_links import has_move_notice
 from handspan.appointments.booking import cancel_booking, move_appointment
 from handspan.booking.practices import accepts_bookings
 from handspan.clients.models import Client
 from handspan.core.clock import get_now
-from handspan.core.database import db
-from handspan.core.errors import ConflictError, NotFoundError
+from handspan.core.errors import ConflictError
 from handspan.core.link_tokens import hash_link_token
 from handspan.core.scope import get_or_404
 from handspan.notifications.events import publish_event
@@ -29,16 +26,7 @@ from handspan.scheduling.models import (
 def open_appointment(token: str, *, lock: bool) -> Appointment:
     """Enter the practice that issued `token`, and return the token's appointment."""
     has_token = Appointment.manage_token_hash == hash_link_token(token)
-    therapist_id = db.session.scalar(
-        select(Appointment.therapist_id).where(has_token).execution_options(all_therapists=True)
-    )
-    if therapist_id is None or enter_practice_by_id(therapist_id, lock=lock).deleted_at:
-        raise NotFoundError
-    # Read after the lock is held, so that a concurrent change is seen.
-    appointment = db.session.scalar(select(Appointment).where(has_token))
-    if appointment is None:
-        raise NotFoundError
-    return appointment
+    return open_linked_row(Appointment, has_token, lock=lock)
 
 
 def get_public_address(appointment: Appointment) -> str | None:

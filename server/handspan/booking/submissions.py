@@ -48,8 +48,8 @@ def submit_booking(booking: PublicBooking, idempotency_key: str) -> Appointment:
 
 def _find_client(booking: PublicBooking) -> Client | None:
     """Match on both name and e-mail address, because relatives share an address."""
-    namesakes = find_clients_by_name(booking.name)
-    return next((client for client in namesakes if client.email == booking.email), None)
+    candidates = find_clients_by_name(booking.name)
+    return next((client for client in candidates if client.email == booking.email), None)
 
 
 def _find_appointment(

@@ -30,12 +30,13 @@ _UNREADABLE_MESSAGE = "This isn’t a date we can read. Write it like 25/12/1958
 
 def is_month_first(texts: Iterable[str]) -> bool:
     """A column is day-first unless it has dates that can only be month-first, and more of them."""
-    balance = 0
+    month_first_count = day_first_count = 0
     for tokens in map(_split_date, texts):
         if len(tokens) == 3 and all(token.isdecimal() and len(token) <= 2 for token in tokens[:2]):
             first, second = int(tokens[0]), int(tokens[1])
-            balance += (1 <= first <= 12 < second <= 31) - (1 <= second <= 12 < first <= 31)
-    return balance > 0
+            month_first_count += 1 <= first <= 12 < second <= 31
+            day_first_count += 1 <= second <= 12 < first <= 31
+    return month_first_count > day_first_count
 
 
 def parse_birth_date(text: str, today: date, *, month_first: bool) -> date | None:

@@ -3,7 +3,7 @@
 from datetime import date
 from itertools import product
 
-from sqlalchemy import select
+from sqlalchemy import ARRAY, LargeBinary, any_, literal, select
 
 from handspan.clients.models import Client
 from handspan.core.database import db
@@ -40,7 +40,7 @@ def load_duplicate_index(name_hashes: set[bytes]) -> DuplicateIndex:
         Client.phone_enc,
         Client.dob_enc,
         Client.archived_at,
-    ).where(Client.name_hash.in_(name_hashes))
+    ).where(Client.name_hash == any_(literal(list(name_hashes), ARRAY(LargeBinary))))
     for row in db.session.execute(query):
         details = (
             Client.email.decrypt(row.id, row.email_enc),

@@ -7,7 +7,7 @@ from itertools import islice
 
 from sqlalchemy import insert
 
-from handspan.accounts.practice_scope import get_therapist
+from handspan.accounts.practice_scope import get_therapist, get_today
 from handspan.client_import.columns import Column, assign_columns
 from handspan.client_import.duplicates import load_duplicate_index
 from handspan.client_import.headers import NAME_FIELDS
@@ -25,7 +25,7 @@ from handspan.clients.changes import mark_clients_changed
 from handspan.clients.matching import compute_name_hash
 from handspan.clients.models import Client
 from handspan.clients.schemas import NewClient
-from handspan.core.clock import get_local_date, get_now
+from handspan.core.clock import get_now
 from handspan.core.database import db
 from handspan.core.errors import InvalidInputError
 
@@ -41,7 +41,7 @@ def import_client_list(
     if not (has_name_column or dry_run):
         raise InvalidInputError({"columns": "Choose which column holds the clients’ names."})
 
-    today = get_local_date(get_now(), get_therapist().zone)
+    today = get_today()
     parsed_rows = [parse_row(row, columns, today) for row in table.rows]
     name_hashes = {
         row.number: compute_name_hash(row.client.name) for row in parsed_rows if row.client

@@ -1,7 +1,7 @@
 from handspan.accounts.authentication import AuthenticatedBlueprint
+from handspan.client_import.files import MAX_FILE_BYTES
 from handspan.client_import.importing import import_client_list
 from handspan.client_import.schemas import ClientImportUpload, ImportReport, parse_assignment
-from handspan.client_import.tables import MAX_FILE_BYTES
 from handspan.core.request_limits import allow_upload
 
 blueprint = AuthenticatedBlueprint("client_import", __name__)

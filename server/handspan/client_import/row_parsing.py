@@ -9,8 +9,8 @@ from typing import TypeVar
 
 from handspan.client_import.columns import Column
 from handspan.client_import.dates import parse_birth_date
+from handspan.client_import.files import Row
 from handspan.client_import.schemas import ImportField, ImportProblem
-from handspan.client_import.tables import Row
 from handspan.clients.schemas import NewClient
 from handspan.core.formatting import format_single_line
 from handspan.core.phones import normalize_phone

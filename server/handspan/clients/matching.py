@@ -13,7 +13,7 @@ _APOSTROPHES = re.compile("[\u2018\u2019\u02bc\u00b4`]")
 _COMBINING_ACCENTS = re.compile("[\u0300-\u036f]")
 # These letters have no Unicode decomposition into a base letter and an accent.
 _STROKED_LETTERS = str.maketrans("łøđ", "lod")
-_NAMESAKES_QUERY = (
+_NAME_HASH_QUERY = (
     select(Client).where(Client.name_hash == bindparam("name_hash")).order_by(Client.created_at)
 )
 
@@ -33,4 +33,4 @@ def set_client_name(client: Client, name: str) -> None:
 
 
 def find_clients_by_name(name: str) -> list[Client]:
-    return list(db.session.scalars(_NAMESAKES_QUERY, {"name_hash": compute_name_hash(name)}))
+    return list(db.session.scalars(_NAME_HASH_QUERY, {"name_hash": compute_name_hash(name)}))

@@ -2,11 +2,12 @@ import uuid
 from datetime import date, datetime
 from typing import Annotated
 
-from pydantic import AfterValidator, Field, StrictBool
+from pydantic import AfterValidator, StrictBool
 
 from handspan.clients.models import AlertLevel
 from handspan.core.clock import get_now
 from handspan.core.schemas import (
+    OMITTED,
     BlankAsNone,
     LocalDate,
     Name,
@@ -47,8 +48,8 @@ class NewClient(ClientDetails):
 class ClientPatch(ClientDetails):
     """A partial update: an omitted field is left unchanged."""
 
-    name: Name = Field(default_factory=str)
-    archived: StrictBool = Field(default_factory=bool)
+    name: Name = OMITTED
+    archived: StrictBool = OMITTED
 
 
 class ClientResponse(Schema):
@@ -80,7 +81,7 @@ class NewAlert(AlertDetails):
 
 class AlertPatch(AlertDetails, PatchSchema):
     level: AlertLevel = AlertLevel.CHECK_FIRST
-    title: Name = Field(default_factory=str)
+    title: Name = OMITTED
 
 
 class AlertResponse(Schema):

@@ -12,16 +12,17 @@ from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from werkzeug.exceptions import HTTPException
 
 from handspan.core.errors import (
+    SLOT_TAKEN_MESSAGE,
     ApiError,
     ConflictError,
     InvalidInputError,
     NotFoundError,
     ServiceUnavailableError,
 )
+from handspan.core.request_limits import describe_size_limit
 
 logger = logging.getLogger(__name__)
 
-BYTES_PER_MEGABYTE = 1024 * 1024
 _PYDANTIC_MAX_LENGTH_MESSAGE = re.compile(r"String should have at most (\d+) characters")
 _MESSAGES_BY_STATUS = {
     400: "That request couldn’t be read.",
@@ -65,8 +66,7 @@ def _handle_http_exception(error: HTTPException) -> ResponseReturnValue:
     status_code = error.code or 500
     message = _MESSAGES_BY_STATUS.get(status_code, error.name)
     if status_code == 413:
-        limit_megabytes = (request.max_content_length or 0) // BYTES_PER_MEGABYTE
-        message = f"That is too large. The limit is {limit_megabytes} MB."
+        message = describe_size_limit(request.max_content_length or 0)
     code = error.name.lower().replace(" ", "_")
     return build_error_response(ApiError(status_code, code, message))
 
@@ -74,7 +74,7 @@ def _handle_http_exception(error: HTTPException) -> ResponseReturnValue:
 def _handle_integrity_error(error: IntegrityError) -> ResponseReturnValue:
     if not isinstance(error.orig, ExclusionViolation):
         raise error
-    return build_error_response(ConflictError("slot_taken", "That time was just taken"))
+    return build_error_response(ConflictError("slot_taken", SLOT_TAKEN_MESSAGE))
 
 
 def _handle_database_outage(error: OperationalError | PoolTimeoutError) -> ResponseReturnValue:

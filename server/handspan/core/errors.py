@@ -2,6 +2,8 @@
 
 from collections.abc import Mapping
 
+SLOT_TAKEN_MESSAGE = "That time was just taken"
+
 
 class ApiError(Exception):
     def __init__(

@@ -6,7 +6,8 @@ from typing import Any, TypeVar
 from flask import current_app, request
 from flask.json.provider import DefaultJSONProvider
 
-DEFAULT_MAX_BODY_BYTES = 1024 * 1024
+BYTES_PER_MEGABYTE = 1024 * 1024
+DEFAULT_MAX_BODY_BYTES = BYTES_PER_MEGABYTE
 _MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 ViewT = TypeVar("ViewT", bound=Callable[..., object])
@@ -30,6 +31,10 @@ def allow_upload(max_file_bytes: int) -> Callable[[ViewT], ViewT]:
         return view
 
     return decorate_view
+
+
+def describe_size_limit(max_byte_count: int) -> str:
+    return f"That is too large. The limit is {max_byte_count // BYTES_PER_MEGABYTE} MB."
 
 
 def apply_body_limit() -> None:

@@ -1,7 +1,7 @@
 """Base classes and shared field types for request and response bodies."""
 
 from datetime import UTC, date, datetime
-from typing import Annotated, Self
+from typing import Annotated, Any, Self
 
 from email_validator import EmailNotValidError, validate_email
 from pydantic import (
@@ -10,6 +10,7 @@ from pydantic import (
     BaseModel,
     BeforeValidator,
     ConfigDict,
+    Field,
     StringConstraints,
 )
 from pydantic.alias_generators import to_camel
@@ -37,6 +38,10 @@ class Schema(BaseModel):
     def build_from(cls, source: object) -> Self:
         """Validate an entity or a snake_case mapping, without first trying each camelCase alias."""
         return cls.model_validate(source, by_alias=False, by_name=True)
+
+
+# The default of a patch field that may be omitted but may not be null.
+OMITTED: Any = Field(default_factory=lambda: None)
 
 
 class PatchSchema(Schema):

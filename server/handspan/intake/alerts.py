@@ -17,7 +17,7 @@ _MAX_TITLE_LENGTH = 60
 _EMPTY_REPLIES = frozenset({"", "no", "none", "nothing", "nowhere", "nope", "n/a", "na", "nil"})
 
 
-def raise_alerts(form: IntakeForm, answers: Iterable[Answer]) -> list[ReportedAlert]:
+def record_alerts(form: IntakeForm, answers: Iterable[Answer]) -> list[ReportedAlert]:
     open_alerts = db.session.scalars(
         select(Alert).where(Alert.client_id == form.client_id, Alert.resolved_at.is_(None))
     ).all()

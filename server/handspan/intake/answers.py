@@ -4,12 +4,13 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date, timedelta
 
+from handspan.clients.ages import is_child_on
 from handspan.core.errors import InvalidInputError
 from handspan.core.formatting import format_date
 from handspan.core.phones import format_phone, normalize_phone
 from handspan.core.schemas import SUPPORTED_YEARS
 from handspan.intake.models import IntakeAnswer
-from handspan.intake.questions import ADULT_AGE, AGREED, YES, Question, QuestionKind, Section, Step
+from handspan.intake.questions import AGREED, YES, Question, QuestionKind, Section, Step
 
 NOT_ANSWERED = "Not answered"
 
@@ -75,9 +76,7 @@ def parse_answers(
 
 
 def _is_minor(dob: str | date | None, today: date) -> bool:
-    return isinstance(dob, date) and (
-        (dob.year + ADULT_AGE, dob.month, dob.day) > (today.year, today.month, today.day)
-    )
+    return isinstance(dob, date) and is_child_on(dob, today)
 
 
 def _parse_value(question: Question, text: str, today: date) -> str | date | None:

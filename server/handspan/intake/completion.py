@@ -3,10 +3,10 @@
 from collections.abc import Mapping
 from datetime import date
 
-from handspan.accounts.practice_scope import get_therapist
+from handspan.accounts.practice_scope import get_today
 from handspan.clients.models import Client
-from handspan.core.clock import get_local_date, get_now
-from handspan.intake.alerts import raise_alerts
+from handspan.core.clock import get_now
+from handspan.intake.alerts import record_alerts
 from handspan.intake.answers import Answer, parse_answers
 from handspan.intake.models import IntakeForm, IntakeStatus
 from handspan.intake.questionnaire import Wording, build_steps
@@ -17,13 +17,12 @@ def complete_form(
     form: IntakeForm, client: Client, wording: Wording, texts: Mapping[str, str]
 ) -> None:
     """Store `texts` as the answers to the open `form`, or raise InvalidInputError."""
-    now = get_now()
-    answers = parse_answers(build_steps(wording), texts, get_local_date(now, get_therapist().zone))
+    answers = parse_answers(build_steps(wording), texts, get_today())
     form.status = IntakeStatus.COMPLETED
-    form.completed_at = now
+    form.completed_at = get_now()
     form.consent_name = answers.pop("consent_name").text
     form.answers = [answer.build_record() for answer in answers.values()]
-    form.reported_alerts = raise_alerts(form, answers.values())
+    form.reported_alerts = record_alerts(form, answers.values())
     _fill_empty_details(client, answers)
 
 

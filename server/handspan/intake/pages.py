@@ -3,14 +3,12 @@
 from flask import Blueprint, Response, redirect, render_template, request, url_for
 from flask.typing import ResponseReturnValue
 from pydantic import ValidationError
-from sqlalchemy import select
 from werkzeug.exceptions import BadRequest
 
-from handspan.accounts.practice_scope import enter_practice_by_id, get_therapist
+from handspan.accounts.practice_scope import get_therapist, get_today, open_linked_row
+from handspan.clients.ages import ADULT_AGE
 from handspan.clients.models import Client
-from handspan.core.clock import get_local_date, get_now
-from handspan.core.database import db
-from handspan.core.errors import ConflictError, NotFoundError
+from handspan.core.errors import ConflictError
 from handspan.core.link_tokens import hash_link_token
 from handspan.core.rate_limits import limiter
 from handspan.core.scope import get_or_404
@@ -18,7 +16,7 @@ from handspan.intake.answers import get_due_date_range
 from handspan.intake.completion import complete_form
 from handspan.intake.models import IntakeForm, IntakeStatus
 from handspan.intake.questionnaire import build_steps, load_wording, sign_wording, verify_wording
-from handspan.intake.questions import ADULT_AGE, AGREED
+from handspan.intake.questions import AGREED
 from handspan.intake.schemas import Submission
 from handspan.intake.sending import withdraw_invitation
 from handspan.notifications.events import publish_event
@@ -36,14 +34,14 @@ def _forbid_indexing(response: Response) -> Response:
 @blueprint.get("/<token>")
 @limiter.limit("60 per minute")
 def show_form(token: str) -> ResponseReturnValue:
-    form = _find_form(token, lock=False)
+    form = _open_form(token, lock=False)
     therapist = get_therapist()
     if form.status is IntakeStatus.COMPLETED:
         return render_template("intake/completed.html", therapist=therapist)
     if not form.is_open:
         return render_template("intake/expired.html", therapist=therapist), 410
     wording = load_wording()
-    today = get_local_date(get_now(), therapist.zone)
+    today = get_today()
     return render_template(
         "intake/form.html",
         therapist=therapist,
@@ -64,7 +62,7 @@ def submit_form(token: str) -> ResponseReturnValue:
         submission = Submission.model_validate_json(request.get_data())
     except ValidationError as error:
         raise BadRequest from error
-    form = _find_form(token, lock=True)
+    form = _open_form(token, lock=True)
     if form.status is IntakeStatus.COMPLETED:
         raise ConflictError("form_completed", "This form has already been completed")
     if not form.is_open:
@@ -80,18 +78,10 @@ def submit_form(token: str) -> ResponseReturnValue:
 @blueprint.get("/<token>/thanks")
 @limiter.limit("60 per minute")
 def show_thanks(token: str) -> ResponseReturnValue:
-    if _find_form(token, lock=False).status is not IntakeStatus.COMPLETED:
+    if _open_form(token, lock=False).status is not IntakeStatus.COMPLETED:
         return redirect(url_for(".show_form", token=token))
     return render_template("intake/thanks.html", therapist=get_therapist())
 
 
-def _find_form(token: str, *, lock: bool) -> IntakeForm:
-    """Enter the form's practice. The form is loaded after the lock, so its status is current."""
-    row = db.session.execute(
-        select(IntakeForm.id, IntakeForm.therapist_id)
-        .where(IntakeForm.token_hash == hash_link_token(token))
-        .execution_options(all_therapists=True)
-    ).one_or_none()
-    if row is None or enter_practice_by_id(row.therapist_id, lock=lock).deleted_at:
-        raise NotFoundError
-    return get_or_404(IntakeForm, row.id)
+def _open_form(token: str, *, lock: bool) -> IntakeForm:
+    return open_linked_row(IntakeForm, IntakeForm.token_hash == hash_link_token(token), lock=lock)

@@ -8,7 +8,6 @@ from handspan.clients.models import AlertLevel
 YES = "Yes"
 NO = "No"
 AGREED = "Agreed"
-ADULT_AGE = 18
 
 
 class QuestionKind(enum.StrEnum):

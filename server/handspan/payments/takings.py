@@ -4,9 +4,9 @@ from datetime import date
 
 from sqlalchemy import func, select
 
-from handspan.accounts.practice_scope import get_therapist
+from handspan.accounts.practice_scope import get_therapist, get_today
 from handspan.clients.models import Client
-from handspan.core.clock import get_instant, get_local_date, get_now
+from handspan.core.clock import get_instant
 from handspan.core.database import db, inline_enum
 from handspan.payments.ledger import list_daily_totals, list_ledger_entries
 from handspan.payments.models import RECEIVED_STATUSES, Payment, PaymentMethod
@@ -25,8 +25,7 @@ LATEST_ROW_COUNT = 20
 
 
 def resolve_date_range(query: TakingsQuery) -> DateRange:
-    today = get_local_date(get_now(), get_therapist().zone)
-    return compute_date_range(query.period, today, query.periods_ago)
+    return compute_date_range(query.period, get_today(), query.periods_ago)
 
 
 def build_takings(query: TakingsQuery) -> Takings:

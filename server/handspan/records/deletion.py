@@ -7,13 +7,14 @@ from sqlalchemy import select
 
 from handspan.accounts.models import IdempotencyRecord
 from handspan.accounts.practice_scope import get_therapist
+from handspan.clients.ages import is_child_on
 from handspan.clients.models import Client
 from handspan.core.clock import get_local_date, get_now
 from handspan.core.database import db
 from handspan.media.deletion import schedule_client_file_deletion
 from handspan.payments.card_payments import cancel_client_card_payments
 from handspan.records.loading import load_client_record
-from handspan.records.retention import compute_retention_end_date, is_child_on
+from handspan.records.retention import compute_retention_end_date
 from handspan.records.schemas import ClientDeletionSummary
 from handspan.scheduling.models import AppointmentStatus
 

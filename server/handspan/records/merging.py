@@ -6,11 +6,10 @@ from datetime import date
 from sqlalchemy import Column, select, update
 
 from handspan.accounts.models import IdempotencyRecord
-from handspan.accounts.practice_scope import get_therapist
+from handspan.accounts.practice_scope import get_today
 from handspan.clients.changes import mark_clients_changed
 from handspan.clients.matching import normalize_name
 from handspan.clients.models import Client
-from handspan.core.clock import get_local_date, get_now
 from handspan.core.database import Base, db
 from handspan.core.errors import ConflictError, InvalidInputError
 from handspan.core.formatting import format_date
@@ -64,8 +63,7 @@ def _combine_notes(client: Client, duplicate: Client) -> str | None:
     if duplicate.notes != client.notes:
         paragraphs.append(duplicate.notes)
     if conflict_lines := _describe_conflicts(client, duplicate):
-        today = get_local_date(get_now(), get_therapist().zone)
-        heading = f"From a duplicate record, merged on {format_date(today)}:"
+        heading = f"From a duplicate record, merged on {format_date(get_today())}:"
         paragraphs.append("\n".join([heading, *conflict_lines]))
     notes = "\n\n".join(filter(None, paragraphs))
     if len(notes) > MAX_LONG_TEXT_LENGTH:

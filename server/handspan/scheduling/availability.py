@@ -8,15 +8,15 @@ from typing import Any
 
 from sqlalchemy import CompoundSelect, null, select, union_all
 
-from handspan.accounts.practice_scope import get_therapist
+from handspan.accounts.practice_scope import get_therapist, get_today
 from handspan.core.clock import get_instant, get_local_date, get_now
 from handspan.core.database import db, inline_enum
 from handspan.scheduling.day_rules import (
     DayRules,
-    Obstacle,
+    OccupiedInterval,
     Violation,
-    build_appointment_obstacle,
-    build_busy_block_obstacle,
+    build_appointment_interval,
+    build_busy_block_interval,
 )
 from handspan.scheduling.intervals import (
     APPOINTMENT_OVERLAPS_RANGE,
@@ -106,7 +106,7 @@ def list_free_slots(
 
 def get_booking_dates() -> tuple[date, date]:
     """Return the first and last local dates of the clients' booking window."""
-    today = get_local_date(get_now(), get_therapist().zone)
+    today = get_today()
     return today, today + BOOKING_WINDOW
 
 
@@ -121,7 +121,7 @@ class _Schedule:
         self._zone = get_therapist().zone
         self._limits = load_limits()
         self._duration_min = request.duration_min
-        self._obstacles: list[Obstacle] = []
+        self._occupied_intervals: list[OccupiedInterval] = []
         self._durations_by_date: dict[date, list[int]] = defaultdict(list)
         # Whole weeks for the weekly limit, and a day more for gaps that cross midnight.
         self._load_occupied_intervals(
@@ -148,12 +148,12 @@ class _Schedule:
                     )
                     for opening_time, closing_time in times_by_weekday[local_date.isoweekday()]
                 ],
-                obstacles=obstacles,
+                occupied_intervals=occupied_intervals,
                 limit_violations=self._find_limit_violations(local_date),
                 booking_window=booking_window,
             )
-            for local_date, obstacles in zip(
-                self._dates, self._group_obstacles(duration), strict=True
+            for local_date, occupied_intervals in zip(
+                self._dates, self._group_intervals(duration), strict=True
             )
         }
 
@@ -165,23 +165,24 @@ class _Schedule:
         )
         for row_id, start, end, location_type, buffer_min in rows.all():
             if location_type is None:
-                self._obstacles.append(build_busy_block_obstacle(row_id, start, end))
+                self._occupied_intervals.append(build_busy_block_interval(row_id, start, end))
             elif moved_appointment is None or row_id != moved_appointment.id:
                 travel_min = max(own_travel_min, _get_travel_min(location_type, buffer_min))
-                self._obstacles.append(
-                    build_appointment_obstacle(row_id, start, end, travel_min, break_min)
+                self._occupied_intervals.append(
+                    build_appointment_interval(row_id, start, end, travel_min, break_min)
                 )
                 local_date = get_local_date(start, self._zone)
                 self._durations_by_date[local_date].append(compute_duration_min(start, end))
 
-    def _group_obstacles(self, duration: timedelta) -> list[list[Obstacle]]:
-        """Return, for each date, the obstacles that a slot which starts on it can meet."""
-        midnights = [get_instant(day, self._zone) for day in (*self._dates, self._dates[-1] + _DAY)]
-        groups: list[list[Obstacle]] = [[] for _ in self._dates]
-        for obstacle in self._obstacles:
-            first_index = max(bisect_right(midnights, obstacle.padded_start - duration) - 1, 0)
-            for group in groups[first_index : bisect_left(midnights, obstacle.padded_end)]:
-                group.append(obstacle)
+    def _group_intervals(self, duration: timedelta) -> list[list[OccupiedInterval]]:
+        """Return, for each date, the intervals that a slot which starts on it can meet."""
+        day_starts = [get_instant(day, self._zone) for day in self._dates]
+        latest_ends = [get_instant(day + _DAY, self._zone) + duration for day in self._dates]
+        groups: list[list[OccupiedInterval]] = [[] for _ in self._dates]
+        for interval in self._occupied_intervals:
+            first_index = bisect_right(latest_ends, interval.padded_start)
+            for group in groups[first_index : bisect_left(day_starts, interval.padded_end)]:
+                group.append(interval)
         return groups
 
     def _find_limit_violations(self, local_date: date) -> list[Violation]:

@@ -5,8 +5,8 @@ import uuid
 from sqlalchemy import Select, select
 
 from handspan.accounts.authentication import AuthenticatedBlueprint
-from handspan.accounts.practice_scope import get_therapist
-from handspan.core.clock import get_instant, get_local_date, get_now
+from handspan.accounts.practice_scope import get_therapist, get_today
+from handspan.core.clock import get_instant
 from handspan.core.database import db
 from handspan.core.errors import ConflictError, InvalidInputError
 from handspan.core.scope import get_or_404
@@ -43,7 +43,7 @@ blueprint = AuthenticatedBlueprint("busy_blocks", __name__)
 def list_busy_blocks(query_data: BusyBlockQuery) -> dict[str, object]:
     """List the blocks on or after `startDate`."""
     zone = get_therapist().zone
-    start = get_instant(query_data.start_date or get_local_date(get_now(), zone), zone)
+    start = get_instant(query_data.start_date or get_today(), zone)
     query = select(BusyBlock).where(BusyBlock.end > start).order_by(BusyBlock.start)
     return {"items": db.session.scalars(query).all(), "next_cursor": None}
 

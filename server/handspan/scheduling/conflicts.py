@@ -14,7 +14,6 @@ from handspan.scheduling.day_rules import Violation
 from handspan.scheduling.models import Appointment, BusyBlock, BusyBlockSource
 from handspan.scheduling.schemas import Conflict, ConflictCode
 
-SLOT_TAKEN_MESSAGE = "That time was just taken"
 _CONFLICT_BODY_SCHEMA = {
     "allOf": [{"$ref": "#/components/schemas/ErrorBody"}],
     "properties": {

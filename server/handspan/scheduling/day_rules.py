@@ -21,7 +21,7 @@ class Violation(NamedTuple):
 
 
 @dataclass(slots=True)
-class Obstacle:
+class OccupiedInterval:
     """An appointment or busy block. The padded interval includes the gap that it requires."""
 
     padded_start: datetime
@@ -32,21 +32,23 @@ class Obstacle:
     gap_violation: Violation
 
 
-def build_appointment_obstacle(
+def build_appointment_interval(
     appointment_id: uuid.UUID, start: datetime, end: datetime, travel_min: int, break_min: int
-) -> Obstacle:
+) -> OccupiedInterval:
     """The gap is the longer of the travel time and the break, not their sum."""
     gap_code = ConflictCode.TRAVEL_TIME if travel_min > break_min else ConflictCode.BREAK
     gap_min = max(travel_min, break_min)
     gap = timedelta(minutes=gap_min)
     overlap_violation = Violation(ConflictCode.APPOINTMENT_OVERLAP, 0, appointment_id)
     gap_violation = Violation(gap_code, gap_min, appointment_id)
-    return Obstacle(start - gap, end + gap, start, end, overlap_violation, gap_violation)
+    return OccupiedInterval(start - gap, end + gap, start, end, overlap_violation, gap_violation)
 
 
-def build_busy_block_obstacle(block_id: uuid.UUID, start: datetime, end: datetime) -> Obstacle:
+def build_busy_block_interval(
+    block_id: uuid.UUID, start: datetime, end: datetime
+) -> OccupiedInterval:
     violation = Violation(ConflictCode.BUSY_BLOCK_OVERLAP, 0, block_id)
-    return Obstacle(start, end, start, end, violation, violation)
+    return OccupiedInterval(start, end, start, end, violation, violation)
 
 
 @dataclass(slots=True)
@@ -55,7 +57,7 @@ class DayRules:
 
     duration: timedelta
     opening_intervals: list[tuple[datetime, datetime]]
-    obstacles: list[Obstacle]
+    occupied_intervals: list[OccupiedInterval]
     limit_violations: list[Violation]
     # None unless the request is public.
     booking_window: tuple[datetime, datetime] | None
@@ -63,11 +65,11 @@ class DayRules:
     def find_violations(self, start: datetime) -> list[Violation]:
         end = start + self.duration
         violations = []
-        for obstacle in self.obstacles:
-            if obstacle.padded_start < end and start < obstacle.padded_end:
-                is_overlap = obstacle.start < end and start < obstacle.end
+        for interval in self.occupied_intervals:
+            if interval.padded_start < end and start < interval.padded_end:
+                is_overlap = interval.start < end and start < interval.end
                 violations.append(
-                    obstacle.overlap_violation if is_overlap else obstacle.gap_violation
+                    interval.overlap_violation if is_overlap else interval.gap_violation
                 )
         for opening, closing in self.opening_intervals:
             if opening <= start and end <= closing:

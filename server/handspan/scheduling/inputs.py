@@ -4,7 +4,7 @@ import itertools
 import re
 import uuid
 from datetime import date, datetime, time, timedelta
-from typing import Annotated, Any
+from typing import Annotated
 
 from pydantic import (
     AfterValidator,
@@ -18,15 +18,21 @@ from pydantic import (
 
 from handspan.accounts.practice_scope import get_therapist
 from handspan.core.clock import get_instant
-from handspan.core.schemas import Instant, LocalDate, Name, OptionalShortText, PatchSchema, Schema
+from handspan.core.schemas import (
+    OMITTED,
+    Instant,
+    LocalDate,
+    Name,
+    OptionalShortText,
+    PatchSchema,
+    Schema,
+)
 from handspan.scheduling.models import MAX_DURATION_MIN, LocationType
 from handspan.scheduling.schemas import TIME_PATTERN, WallClockTime
 
 MAX_DATE_RANGE_DAYS = 400
 _MAX_PRICE_PENCE = 500_000
 _MAX_OPENING_INTERVAL_COUNT = 70
-# The default of a patch field that may be omitted but may not be null.
-_OMITTED: Any = Field(default_factory=lambda: None)
 
 
 def _require_time_format(value: object) -> object:
@@ -79,12 +85,12 @@ class NewLocation(Schema):
 
 
 class LocationPatch(PatchSchema):
-    name: Name = _OMITTED
-    type: LocationType = _OMITTED
+    name: Name = OMITTED
+    type: LocationType = OMITTED
     address: OptionalShortText = None
-    travel_buffer_min: _GapMin = _OMITTED
-    active: StrictBool = _OMITTED
-    opening_hours: _OpeningHours = _OMITTED
+    travel_buffer_min: _GapMin = OMITTED
+    active: StrictBool = OMITTED
+    opening_hours: _OpeningHours = OMITTED
 
 
 class NewService(Schema):
@@ -95,10 +101,10 @@ class NewService(Schema):
 
 
 class ServicePatch(PatchSchema):
-    name: Name = _OMITTED
-    duration_min: _DurationMin = _OMITTED
-    price_pence: _PricePence = _OMITTED
-    active: StrictBool = _OMITTED
+    name: Name = OMITTED
+    duration_min: _DurationMin = OMITTED
+    price_pence: _PricePence = OMITTED
+    active: StrictBool = OMITTED
 
 
 class LimitsPatch(PatchSchema):
@@ -106,7 +112,7 @@ class LimitsPatch(PatchSchema):
 
     max_appointments_per_day: Annotated[StrictInt, Field(ge=1, le=96)] | None = None
     max_minutes_per_day: Annotated[StrictInt, Field(ge=15, le=24 * 60)] | None = None
-    min_break_min: Annotated[StrictInt, Field(ge=0, le=240)] = _OMITTED
+    min_break_min: Annotated[StrictInt, Field(ge=0, le=240)] = OMITTED
     max_days_per_week: Annotated[StrictInt, Field(ge=1, le=7)] | None = None
 
 
@@ -117,8 +123,8 @@ class NewBusyBlock(Schema):
 
 
 class BusyBlockPatch(PatchSchema):
-    start: Instant = _OMITTED
-    end: Instant = _OMITTED
+    start: Instant = OMITTED
+    end: Instant = OMITTED
     label: OptionalShortText = None
 
 

@@ -7,8 +7,9 @@ from hypothesis import HealthCheck, given, seed, settings
 from hypothesis import strategies as st
 
 from handspan.client_import.columns import assign_columns
+from handspan.client_import.files import FileRefusedError
 from handspan.client_import.row_parsing import parse_row
-from handspan.client_import.tables import FileRefusedError, read_table
+from handspan.client_import.tables import read_table
 from handspan.clients.schemas import NewClient
 from tests.support.imports import build_workbook
 
