@@ -14,6 +14,7 @@ from flask import Blueprint, current_app, request
 
 from handspan.calendar_sync.address_policy import AddressPolicy
 from handspan.calendar_sync.errors import CredentialsRefusedError
+from handspan.calendar_sync.http_provider import create_calendar_provider
 from handspan.calendar_sync.provider import (
     CalendarChanges,
     CalendarClient,
@@ -21,7 +22,6 @@ from handspan.calendar_sync.provider import (
     CalendarSource,
     RemoteCalendar,
 )
-from handspan.calendar_sync.providers import create_calendar_provider
 from handspan.core.schemas import Instant, Schema
 
 DEV_CALENDAR_URL = "https://calendar.example/"

@@ -7,7 +7,7 @@ from collections.abc import Callable
 from flask import Flask
 
 from handspan.base_app import Adapters
-from handspan.calendar_sync.providers import create_calendar_provider
+from handspan.calendar_sync.http_provider import create_calendar_provider
 from handspan.core.clock import SystemClock
 from handspan.core.config import Config, load_config
 from handspan.mail.smtp import SmtpMailer

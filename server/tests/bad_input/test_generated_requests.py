@@ -13,7 +13,7 @@ from sqlalchemy import select
 
 from dev.calendar_provider import DEV_CALENDAR_URL
 from dev.seed.accounts import seed_sample_practice
-from handspan.calendar_sync.providers import create_calendar_provider
+from handspan.calendar_sync.http_provider import create_calendar_provider
 from handspan.core.database import db
 from handspan.scheduling.models import BusyBlock
 from tests.support.booking import book_with_manage_path

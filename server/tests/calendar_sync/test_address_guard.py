@@ -7,8 +7,8 @@ from werkzeug.wrappers import Response
 
 from handspan.calendar_sync.address_policy import AddressPolicy
 from handspan.calendar_sync.errors import CalendarError, CalendarTimeoutError
+from handspan.calendar_sync.http_provider import create_calendar_provider
 from handspan.calendar_sync.provider import CalendarSource
-from handspan.calendar_sync.providers import create_calendar_provider
 from tests.support.calendars import PASSWORD, USERNAME, build_calendar, serve_on_loopback
 
 # Outside the range of ports, so that no connection is possible even if the guard fails.
