@@ -165,6 +165,52 @@ textarea {
   color: var(--text-secondary);
   font-size: 0.875rem;
 }
+.icon {
+  flex: none;
+  width: 24px;
+  height: 24px;
+  fill: none;
+  stroke: currentColor;
+  stroke-width: 1.8;
+  stroke-linecap: round;
+  stroke-linejoin: round;
+}
+
+.footnote {
+  padding: 4px 16px;
+  color: var(--text-secondary);
+  font-size: 0.8125rem;
+  text-align: center;
+  text-wrap: balance;
+}
+
+.footnote .icon {
+  width: 16px;
+  height: 16px;
+  vertical-align: -3px;
+}
+
+.text-button {
+  display: flex;
+  flex: none;
+  align-items: center;
+  min-height: 44px;
+  margin-right: -8px;
+  padding: 0 8px;
+  border: 0;
+  border-radius: 12px;
+  background: none;
+  color: var(--primary);
+  font-size: 0.875rem;
+  font-weight: 600;
+  text-decoration: none;
+  cursor: pointer;
+}
+
+strong {
+  font-weight: 600;
+}
+
 .visually-hidden {
   position: absolute;
   width: 1px;
@@ -189,10 +235,25 @@ textarea {
   border: 1px solid var(--border);
   border-radius: 12px;
   background: var(--input);
+}
+
+textarea.input {
+  min-height: 76px;
   resize: vertical;
+  field-sizing: content;
+}
+
+.input::placeholder {
+  color: var(--text-secondary);
+}
+
+.input:focus-visible {
+  outline-width: 2px;
+  outline-offset: -1px;
 }
 .input[aria-invalid='true'] {
   border-color: var(--error);
+  outline-color: var(--error);
 }
 .field-error {
   color: var(--error);
@@ -227,10 +288,13 @@ textarea {
   background: var(--primary);
   color: var(--on-primary);
   font-weight: 600;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
 }
-.button:active {
+
+.button:active,
+.text-button:active {
   opacity: 0.8;
 }
 .button.secondary {
@@ -259,9 +323,11 @@ textarea {
 }
 .action-bar .button {
   flex: 2;
+  padding-inline: 8px;
 }
 .action-bar .secondary {
   flex: 1;
+  min-width: fit-content;
 }
 
 .outcome {
@@ -271,18 +337,22 @@ textarea {
   padding: 32px 24px;
   text-align: center;
 }
+.outcome > :is(h2, p) {
+  text-wrap: balance;
+}
+
 .outcome > p {
   color: var(--text-secondary);
 }
-.outcome-icon {
+
+.outcome > .button {
+  margin-top: 8px;
+}
+.outcome > .icon {
   width: 72px;
   height: 72px;
   padding: 18px;
   border-radius: 50%;
   background: var(--primary-container);
-  fill: none;
-  stroke: var(--on-primary-container);
-  stroke-width: 2;
-  stroke-linecap: round;
-  stroke-linejoin: round;
+  color: var(--on-primary-container);
 }

@@ -1,53 +1,9 @@
-.icon {
-  flex: none;
-  width: 24px;
-  height: 24px;
-  fill: none;
-  stroke: currentColor;
-  stroke-width: 1.8;
-  stroke-linecap: round;
-  stroke-linejoin: round;
-}
 .badge {
   display: flex;
   padding: 10px;
   border-radius: 12px;
   background: var(--primary-container);
   color: var(--on-primary-container);
-}
-.footnote {
-  padding: 4px 16px;
-  color: var(--text-secondary);
-  font-size: 0.8125rem;
-  text-align: center;
-  text-wrap: balance;
-}
-.footnote .icon {
-  width: 16px;
-  height: 16px;
-  vertical-align: -3px;
-}
-.text-button {
-  display: flex;
-  flex: none;
-  align-items: center;
-  min-height: 44px;
-  margin-right: -8px;
-  padding: 0 8px;
-  border: 0;
-  border-radius: 12px;
-  background: none;
-  color: var(--primary);
-  font-size: 0.875rem;
-  font-weight: 600;
-  text-decoration: none;
-  cursor: pointer;
-}
-.button {
-  text-align: center;
-}
-.action-bar .button {
-  padding-inline: 8px;
 }
 .button-row {
   display: flex;
@@ -74,16 +30,21 @@
     rotate: 1turn;
   }
 }
-strong {
-  font-weight: 600;
-}
 
 .summary {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
-  justify-content: space-between;
-  gap: 12px;
+  column-gap: 16px;
   padding-block: 12px;
+}
+
+.summary > div {
+  flex: 1 1 10rem;
+}
+
+.summary .text-button {
+  margin-inline: -8px;
 }
 
 .options,
@@ -185,15 +146,23 @@ strong {
   border-radius: 22px;
   background: var(--primary-container);
   color: var(--on-primary-container);
+  font-size: min(0.9375rem, 24px);
   white-space: nowrap;
 }
+
 .days button,
 .times button {
-  font-size: 0.9375rem;
   font-variant-numeric: tabular-nums;
   font-weight: 600;
   cursor: pointer;
 }
+/* Below this width a day is narrower than it is high, and a full radius would draw an oval. */
+@media (max-width: 374px) {
+  .days button {
+    border-radius: 12px;
+  }
+}
+
 .days button:disabled {
   background: none;
   color: var(--text-secondary);
@@ -217,17 +186,16 @@ strong {
   border: 1px solid var(--border);
   border-radius: 12px;
   background: none;
+  font-size: 0.9375rem;
 }
 
 .options a:active,
-.text-button:active,
 .month button:enabled:active,
 .times button:active {
   background: var(--neutral-container);
 }
 @media (hover: hover) {
   .options a:hover,
-  .text-button:hover,
   .times button:hover {
     background: var(--primary-container);
     color: var(--on-primary-container);

@@ -31,17 +31,6 @@ html {
   font-size: 0.875rem;
   font-weight: 400;
 }
-.input:focus-visible {
-  outline-width: 2px;
-  outline-offset: -1px;
-}
-.input::placeholder {
-  color: var(--text-secondary);
-}
-textarea.input {
-  min-height: 76px;
-  field-sizing: content;
-}
 .date-parts {
   display: grid;
   grid-template-columns: 1fr 1fr 1.5fr;
@@ -193,16 +182,6 @@ textarea.input {
   padding-top: 4px;
   border-top: 1px solid var(--border);
 }
-.text-button {
-  min-height: 44px;
-  padding: 0 0 0 12px;
-  border: 0;
-  background: none;
-  color: var(--primary);
-  font-size: 0.875rem;
-  font-weight: 600;
-  cursor: pointer;
-}
 .review dl {
   display: grid;
   gap: 10px;
@@ -217,20 +196,6 @@ textarea.input {
   white-space: pre-line;
 }
 
-.assurance {
-  display: flex;
-  align-items: center;
-  justify-content: center;
-  gap: 6px;
-}
-.assurance svg {
-  flex: none;
-  width: 16px;
-  fill: none;
-  stroke: currentColor;
-  stroke-width: 2;
-  stroke-linecap: round;
-}
 .action-bar {
   flex-wrap: wrap;
   row-gap: 0;

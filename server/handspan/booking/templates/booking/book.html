@@ -1,4 +1,5 @@
 {% extends "booking/layout.html" %}
+{% from "icon.html" import icon %}
 {% import "booking/parts.html" as parts with context %}
 {% block subtitle %}
 <div data-step="time">{{ parts.progress("time") }}</div>
@@ -13,8 +14,8 @@
   <section class="card summary" aria-label="Your appointment">
     <div>
       <strong id="chosen-time"></strong>
-      <p class="hint">{{ service.name }} · {{ service.duration_min }} min · {{ parts.price(service.price_pence) }}</p>
-      <p class="hint">{{ location.name }}{% if location.type == "clinic" and location.address %}, {{ location.address|address }}{% endif %}</p>
+      <p class="hint">{{ service.name }} · {{ parts.price(service.price_pence) }}</p>
+      <p class="hint">{{ service.duration_min }} min · {{ location.name }}{% if location.type == "clinic" and location.address %}, {{ location.address|address }}{% endif %}</p>
     </div>
     <button type="button" class="text-button" data-back aria-label="Change time">Change</button>
   </section>
@@ -29,7 +30,7 @@
     {% endif %}
     <p class="notice error" id="details-error" role="alert" hidden></p>
   </section>
-  <p class="footnote">{{ parts.icon("lock") }} Your details are stored encrypted, for {{ therapist.display_name }}.{% if service.price_pence %} There’s nothing to pay now.{% endif %}</p>
+  <p class="footnote">{{ icon("lock") }} Your details are stored encrypted, for {{ therapist.display_name }}.{% if service.price_pence %} There’s nothing to pay now.{% endif %}</p>
   <div class="action-bar">
     <button type="button" class="button secondary" data-back>Back</button>
     <button class="button" id="confirm-booking">Confirm booking</button>

@@ -1,4 +1,5 @@
 {% extends "booking/layout.html" %}
+{% from "icon.html" import icon %}
 {% import "booking/parts.html" as parts with context %}
 {% block subtitle %}{{ parts.progress("location") }}{% endblock %}
 {% block content %}
@@ -9,9 +10,9 @@
   <ul class="options">
     {% for option in locations %}
     <li><a href="?serviceId={{ service.id }}&amp;locationId={{ option.id }}">
-      <span class="badge">{{ parts.icon(option.type) }}</span>
+      <span class="badge">{{ icon(option.type) }}</span>
       <div><strong>{{ option.name }}</strong><p class="hint">{{ visit_hints.get(option.type) or (option.address or "At the clinic")|address }}</p></div>
-      {{ parts.icon("next") }}
+      {{ icon("next") }}
     </a></li>
     {% endfor %}
   </ul>

@@ -1,4 +1,5 @@
 {% extends "booking/layout.html" %}
+{% from "icon.html" import icon %}
 {% import "booking/parts.html" as parts with context %}
 {% block subtitle %}{{ parts.progress("service") }}{% endblock %}
 {% block content %}
@@ -8,7 +9,7 @@
     {% for option in services %}
     <li><a href="?serviceId={{ option.id }}">
       <div><strong>{{ option.name }}</strong><p class="hint">{{ option.duration_min }} min</p></div>
-      <span class="price">{{ parts.price(option.price_pence) }}</span>{{ parts.icon("next") }}
+      <span class="price">{{ parts.price(option.price_pence) }}</span>{{ icon("next") }}
     </a></li>
     {% endfor %}
   </ul>

@@ -3,8 +3,8 @@
 {% block content %}
 <section class="card summary" aria-label="Your appointment">
   <div>
-    <strong>{{ appointment.service_name }} · {{ appointment.duration_min }} min</strong>
-    <p class="hint">Booked for {{ start|short_day }} at {{ start|time }}</p>
+    <strong>{{ appointment.service_name }}</strong>
+    <p class="hint">Now {{ start|short_day }} at {{ start|time }}</p>
   </div>
   <a class="text-button" href="{{ url_for('.show_appointment', token=token) }}">Keep it</a>
 </section>

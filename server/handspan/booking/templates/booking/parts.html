@@ -1,21 +1,8 @@
 {# Import these macros "with context". #}
-{% set icon_paths = {
-  "previous": "m15 6-6 6 6 6",
-  "next": "m9 6 6 6-6 6",
-  "clinic": "M4 10v10h16V10M3 10l2-6h14l2 6Zm7 10v-5h4v5",
-  "home": "m3 11 9-8 9 8M5 10v10h5v-6h4v6h5V10",
-  "mobile": "M4 8h16v11H4Zm5 0V5h6v3M4 13h16",
-  "time": "M12 7v5l3 2m6-2a9 9 0 1 1-18 0 9 9 0 0 1 18 0",
-  "service": "M12 20c-5 0-8-3-8-9 4 0 7 2 8 5 1-3 4-5 8-5 0 6-3 9-8 9Zm-3-8c0-3 1-6 3-8 2 2 3 5 3 8",
-  "lock": "M6 11h12v9H6Zm2 0V8a4 4 0 0 1 8 0v3",
-} %}
+{% from "icon.html" import icon %}
 {% set step_titles = {
   "service": "Choose a treatment", "location": "Choose where", "time": "Pick a time", "details": "Your details",
 } %}
-
-{% macro icon(name) -%}
-<svg class="icon" viewBox="0 0 24 24" aria-hidden="true"><path d="{{ icon_paths[name] }}"/></svg>
-{%- endmacro %}
 
 {% macro price(amount_pence) %}{{ amount_pence|money if amount_pence else "Free" }}{% endmacro %}
 
@@ -46,7 +33,7 @@
 
 {% macro appointment_details() %}
 <ul class="details">
-  <li>{{ icon("time") }}<div><strong>{{ start|long_day }}</strong><p class="hint">{{ start|time }} to {{ end|time }}</p></div></li>
+  <li>{{ icon("clock") }}<div><strong>{{ start|long_day }}</strong><p class="hint">{{ start|time }} to {{ end|time }}</p></div></li>
   <li>{{ icon("service") }}<div><strong>{{ appointment.service_name }} · {{ price(appointment.price_pence) }}</strong><p class="hint">{{ appointment.duration_min }} min with {{ therapist.display_name }}</p></div></li>
   <li>{{ icon(appointment.location_type) }}<div><strong>{{ appointment.location_name }}</strong>
     <p class="hint">{{ (clinic_address or "")|address if appointment.location_type == "clinic" else "At the address you gave" }}</p></div></li>

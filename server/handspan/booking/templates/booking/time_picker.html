@@ -1,5 +1,6 @@
 {# The month view and the start times, which booking.js fills. #}
 {% from "outcome.html" import outcome %}
+{% from "icon.html" import icon %}
 {% import "booking/parts.html" as parts with context %}
 <script type="application/json" id="picker-data">{{ picker_data|tojson }}</script>
 <noscript><p class="notice warning">Turn on JavaScript to pick a time, or contact {{ therapist.display_name }} directly.</p></noscript>
@@ -13,9 +14,9 @@
 <div class="stack" id="picker" data-initial-date="{{ initial_date }}" hidden>
   <section class="card month" aria-labelledby="month-name">
     <div class="month-header">
-      <button type="button" id="previous-month" aria-label="Previous month">{{ parts.icon("previous") }}</button>
+      <button type="button" id="previous-month" aria-label="Previous month">{{ icon("previous") }}</button>
       <h2 id="month-name" aria-live="polite" tabindex="-1"></h2>
-      <button type="button" id="next-month" aria-label="Next month">{{ parts.icon("next") }}</button>
+      <button type="button" id="next-month" aria-label="Next month">{{ icon("next") }}</button>
     </div>
     <div class="weekdays" aria-hidden="true">{% for initial in "MTWTFSS" %}<span>{{ initial }}</span>{% endfor %}</div>
     <div class="days" id="days"></div>

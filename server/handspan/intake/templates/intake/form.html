@@ -1,4 +1,5 @@
 {% extends "page.html" %}
+{% from "icon.html" import icon %}
 {% from "intake/fields.html" import question_field with context %}
 {% block title %}Before your massage · {{ therapist.practice_name }}{% endblock %}
 {% block head %}
@@ -43,10 +44,7 @@
     {% endfor %}
   </div>
   {% endfor %}
-  <p class="hint assurance">
-    <svg viewBox="0 0 24 24" aria-hidden="true"><path d="M8 10V7a4 4 0 0 1 8 0v3m-4 5v1m-5-6h10a2 2 0 0 1 2 2v7a2 2 0 0 1-2 2H7a2 2 0 0 1-2-2v-7a2 2 0 0 1 2-2"/></svg>
-    Your answers are stored encrypted.
-  </p>
+  <p class="footnote">{{ icon("lock") }} Your answers are stored encrypted.</p>
   <div class="action-bar">
     <p class="notice error" id="form-error" role="alert"></p>
     <button class="button secondary" id="back-button" type="button" hidden>Back</button>

@@ -1,5 +1,4 @@
 {% extends "email.html" %}
-{% from "email.html" import panel %}
 {% block heading %}{{ heading }}{% endblock %}
 {% block content %}
 <p>{{ summary }}</p>
