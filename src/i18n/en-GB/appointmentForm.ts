@@ -15,7 +15,7 @@ export const appointmentForm = {
   client: {
     title: 'Client',
     search: 'Search clients',
-    searchPlaceholder: 'Search by name or phone',
+    searchPlaceholder: 'Search name or phone',
     change: 'Change client',
     add: 'New client',
     addNamed: 'Add “{{name}}” as a new client',
@@ -31,7 +31,7 @@ export const appointmentForm = {
   location: 'Location',
   address: 'Address',
   accessNotes: 'Access notes (optional)',
-  accessNotesPlaceholder: 'Parking, entry code, stairs…',
+  accessNotesPlaceholder: 'Parking, entry code…',
   note: 'Note (optional)',
   noteHint: 'Only you see this.',
   time: {

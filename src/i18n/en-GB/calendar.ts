@@ -1,7 +1,7 @@
 export const calendar = {
   day: 'Day',
   week: 'Week',
-  today: 'Today',
+
   returnToToday: 'Back to today',
   jumpToDate: '{{month}}: go to a date',
   goToDate: 'Go to a date',

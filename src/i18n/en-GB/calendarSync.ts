@@ -44,6 +44,7 @@ export const calendarSync = {
   },
   disconnect: {
     action: 'Disconnect calendar',
+    remove: 'Remove calendar',
     confirm: 'Disconnect',
     title: 'Disconnect this calendar?',
     messages: {

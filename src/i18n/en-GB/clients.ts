@@ -88,7 +88,7 @@ export const clients = {
     errors: {
       nameRequired: 'Enter their name.',
       phone:
-        'Enter a phone number like 07700 900123, or start with + if overseas.',
+        'Enter a phone number like 07700\u00a0900123, or start with + if overseas.',
       email: 'Enter an email address like name@example.com.',
       dob: 'Enter a date like 24/03/1985.',
       futureDob: 'A date of birth can’t be in the future.',
@@ -172,7 +172,7 @@ export const clients = {
       editTitle: 'Edit alert',
       level: 'Type',
       title: 'Alert',
-      titlePlaceholder: 'Nut oils, or low blood pressure',
+      titlePlaceholder: 'e.g. Low blood pressure',
       titleRequired: 'Say what to watch for.',
       details: 'Details',
       detailsPlaceholder: 'What to avoid or do differently',

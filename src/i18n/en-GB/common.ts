@@ -1,6 +1,6 @@
 export const common = {
   appName: 'Handspan',
-  add: 'Add',
+
   back: 'Back',
   cancel: 'Cancel',
   choose: 'Choose',

@@ -31,11 +31,11 @@ export const intake = {
     recipient: 'Send by email to',
     emailed: 'Form emailed to {{name}}',
     addEmail: 'Add an email address',
-    addEmailHint: 'To email forms to {{name}}, automatically too',
+    addEmailHint: '{{name}} then gets forms automatically',
     showQrCode: 'Show QR code',
-    showQrCodeHint: 'For a client who is with you',
+    showQrCodeHint: 'If they’re with you',
     share: 'Share link',
-    shareHint: 'By text, WhatsApp or any other app',
+    shareHint: 'By text or WhatsApp',
     shareMessage:
       'Hi {{name}}, please fill in this short health form before your massage with {{therapistName}}: {{url}}',
     copy: 'Copy link',
@@ -53,7 +53,7 @@ export const intake = {
   qr: {
     title: 'Scan to fill in the form',
     label: 'QR code for the intake form',
-    hint: 'Ask {{name}} to point their phone’s camera here.',
+    hint: 'Ask {{name}} to scan this with their phone’s camera.',
     completedTitle: '{{name}} has finished',
     viewAnswers: 'View answers',
   },
@@ -80,7 +80,7 @@ export const intake = {
     reviewedOn: 'Reviewed {{date}}',
   },
   questions: {
-    title: 'Intake form',
+    title: 'Intake questions',
     subtitle: 'What clients are asked',
     ownQuestions: 'Your own questions',
     hint: 'These appear in step 3. Completed forms keep the wording that the client saw.',
@@ -108,8 +108,7 @@ export const intake = {
       },
       consent: {
         title: '4. Consent',
-        summary:
-          'To treatment and to keeping records, with a guardian under 18',
+        summary: 'To treatment and records. A guardian signs for under-18s.',
       },
     },
     automatic:

@@ -7,9 +7,7 @@ export const settings = {
     phone: 'Notifications and privacy',
   },
   rows: {
-    timeOff: 'Time off',
-    timeOffDetail: 'Holidays and blocked time',
-    nextTimeOff: 'Next: {{day}}',
+    bookingLinkDetail: 'Share it, or show its QR code',
     takings: 'Takings',
     takingsDetail: 'By week, month or tax year',
     intakeQuestions: 'Intake questions',
@@ -25,7 +23,6 @@ export const settings = {
     remindersOff: 'Client reminders off',
     none: 'None yet',
     noneActive: 'None in use',
-    andMore: '{{name}} and {{count}} more',
   },
   inactiveSection: 'Not in use',
   inactiveNote:
@@ -75,11 +72,12 @@ export const settings = {
   },
   locations: {
     title: 'Locations',
+    count: '{{count}} locations',
     add: 'Add location',
     emptyTitle: 'No locations yet',
     emptyMessage:
       'Add your clinic room, home visits or workplaces, each with its own hours.',
-    travel: '{{count}} min travel',
+    travel: '{{count}} min travel each way',
     newTitle: 'New location',
     editTitle: 'Edit location',
     name: 'Name',
@@ -127,6 +125,7 @@ export const settings = {
   },
   services: {
     title: 'Services',
+    count: '{{count}} services',
     add: 'Add service',
     emptyTitle: 'No services yet',
     emptyMessage:

@@ -9,6 +9,15 @@ export const signIn = {
   sessionEnded:
     'Your session has ended. Sign in again to carry on; unsent notes are safe.',
   accountDeleted: 'Your account has been deleted.',
+  reset: {
+    title: 'Reset your password',
+    message: 'We’ll email you a link to choose a new one.',
+    email: 'Your account’s email',
+    send: 'Email me a link',
+    sentTitle: 'Check your email',
+    sentMessage:
+      'If {{email}} has a Handspan account, a link is on its way. It works for an hour.',
+  },
   inactive: {
     title: 'Your subscription is inactive; manage it on the web',
     message:

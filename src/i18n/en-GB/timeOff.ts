@@ -1,6 +1,7 @@
 export const timeOff = {
   title: 'Time off',
   subtitle: 'Clients can’t book these times',
+  summary: {next: 'Next: {{day}}', none: 'Holidays and blocked time'},
   add: 'Add time off',
   edit: 'Edit time off',
   emptyTitle: 'No time off planned',
@@ -14,7 +15,7 @@ export const timeOff = {
   from: 'From',
   until: 'Until',
   label: 'Reason (optional)',
-  labelPlaceholder: 'Holiday, course, dentist…',
+  labelPlaceholder: 'e.g. Holiday',
   labelHint: 'Only you see this.',
   endDateTooEarly: 'The last day can’t be before the first.',
   endTimeTooEarly: 'The end must be after the start.',

@@ -1,15 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import {Card, Divider, ListCard} from '../../components/Card';
-import {useConfirm} from '../../components/ConfirmDialog';
 import {Header} from '../../components/Header';
 import {DetailRow, ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {Row, Stack} from '../../components/Stack';
 import {StatusChip} from '../../components/StatusChip';
-import {useSessionManager} from '../../context/SessionContext';
 import type {ScreenProps} from '../../navigation/routes';
-import {useAppStore, usePractice} from '../../store/hooks';
-import {isDraftUnsent, listDrafts} from '../../store/slices/drafts';
+import {usePractice} from '../../store/hooks';
+import {useSignOut} from './useSignOut';
 
 export function AccountScreen({navigation}: ScreenProps<'Account'>) {
   const {t} = useTranslation();
@@ -66,30 +64,4 @@ export function AccountScreen({navigation}: ScreenProps<'Account'>) {
       </ListCard>
     </Screen>
   );
-}
-
-function useSignOut(): () => Promise<void> {
-  const {t} = useTranslation();
-  const store = useAppStore();
-  const confirm = useConfirm();
-  const sessionManager = useSessionManager();
-
-  return async () => {
-    const {drafts, queue} = store.getState();
-    const unsentNoteCount = listDrafts(drafts).filter(isDraftUnsent).length;
-    const paragraphs = [
-      t('account.signOut.message'),
-      unsentNoteCount > 0 &&
-        t('account.signOut.unsentNotes', {count: unsentNoteCount}),
-      queue.pending.length > 0 && t('account.signOut.unsentSessions'),
-    ];
-    const isConfirmed = await confirm({
-      title: t('account.signOut.title'),
-      message: paragraphs.filter(Boolean).join('\n\n'),
-      confirmLabel: t('account.signOut.action'),
-    });
-    if (isConfirmed) {
-      await sessionManager.endSession('signed_out');
-    }
-  };
 }

@@ -7,7 +7,7 @@ import {Card} from '../../components/Card';
 import {SelectField} from '../../components/forms/SelectField';
 import {FormTextField} from '../../components/forms/TextField';
 import {usePractice} from '../../store/hooks';
-import {formatMoney} from '../../utils/money';
+import {summarizeService} from '../settings/summaries';
 import {
   changeValues,
   type AppointmentFormControls,
@@ -66,13 +66,11 @@ export function TreatmentCard({
         : location,
     )
     .filter(({active}) => active);
-  const serviceOptions = services.map(
-    ({id, name, durationMin, pricePence}) => ({
-      value: id,
-      label: name,
-      description: `${t('common.minutes', {count: durationMin})} · ${formatMoney(pricePence)}`,
-    }),
-  );
+  const serviceOptions = services.map(service => ({
+    value: service.id,
+    label: service.name,
+    description: summarizeService(service),
+  }));
   const locationType =
     locations.find(({id}) => id === locationId)?.type ?? 'clinic';
   const isAway = locationType !== 'clinic';

@@ -2,14 +2,10 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {
   useSyncCalendarMutation,
-  type CalendarConnectionKind,
   type CalendarStatus,
 } from '../../api/generated';
 import {Button} from '../../components/Button';
-import {Card, ListCard, SectionTitle} from '../../components/Card';
 import {Header} from '../../components/Header';
-import {ListRow} from '../../components/ListRow';
-import {PointList} from '../../components/PointList';
 import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/toasts';
@@ -18,7 +14,8 @@ import {refreshPractice} from '../../store/sync/syncPractice';
 import {useCalendarStatus} from './calendarStatus';
 import {ConnectionDetails} from './ConnectionDetails';
 import {FeedSection} from './FeedSection';
-import {inferProviderId, listProviderIds, PROVIDERS} from './providers';
+import {ProviderChoice} from './ProviderChoice';
+import {inferProviderId} from './providers';
 
 export function CalendarSyncScreen() {
   const {t} = useTranslation();
@@ -27,7 +24,7 @@ export function CalendarSyncScreen() {
   return (
     <Screen
       header={<Header title={t('calendarSync.title')} />}
-      footer={query.data?.kind && <PrimaryButton status={query.data} />}
+      footer={query.data?.kind && <SyncButton status={query.data} />}
       onRefresh={() => dispatch(refreshPractice())}>
       <QueryState query={query}>
         {status => (
@@ -48,7 +45,7 @@ export function CalendarSyncScreen() {
   );
 }
 
-function PrimaryButton({status}: {status: CalendarStatus}) {
+function SyncButton({status}: {status: CalendarStatus}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [syncCalendar] = useSyncCalendarMutation();
@@ -79,49 +76,5 @@ function PrimaryButton({status}: {status: CalendarStatus}) {
       label={t('calendarSync.status.syncNow')}
       onPress={syncNow}
     />
-  );
-}
-
-function ProviderChoice() {
-  const {t} = useTranslation();
-  return (
-    <>
-      <Card title={t('calendarSync.intro.title')}>
-        <PointList
-          points={[
-            {
-              icon: 'calendar-check-outline',
-              text: t('calendarSync.intro.busyTimes'),
-            },
-            {
-              icon: 'shield-lock-outline',
-              text: t('calendarSync.intro.privacy'),
-            },
-          ]}
-        />
-      </Card>
-      <SectionTitle>{t('calendarSync.twoWay')}</SectionTitle>
-      <ProviderList kind="caldav" />
-      <SectionTitle>{t('calendarSync.byLink')}</SectionTitle>
-      <ProviderList kind="ical_url" />
-    </>
-  );
-}
-
-function ProviderList({kind}: {kind: CalendarConnectionKind}) {
-  const {t} = useTranslation();
-  const navigation = useNavigation();
-  return (
-    <ListCard>
-      {listProviderIds(kind).map(providerId => (
-        <ListRow
-          key={providerId}
-          needsConnection
-          icon={PROVIDERS[providerId].icon}
-          title={t(`calendarSync.providers.${providerId}.name`)}
-          onPress={() => navigation.navigate('CalendarConnect', {providerId})}
-        />
-      ))}
-    </ListCard>
   );
 }

@@ -51,7 +51,7 @@ export function ConnectionDetails({status, kind}: ConnectionDetailsProps) {
             <Text variant="label" color="textSecondary">
               {[t(`calendarSync.status.${kind}`), status.username]
                 .filter(Boolean)
-                .join(' · ')}
+                .join('\n')}
             </Text>
           </Stack>
         </Row>
@@ -82,12 +82,23 @@ export function ConnectionDetails({status, kind}: ConnectionDetailsProps) {
       {state !== 'revoked' && (
         <Footnote>{t(`calendarSync.status.notes.${kind}`)}</Footnote>
       )}
-      <DisconnectCard kind={kind} />
+      <DisconnectCard
+        kind={kind}
+        title={t(
+          `calendarSync.disconnect.${state === 'revoked' ? 'remove' : 'action'}`,
+        )}
+      />
     </>
   );
 }
 
-function DisconnectCard({kind}: {kind: CalendarConnectionKind}) {
+function DisconnectCard({
+  kind,
+  title,
+}: {
+  kind: CalendarConnectionKind;
+  title: string;
+}) {
   const {t} = useTranslation();
   const confirm = useConfirm();
   const [disconnectCalendar] = useDisconnectCalendarMutation();
@@ -111,7 +122,7 @@ function DisconnectCard({kind}: {kind: CalendarConnectionKind}) {
         needsConnection
         isDestructive
         icon="link-variant-off"
-        title={t('calendarSync.disconnect.action')}
+        title={title}
         trailing={null}
         onPress={confirmDisconnection}
       />

@@ -16,18 +16,3 @@ export function useCalendarStatus(): Query<CalendarStatus> {
 export function getCalendarName(status: CalendarStatus): string {
   return status.calendarName || t('calendarSync.unnamedCalendar');
 }
-
-export function summarizeCalendarStatus(status?: CalendarStatus): string {
-  if (!status) {
-    return t('calendarSync.summary.unknown');
-  }
-  if (status.needsReconnect) {
-    return t('calendarSync.disconnected');
-  }
-  if (!status.connected) {
-    return t('calendarSync.summary.none');
-  }
-  return t(`calendarSync.summary.${status.error ? 'failing' : 'connected'}`, {
-    name: getCalendarName(status),
-  });
-}

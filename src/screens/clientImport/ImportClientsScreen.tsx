@@ -63,12 +63,14 @@ export function ImportClientsScreen({
         />
       }
       footer={
-        <Button
-          fill
-          needsConnection
-          isBusy={isPending}
-          {...getPrimaryAction()}
-        />
+        (report || !isPending) && (
+          <Button
+            fill
+            needsConnection
+            isBusy={isPending}
+            {...getPrimaryAction()}
+          />
+        )
       }
       scrolls={!report}>
       {report ? (

@@ -104,5 +104,5 @@ function AlertItem({alert, isResolved}: AlertItemProps) {
 
 const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
-    manageButton: {marginVertical: -spacing.md, marginRight: -spacing.sm},
+    manageButton: {marginVertical: -spacing.md, marginRight: -spacing.xs},
   });

@@ -5,7 +5,6 @@ import {listOpenAlerts} from '../../components/AlertBanner';
 import {Banner} from '../../components/Banner';
 import {Card, Divider} from '../../components/Card';
 import {Stack} from '../../components/Stack';
-import {StatusChip} from '../../components/StatusChip';
 import {Text} from '../../components/Text';
 import {formatDate} from '../../utils/dates';
 import {formatAnswer, listChanges} from './answers';
@@ -39,9 +38,7 @@ export function ChangesCard({form, previousForm, alerts}: ChangesCardProps) {
     .map(({answerKey}) => answerKey);
 
   return (
-    <Card
-      title={t('intake.form.changes', {date})}
-      accessory={<StatusChip label={String(changes.length)} />}>
+    <Card title={t('intake.form.changes', {date})}>
       {changes.map(({current, previous}, index) => (
         <Fragment key={current.key}>
           {index > 0 && <Divider />}

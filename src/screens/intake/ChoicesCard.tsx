@@ -9,7 +9,7 @@ import {
   MAX_OPTION_COUNT,
   MIN_OPTION_COUNT,
   type QuestionValues,
-} from './questionSchema';
+} from './questionValues';
 
 export function ChoicesCard({control}: {control: Control<QuestionValues>}) {
   const {t} = useTranslation();

@@ -10,7 +10,7 @@ import {pressControl} from '../../../test/renderApp';
 test.each([
   ['an open link', buildOpenForm(), 'Waiting for Tom'],
   [
-    'a stored link that has since lapsed',
+    'a stored link that has since expired',
     buildOpenForm({expiresAt: '2027-01-12T09:00:00Z'}),
     /expired before it was filled in/,
   ],

@@ -22,8 +22,9 @@ export function ClientIntakeTab({record}: {record: ClientRecord}) {
   const openForm = findOpenForm(record, now);
   const completedForms = listCompletedForms(record);
   const lastSentForm = intakeForms.at(0);
-  const hasLapsedLink = !openForm && lastSentForm && !isCompleted(lastSentForm);
-  const lapsedMessage = hasLapsedLink
+  const hasExpiredLink =
+    !openForm && lastSentForm && !isCompleted(lastSentForm);
+  const expiredMessage = hasExpiredLink
     ? t('intake.tab.expiredMessage', {date: formatDate(lastSentForm.sentAt)})
     : undefined;
   const openSendScreen = () =>
@@ -35,7 +36,7 @@ export function ClientIntakeTab({record}: {record: ClientRecord}) {
         icon="clipboard-text-outline"
         title={t('intake.tab.emptyTitle')}
         message={
-          lapsedMessage ??
+          expiredMessage ??
           t('intake.tab.emptyMessage', {name: getFirstName(client.name)})
         }>
         <Button
@@ -59,7 +60,7 @@ export function ClientIntakeTab({record}: {record: ClientRecord}) {
           message={t('intake.tab.outdatedMessage')}
         />
       )}
-      {lapsedMessage && <Banner tone="neutral" message={lapsedMessage} />}
+      {expiredMessage && <Banner tone="neutral" message={expiredMessage} />}
       <ListCard>
         {openForm && (
           <OpenLinkRow

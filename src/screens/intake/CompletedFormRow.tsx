@@ -16,7 +16,7 @@ export function CompletedFormRow({form}: {form: CompletedForm}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const alertTitles = form.reportedAlerts.map(({title}) => title).join(' · ');
+  const alertTitles = form.reportedAlerts.map(({title}) => title).join('\n');
   return (
     <Touchable
       style={styles.row}
@@ -31,7 +31,7 @@ export function CompletedFormRow({form}: {form: CompletedForm}) {
         <Text weight="semibold">
           {t('intake.tab.completed', {date: formatDate(form.completedAt)})}
         </Text>
-        <Text variant="label" color="textSecondary" numberOfLines={2}>
+        <Text variant="label" color="textSecondary">
           {alertTitles || t('intake.tab.noAlerts')}
         </Text>
         <Row>

@@ -20,11 +20,11 @@ import {showToast} from '../../components/toasts';
 import type {ScreenProps} from '../../navigation/routes';
 import {ChoicesCard} from './ChoicesCard';
 import {
-  createQuestionSchema,
+  getQuestionValues,
+  questionSchema,
   MAX_LABEL_LENGTH,
   QUESTION_KINDS,
-  type QuestionValues,
-} from './questionSchema';
+} from './questionValues';
 import {useSaveQuestions} from './useSaveQuestions';
 
 const KIND_ICONS = {
@@ -56,16 +56,6 @@ function QuestionHeader({questionId}: {questionId?: string}) {
   );
 }
 
-function buildDefaultValues(question?: CustomQuestionResponse): QuestionValues {
-  const options = question?.options.length ? question.options : ['', ''];
-  return {
-    label: question?.label ?? '',
-    kind: question?.kind ?? 'text',
-    choices: options.map(text => ({text})),
-    isRequired: question?.isRequired ?? false,
-  };
-}
-
 function QuestionForm({
   questions,
   questionId,
@@ -80,8 +70,8 @@ function QuestionForm({
   const question = questions.find(({id}) => id === questionId);
   const {control, handleSubmit, formState} = useForm({
     mode: 'onTouched',
-    defaultValues: buildDefaultValues(question),
-    resolver: zodResolver(createQuestionSchema(t)),
+    defaultValues: getQuestionValues(question),
+    resolver: zodResolver(questionSchema),
   });
   const kindField = useController({control, name: 'kind'}).field;
   const isRequiredField = useController({control, name: 'isRequired'}).field;

@@ -108,7 +108,7 @@ const createStyles = ({colors, spacing, typography}: Theme) =>
     card: {
       alignItems: 'center',
       gap: spacing.xs,
-      paddingVertical: spacing.xl,
+      paddingVertical: spacing.lg,
       paddingHorizontal: 0,
     },
     amount: {maxWidth: '100%'},

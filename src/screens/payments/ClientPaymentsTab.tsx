@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import type {ClientRecord, PaymentResponse} from '../../api/generated';
 import {Button} from '../../components/Button';
 import {Card, ListCard, SectionTitle} from '../../components/Card';
@@ -43,7 +44,7 @@ export function ClientPaymentsTab({record}: {record: ClientRecord}) {
   return (
     <>
       <Card>
-        <Row gap="lg">
+        <Row wrap gap="lg">
           <Total
             label={t('payments.client.due')}
             amountPence={duePence}
@@ -105,7 +106,7 @@ function Total({
   const amount = formatMoney(amountPence);
   return (
     <Stack
-      fill
+      style={styles.total}
       gap="none"
       accessible
       aria-label={`${label} ${amount}`}
@@ -134,3 +135,5 @@ function ClientPaymentRow({payment}: {payment: PaymentResponse}) {
     />
   );
 }
+
+const styles = StyleSheet.create({total: {flexGrow: 1}});

@@ -84,7 +84,11 @@ function PaymentDetails({
     <>
       <Card>
         <Stack gap="xs" style={styles.summary}>
-          <Text variant="display" tabular>
+          <Text
+            tabular
+            adjustsFontSizeToFit
+            numberOfLines={1}
+            variant="display">
             {formatExactMoney(payment.amountPence)}
           </Text>
           <StatusChip

@@ -22,7 +22,7 @@ export function PaymentQrCard({
   const styles = useStyles(createStyles);
   return (
     <Card style={styles.card}>
-      <Text variant="display" tabular>
+      <Text tabular adjustsFontSizeToFit numberOfLines={1} variant="display">
         {amount}
       </Text>
       <QrCode url={url} label={t('payments.qr.label')} />

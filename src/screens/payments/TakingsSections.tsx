@@ -93,7 +93,7 @@ export function LatestEntriesSection({entries}: {entries: LedgerEntry[]}) {
             key={`${entry.type}-${paymentId}`}
             ids={{clientId, paymentId}}
             title={entry.clientName}
-            subtitle={formatShortDay(entry.occurredAt)}
+            subtitle={`${formatShortDay(entry.occurredAt)} · ${t(`payments.methods.${entry.method}`)}`}
             method={entry.method}
             amountPence={entry.amountPence}
             chip={chips[entry.type]}

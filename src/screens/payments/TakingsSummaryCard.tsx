@@ -8,7 +8,7 @@ import {Skeleton} from '../../components/Skeleton';
 import {Row, Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import type {Query} from '../../store/queries';
-import {formatDate} from '../../utils/dates';
+import {formatDate, formatDayMonth} from '../../utils/dates';
 import {formatMoney} from '../../utils/money';
 import {TakingsChart} from './TakingsChart';
 
@@ -49,7 +49,7 @@ export function TakingsSummaryCard({
           </Text>
           {takings && (
             <Text variant="caption" color="textSecondary" align="center">
-              {formatDate(takings.firstDate)} – {formatDate(takings.lastDate)}
+              {formatPeriod(takings)}
             </Text>
           )}
         </Stack>
@@ -70,6 +70,13 @@ export function TakingsSummaryCard({
 
 export function hasTransactions({receivedPence, refundedPence}: Takings) {
   return receivedPence > 0 || refundedPence > 0;
+}
+
+/** "11 Jan – 17 Jan 2027" or "6 Apr 2026 – 5 Apr 2027" */
+function formatPeriod({firstDate, lastDate}: Takings): string {
+  const isOneYear = firstDate.slice(0, 4) === lastDate.slice(0, 4);
+  const formatFirstDate = isOneYear ? formatDayMonth : formatDate;
+  return `${formatFirstDate(firstDate)} – ${formatDate(lastDate)}`;
 }
 
 function PeriodTotal({

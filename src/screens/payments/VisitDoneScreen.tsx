@@ -5,27 +5,17 @@ import {StyleSheet, View} from 'react-native';
 import {useGetPaymentQuery, type RebookingOption} from '../../api/generated';
 import {Button} from '../../components/Button';
 import {Header} from '../../components/Header';
-import {Icon} from '../../components/Icon';
 import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
-import {Row} from '../../components/Stack';
-import {Text} from '../../components/Text';
 import {showToast} from '../../components/toasts';
 import {useStyles} from '../../context/ThemeContext';
-import {useNow} from '../../context/useNow';
 import {returnToToday} from '../../navigation/returnToToday';
 import type {ScreenProps} from '../../navigation/routes';
-import {useAppSelector} from '../../store/hooks';
 import {useVisit, type Visit} from '../../store/queries';
-import {selectAppointments} from '../../store/selectors';
 import type {Theme} from '../../theme';
-import {
-  formatDayAndTime,
-  formatDayMonth,
-  formatTime,
-  getLocalDate,
-} from '../../utils/dates';
+import {formatDayAndTime, formatDayMonth} from '../../utils/dates';
 import {getFirstName} from '../../utils/names';
+import {NextAppointment} from './NextAppointment';
 import {RebookingCard} from './RebookingCard';
 import {useRebooking} from './useRebooking';
 import {VisitDoneBanner} from './VisitDoneBanner';
@@ -109,35 +99,6 @@ function VisitSummary({
   );
 }
 
-function NextAppointment({
-  currentAppointmentId,
-}: {
-  currentAppointmentId: string;
-}) {
-  const {t} = useTranslation();
-  const styles = useStyles(createStyles);
-  const now = useNow();
-  const nextAppointment = useAppSelector(selectAppointments).find(
-    ({id, status, start, end}) =>
-      id !== currentAppointmentId &&
-      status === 'booked' &&
-      Date.parse(end) > now &&
-      getLocalDate(start) === getLocalDate(now),
-  );
-  return (
-    <Row style={styles.nextAppointment}>
-      <Icon name="coffee-outline" size={20} />
-      <Text variant="label" color="textSecondary" style={styles.shrink}>
-        {nextAppointment
-          ? t('payments.done.nextAppointment', {
-              time: formatTime(nextAppointment.start),
-            })
-          : t('payments.done.noMoreAppointments')}
-      </Text>
-    </Row>
-  );
-}
-
 const CARD_OVERLAP = 56;
 
 const createStyles = ({colors, spacing, radii}: Theme) =>
@@ -151,6 +112,4 @@ const createStyles = ({colors, spacing, radii}: Theme) =>
       borderBottomRightRadius: radii.header,
       backgroundColor: colors.header,
     },
-    nextAppointment: {justifyContent: 'center', padding: spacing.md},
-    shrink: {flexShrink: 1},
   });

@@ -15,8 +15,8 @@ import {useAdapters} from '../../context/AdaptersContext';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppDispatch, usePractice} from '../../store/hooks';
 import {preferencesChanged} from '../../store/slices/preferences';
+import {getBookingReadiness} from './bookingReadiness';
 import {BookingSlugSheet} from './BookingSlugSheet';
-import {getBookingReadiness, removeUrlScheme} from './summaries';
 
 export function BookingLinkScreen({navigation}: ScreenProps<'BookingLink'>) {
   const {t} = useTranslation();
@@ -71,7 +71,7 @@ export function BookingLinkScreen({navigation}: ScreenProps<'BookingLink'>) {
         <QrCode url={bookingUrl} label={t('settings.bookingLink.qrLabel')} />
         <Stack gap="xs">
           <Text selectable weight="semibold" align="center">
-            {removeUrlScheme(bookingUrl)}
+            {bookingUrl.replace(/^https?:\/\//, '')}
           </Text>
           <Text variant="label" color="textSecondary" align="center">
             {t('settings.bookingLink.qrHint')}

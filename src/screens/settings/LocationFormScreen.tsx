@@ -1,11 +1,10 @@
 import {zodResolver} from '@hookform/resolvers/zod';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {z} from 'zod';
+import type {z} from 'zod';
 import {
   useCreateLocationMutation,
   useUpdateLocationMutation,
-  type OpeningInterval,
 } from '../../api/generated';
 import {LOCATION_ICONS} from '../../components/AppointmentChips';
 import {Banner} from '../../components/Banner';
@@ -20,18 +19,12 @@ import type {ScreenProps} from '../../navigation/routes';
 import {usePractice} from '../../store/hooks';
 import {HoursEditor} from './hours/HoursEditor';
 import {
-  DEFAULT_TIMES,
-  findDayError,
-  listDayTimes,
-  replaceDayTimes,
-  WEEKDAYS,
-} from './hours/openingHours';
+  getLocationValues,
+  LOCATION_TYPES,
+  locationSchema,
+  TRAVEL_BUFFER_RANGE,
+} from './locationValues';
 import {Stepper} from './Stepper';
-
-const LOCATION_TYPES = ['clinic', 'home', 'mobile'] as const;
-const TRAVEL_BUFFER_RANGE = {min: 0, max: 120, step: 5};
-const DEFAULT_TRAVEL_BUFFER_MIN = 30;
-const DEFAULT_HOURS = replaceDayTimes([], [1, 2, 3, 4, 5], [DEFAULT_TIMES]);
 
 export function LocationFormScreen({route}: ScreenProps<'LocationForm'>) {
   const {t} = useTranslation();
@@ -40,43 +33,10 @@ export function LocationFormScreen({route}: ScreenProps<'LocationForm'>) {
   );
   const [createLocation] = useCreateLocationMutation();
   const [updateLocation] = useUpdateLocationMutation();
-  const schema = z
-    .object({
-      name: z.string().trim().min(1, t('settings.locations.nameRequired')),
-      type: z.enum(LOCATION_TYPES),
-      address: z.string(),
-      travelBufferMin: z.number(),
-      active: z.boolean(),
-      openingHours: z
-        .custom<OpeningInterval[]>()
-        .refine(
-          hours =>
-            !WEEKDAYS.some(weekday =>
-              findDayError(listDayTimes(hours, weekday)),
-            ),
-          t('settings.hours.invalid'),
-        ),
-    })
-    // The form hides whichever of these two fields does not apply to the type.
-    .transform(values =>
-      values.type === 'clinic'
-        ? {...values, travelBufferMin: 0}
-        : {...values, address: null},
-    );
   const form = useForm({
     mode: 'onTouched',
-    defaultValues: {
-      name: location?.name ?? '',
-      type: location?.type ?? 'clinic',
-      address: location?.address ?? '',
-      travelBufferMin:
-        location && location.type !== 'clinic'
-          ? location.travelBufferMin
-          : DEFAULT_TRAVEL_BUFFER_MIN,
-      active: location?.active ?? true,
-      openingHours: location?.openingHours ?? DEFAULT_HOURS,
-    },
-    resolver: zodResolver(schema),
+    defaultValues: getLocationValues(location),
+    resolver: zodResolver(locationSchema),
   });
   const {control} = form;
   const type = useController({control, name: 'type'}).field;
@@ -84,7 +44,7 @@ export function LocationFormScreen({route}: ScreenProps<'LocationForm'>) {
   const active = useController({control, name: 'active'}).field;
   const hours = useController({control, name: 'openingHours'});
 
-  const saveLocation = (values: z.output<typeof schema>) =>
+  const saveLocation = (values: z.output<typeof locationSchema>) =>
     location
       ? updateLocation({
           locationId: location.id,

@@ -41,7 +41,7 @@ function LocationCard({location}: {location: LocationResponse}) {
   const {name, type, address, travelBufferMin, openingHours, active} = location;
   const detail =
     type === 'clinic'
-      ? address
+      ? address || t('common.locationTypes.clinic')
       : t('settings.locations.travel', {count: travelBufferMin});
   return (
     <Card>
@@ -53,9 +53,7 @@ function LocationCard({location}: {location: LocationResponse}) {
         <Stack fill gap="none">
           <Text weight="semibold">{name}</Text>
           <Text variant="label" color="textSecondary">
-            {[t(`common.locationTypes.${type}`), detail]
-              .filter(Boolean)
-              .join(' · ')}
+            {detail}
           </Text>
         </Stack>
         <Icon name="chevron-right" />

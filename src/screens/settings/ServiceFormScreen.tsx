@@ -2,7 +2,7 @@ import {zodResolver} from '@hookform/resolvers/zod';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {z} from 'zod';
+import type {z} from 'zod';
 import {
   useCreateServiceMutation,
   useUpdateServiceMutation,
@@ -16,12 +16,9 @@ import {SwitchRow} from '../../components/ListRow';
 import {Row, Stack} from '../../components/Stack';
 import type {ScreenProps} from '../../navigation/routes';
 import {usePractice} from '../../store/hooks';
-import {formatAmount, formatMoney, parseAmount} from '../../utils/money';
+import {getServiceValues, serviceSchema} from './serviceValues';
 
-const DURATION_RANGE = {min: 15, max: 240};
 const COMMON_DURATIONS_MIN = [30, 45, 60, 90];
-const DEFAULT_DURATION_MIN = 60;
-const MAX_PRICE_PENCE = 500_000;
 
 export function ServiceFormScreen({route}: ScreenProps<'ServiceForm'>) {
   const {t} = useTranslation();
@@ -30,40 +27,10 @@ export function ServiceFormScreen({route}: ScreenProps<'ServiceForm'>) {
   );
   const [createService] = useCreateServiceMutation();
   const [updateService] = useUpdateServiceMutation();
-  const schema = z.object({
-    name: z.string().trim().min(1, t('settings.services.nameRequired')),
-    durationMin: z
-      .string()
-      .transform(Number)
-      .pipe(
-        z
-          .int(t('settings.services.durationInvalid', DURATION_RANGE))
-          .min(DURATION_RANGE.min)
-          .max(DURATION_RANGE.max),
-      ),
-    pricePence: z
-      .string()
-      .transform(parseAmount)
-      .pipe(
-        z
-          .number(
-            t('settings.services.priceInvalid', {
-              max: formatMoney(MAX_PRICE_PENCE),
-            }),
-          )
-          .max(MAX_PRICE_PENCE),
-      ),
-    active: z.boolean(),
-  });
   const form = useForm({
     mode: 'onTouched',
-    defaultValues: {
-      name: service?.name ?? '',
-      durationMin: String(service?.durationMin ?? DEFAULT_DURATION_MIN),
-      pricePence: service ? formatAmount(service.pricePence) : '',
-      active: service?.active ?? true,
-    },
-    resolver: zodResolver(schema),
+    defaultValues: getServiceValues(service),
+    resolver: zodResolver(serviceSchema),
   });
   const {control} = form;
   const active = useController({control, name: 'active'}).field;
@@ -74,7 +41,7 @@ export function ServiceFormScreen({route}: ScreenProps<'ServiceForm'>) {
       shouldDirty: true,
       shouldValidate: true,
     });
-  const saveService = (values: z.output<typeof schema>) =>
+  const saveService = (values: z.output<typeof serviceSchema>) =>
     service
       ? updateService({serviceId: service.id, servicePatch: values}).unwrap()
       : createService(values).unwrap();
@@ -106,7 +73,8 @@ export function ServiceFormScreen({route}: ScreenProps<'ServiceForm'>) {
               <Chip
                 key={count}
                 role="radio"
-                label={t('common.minutes', {count})}
+                label={String(count)}
+                accessibilityLabel={t('common.minutes', {count})}
                 isSelected={durationText === String(count)}
                 onPress={() => setDuration(count)}
               />

@@ -1,18 +1,16 @@
-import {useTranslation} from 'react-i18next';
 import type {ServiceResponse} from '../../api/generated';
 import {ListCard} from '../../components/Card';
 import {IconCircle} from '../../components/IconCircle';
 import {ListRow} from '../../components/ListRow';
 import type {ScreenProps} from '../../navigation/routes';
 import {usePractice} from '../../store/hooks';
-import {formatMoney} from '../../utils/money';
 import {CatalogScreen} from './CatalogScreen';
+import {summarizeService} from './summaries';
 
 export function ServicesScreen({navigation}: ScreenProps<'Services'>) {
-  const {t} = useTranslation();
   const renderServices = (services: ServiceResponse[]) => (
     <ListCard>
-      {services.map(({id, name, durationMin, pricePence, active}) => (
+      {services.map(({id, name, active, ...terms}) => (
         <ListRow
           key={id}
           leading={
@@ -22,12 +20,7 @@ export function ServicesScreen({navigation}: ScreenProps<'Services'>) {
             />
           }
           title={name}
-          subtitle={[
-            t('common.minutes', {count: durationMin}),
-            pricePence > 0
-              ? formatMoney(pricePence)
-              : t('settings.services.free'),
-          ].join(' · ')}
+          subtitle={summarizeService(terms)}
           onPress={() => navigation.navigate('ServiceForm', {serviceId: id})}
         />
       ))}

@@ -8,30 +8,19 @@ import {Screen} from '../../components/Screen';
 import {Row, Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
-import {useNow} from '../../context/useNow';
 import type {ScreenProps} from '../../navigation/routes';
-import {useAppDispatch, useAppSelector, usePractice} from '../../store/hooks';
+import {useAppDispatch, usePractice} from '../../store/hooks';
 import {refreshPractice} from '../../store/sync/syncPractice';
-import {compareByStart} from '../../utils/appointments';
-import {formatShortDay} from '../../utils/dates';
-import {
-  summarizeCalendarStatus,
-  useCalendarStatus,
-} from '../calendarSync/calendarStatus';
+import {CalendarSyncSettingRow} from '../calendarSync/CalendarSyncSettingRow';
 import {VibrationCuesRow} from '../liveSession/VibrationCueControls';
 import {LockSettingRow} from '../lock/LockSettingRow';
-import {
-  removeUrlScheme,
-  summarizeActiveNames,
-  summarizeLimits,
-} from './summaries';
+import {TimeOffSettingRow} from '../timeOff/TimeOffSettingRow';
+import {summarizeCatalog, summarizeLimits} from './summaries';
 
 export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const {account, locations, services, limits, phrases} = usePractice();
-  const {data: calendarStatus} = useCalendarStatus();
-  const timeOffSummary = useTimeOffSummary();
 
   return (
     <Screen
@@ -43,19 +32,19 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
         <ListRow
           icon="link-variant"
           title={t('settings.bookingLink.title')}
-          subtitle={removeUrlScheme(account.bookingUrl)}
+          subtitle={t('settings.rows.bookingLinkDetail')}
           onPress={() => navigation.navigate('BookingLink')}
         />
         <ListRow
           icon="map-marker-outline"
           title={t('settings.locations.title')}
-          subtitle={summarizeActiveNames(locations)}
+          subtitle={summarizeCatalog('locations', locations)}
           onPress={() => navigation.navigate('Locations')}
         />
         <ListRow
           icon="spa-outline"
           title={t('settings.services.title')}
-          subtitle={summarizeActiveNames(services)}
+          subtitle={summarizeCatalog('services', services)}
           onPress={() => navigation.navigate('Services')}
         />
         <ListRow
@@ -64,19 +53,8 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
           subtitle={summarizeLimits(limits)}
           onPress={() => navigation.navigate('WellbeingLimits')}
         />
-        <ListRow
-          icon="calendar-remove-outline"
-          title={t('settings.rows.timeOff')}
-          subtitle={timeOffSummary}
-          onPress={() => navigation.navigate('TimeOff')}
-        />
-        <ListRow
-          icon="calendar-sync-outline"
-          title={t('calendarSync.title')}
-          subtitle={summarizeCalendarStatus(calendarStatus)}
-          isDestructive={calendarStatus?.needsReconnect}
-          onPress={() => navigation.navigate('CalendarSync')}
-        />
+        <TimeOffSettingRow />
+        <CalendarSyncSettingRow />
       </ListCard>
 
       <SectionTitle>{t('settings.sections.practice')}</SectionTitle>
@@ -155,15 +133,4 @@ function ProfileCard({onPress}: {onPress(): void}) {
       </Touchable>
     </Card>
   );
-}
-
-function useTimeOffSummary(): string {
-  const {t} = useTranslation();
-  const now = useNow();
-  const [nextBlock] = useAppSelector(state => state.schedule.busyBlocks)
-    .filter(({source, start}) => source === 'manual' && Date.parse(start) > now)
-    .sort(compareByStart);
-  return nextBlock
-    ? t('settings.rows.nextTimeOff', {day: formatShortDay(nextBlock.start)})
-    : t('settings.rows.timeOffDetail');
 }

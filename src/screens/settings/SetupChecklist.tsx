@@ -13,7 +13,7 @@ import {selectAppointments} from '../../store/selectors';
 import {preferencesChanged} from '../../store/slices/preferences';
 import type {RootState} from '../../store/types';
 import type {Theme} from '../../theme';
-import {getBookingReadiness} from './summaries';
+import {getBookingReadiness} from './bookingReadiness';
 
 // `hasSharedBookingLink` is stored per phone, so it cannot by itself identify a new practice.
 const selectIsScheduleEmpty = (state: RootState) =>

@@ -67,5 +67,5 @@ export function Stepper({
 
 const styles = StyleSheet.create({
   row: {justifyContent: 'space-between'},
-  value: {minWidth: 76},
+  value: {minWidth: 76, paddingHorizontal: 4},
 });

@@ -1,18 +1,30 @@
-/** The current values that the Settings rows show. */
+/** One-line summaries of the practice's settings. */
 import {t} from 'i18next';
-import type {LimitsResponse, Practice} from '../../api/generated';
+import type {LimitsResponse, ServiceResponse} from '../../api/generated';
 import {formatDuration} from '../../utils/dates';
+import {formatMoney} from '../../utils/money';
 
-export function summarizeActiveNames(
+export function summarizeCatalog(
+  kind: 'locations' | 'services',
   items: {name: string; active: boolean}[],
 ): string {
-  const [first, ...rest] = items.filter(({active}) => active);
-  if (!first) {
+  const activeItems = items.filter(({active}) => active);
+  if (activeItems.length === 0) {
     return t(`settings.rows.${items.length > 0 ? 'noneActive' : 'none'}`);
   }
-  return rest.length > 0
-    ? t('settings.rows.andMore', {name: first.name, count: rest.length})
-    : first.name;
+  return activeItems.length === 1
+    ? activeItems[0].name
+    : t(`settings.${kind}.count`, {count: activeItems.length});
+}
+
+/** "60 min · £55" */
+export function summarizeService({
+  durationMin,
+  pricePence,
+}: Pick<ServiceResponse, 'durationMin' | 'pricePence'>): string {
+  const price =
+    pricePence > 0 ? formatMoney(pricePence) : t('settings.services.free');
+  return `${t('common.minutes', {count: durationMin})} · ${price}`;
 }
 
 export function summarizeLimits({
@@ -34,18 +46,4 @@ export function summarizeLimits({
   ]
     .filter(Boolean)
     .join(' · ');
-}
-
-export function removeUrlScheme(url: string): string {
-  return url.replace(/^https?:\/\//, '');
-}
-
-/** What the booking page needs before it can offer a time. */
-export function getBookingReadiness({locations, services}: Practice) {
-  return {
-    hasLocation: locations.some(
-      ({active, openingHours}) => active && openingHours.length > 0,
-    ),
-    hasService: services.some(({active}) => active),
-  };
 }

@@ -51,7 +51,7 @@ export function ForgotPasswordSheet({
 
   return (
     <BottomSheet
-      title={t('account.reset.title')}
+      title={t('signIn.reset.title')}
       isVisible={isVisible}
       onClose={onClose}
       onHidden={() => setRecipient(undefined)}>
@@ -60,18 +60,18 @@ export function ForgotPasswordSheet({
           <Banner
             tone="success"
             icon="email-check-outline"
-            title={t('account.reset.sentTitle')}
-            message={t('account.reset.sentMessage', {email: recipient})}
+            title={t('signIn.reset.sentTitle')}
+            message={t('signIn.reset.sentMessage', {email: recipient})}
           />
           <Button label={t('common.done')} onPress={onClose} />
         </>
       ) : (
         <>
-          <Text color="textSecondary">{t('account.reset.message')}</Text>
+          <Text color="textSecondary">{t('signIn.reset.message')}</Text>
           <FormTextField
             control={form.control}
             name="email"
-            label={t('account.reset.email')}
+            label={t('signIn.reset.email')}
             icon="email-outline"
             inputMode="email"
             autoComplete="username"
@@ -81,7 +81,7 @@ export function ForgotPasswordSheet({
             onSubmitEditing={() => isSubmitting || submitForm()}
           />
           <Button
-            label={t('account.reset.send')}
+            label={t('signIn.reset.send')}
             isBusy={isSubmitting}
             onPress={submitForm}
           />

@@ -83,3 +83,17 @@ test('a reinstalled app ignores the token left in the keychain', async () => {
 
   expect(screen.getByRole('button', {name: 'Sign in'})).toBeVisible();
 });
+
+test('a reset link is requested for the email typed on Sign in', async () => {
+  const phone = createFakePhone();
+  phone.server.addRoute('POST /auth/password-reset', () => null);
+  await launchApp(phone);
+  fireEvent.changeText(screen.getByLabelText('Email'), 'maya@example.com');
+
+  await pressControl('Forgot password?');
+  await pressControl('Email me a link');
+
+  expect(phone.server.listRequests('POST /auth/password-reset')).toMatchObject([
+    {body: {email: 'maya@example.com'}},
+  ]);
+});

@@ -13,7 +13,7 @@ import {Text} from '../../components/Text';
 import {ToastHost} from '../../components/ToastHost';
 import {useSessionManager} from '../../context/SessionContext';
 import type {SessionEndReason} from '../../store/types';
-import {ForgotPasswordSheet} from '../account/ForgotPasswordSheet';
+import {ForgotPasswordSheet} from './ForgotPasswordSheet';
 
 export function SignInScreen({endReason}: {endReason?: SessionEndReason}) {
   const {t} = useTranslation();
@@ -71,6 +71,7 @@ export function SignInScreen({endReason}: {endReason?: SessionEndReason}) {
             secureTextEntry
             autoComplete="current-password"
             autoCapitalize="none"
+            autoCorrect={false}
             enterKeyHint="go"
             onSubmitEditing={() => formState.isSubmitting || submitForm()}
           />

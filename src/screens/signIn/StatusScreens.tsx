@@ -1,17 +1,14 @@
-import {useEffect, type PropsWithChildren} from 'react';
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {BrandedScreen} from '../../components/BrandedScreen';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
 import {ConfirmProvider, useConfirm} from '../../components/ConfirmDialog';
-import {EmptyState} from '../../components/EmptyState';
-import type {IconName} from '../../components/Icon';
 import {Logo} from '../../components/Logo';
 import {useAdapters} from '../../context/AdaptersContext';
 import {useSessionManager} from '../../context/SessionContext';
 import {useStyles} from '../../context/ThemeContext';
-import type {Theme, Tone} from '../../theme';
+import type {Theme} from '../../theme';
+import {NoticeScreen} from './NoticeScreen';
 
 export function LaunchScreen() {
   const styles = useStyles(createStyles);
@@ -26,15 +23,16 @@ export function InactiveScreen() {
   const {t} = useTranslation();
   const sessionManager = useSessionManager();
   return (
-    <StatusScreen
+    <NoticeScreen
       icon="pause-circle-outline"
       tone="warning"
-      messageKey="inactive">
+      title={t('signIn.inactive.title')}
+      message={t('signIn.inactive.message')}>
       <Button
         label={t('signIn.inactive.signOut')}
         onPress={() => sessionManager.endSession('signed_out')}
       />
-    </StatusScreen>
+    </NoticeScreen>
   );
 }
 
@@ -49,16 +47,17 @@ export function StorageErrorScreen() {
   );
   return (
     <ConfirmProvider>
-      <StatusScreen
-        icon="database-alert-outline"
+      <NoticeScreen
+        icon="cellphone-remove"
         tone="error"
-        messageKey="storageError">
+        title={t('signIn.storageError.title')}
+        message={t('signIn.storageError.message')}>
         <Button
           label={t('common.tryAgain')}
           onPress={sessionManager.restoreSession}
         />
         <EraseStorageButton />
-      </StatusScreen>
+      </NoticeScreen>
     </ConfirmProvider>
   );
 }
@@ -92,32 +91,13 @@ function EraseStorageButton() {
 export function CrashScreen({onRetry}: {onRetry(): void}) {
   const {t} = useTranslation();
   return (
-    <StatusScreen icon="alert-circle-outline" tone="error" messageKey="crash">
+    <NoticeScreen
+      icon="alert-circle-outline"
+      tone="error"
+      title={t('signIn.crash.title')}
+      message={t('signIn.crash.message')}>
       <Button label={t('common.tryAgain')} onPress={onRetry} />
-    </StatusScreen>
-  );
-}
-
-interface StatusScreenProps extends PropsWithChildren {
-  icon: IconName;
-  tone: Tone;
-  messageKey: 'inactive' | 'storageError' | 'crash';
-}
-
-function StatusScreen({icon, tone, messageKey, children}: StatusScreenProps) {
-  const {t} = useTranslation();
-  return (
-    <BrandedScreen>
-      <Card>
-        <EmptyState
-          icon={icon}
-          tone={tone}
-          title={t(`signIn.${messageKey}.title`)}
-          message={t(`signIn.${messageKey}.message`)}
-        />
-        {children}
-      </Card>
-    </BrandedScreen>
+    </NoticeScreen>
   );
 }
 

@@ -1,5 +1,5 @@
 import {useRef, useState} from 'react';
-import type {ScrollView} from 'react-native';
+import {StyleSheet, type ScrollView} from 'react-native';
 import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {zodResolver} from '@hookform/resolvers/zod';
@@ -118,7 +118,7 @@ export function TimeOffForm({blockId, defaultValues}: TimeOffFormProps) {
         title={getErrorMessage(overlapError)}
         conflicts={getConflicts(overlapError)}
       />
-      <Card>
+      <Card style={styles.datesCard}>
         <SwitchRow
           title={t('timeOff.allDay')}
           value={values.isAllDay}
@@ -191,3 +191,6 @@ export function TimeOffForm({blockId, defaultValues}: TimeOffFormProps) {
     </Screen>
   );
 }
+
+// The switch's row has padding of its own.
+const styles = StyleSheet.create({datesCard: {paddingTop: 4}});

@@ -57,15 +57,15 @@ export function DayHours({
         aria-expanded={isExpanded}
         onPress={onToggle}
         style={styles.summary}>
-        <Text weight="semibold">{day}</Text>
-        <Text
-          variant="label"
-          tabular
-          align="right"
-          color={isOpen ? 'text' : 'textSecondary'}
-          style={styles.times}>
-          {summary.replaceAll(', ', '\n')}
-        </Text>
+        <Row fill wrap style={styles.labels}>
+          <Text weight="semibold">{day}</Text>
+          <Text
+            variant="label"
+            tabular
+            color={isOpen ? 'text' : 'textSecondary'}>
+            {summary.replaceAll(', ', '\n')}
+          </Text>
+        </Row>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
       </Touchable>
       {!!error && (
@@ -144,7 +144,7 @@ const createStyles = ({spacing, sizes}: Theme) =>
       gap: spacing.sm,
       paddingVertical: spacing.sm,
     },
-    times: {flex: 1},
+    labels: {justifyContent: 'space-between', rowGap: 0},
     error: {paddingBottom: spacing.sm},
     removeButton: {marginRight: -spacing.md},
     actions: {justifyContent: 'space-between'},
