@@ -13,6 +13,7 @@ import {useDiscardGuard} from '../../components/forms/useDiscardGuard';
 import {Header} from '../../components/Header';
 import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/toasts';
+import {closeScreen} from '../../navigation/closeScreen';
 import {formatDayAndTime} from '../../utils/dates';
 import {
   appointmentSchema,
@@ -63,7 +64,7 @@ export function AppointmentForm({
           : t('appointmentForm.booked', {time: formatDayAndTime(saved.start)}),
       );
       allowLeaving();
-      navigation.goBack();
+      closeScreen(navigation);
     } catch (error) {
       showFormError(form, error);
     }

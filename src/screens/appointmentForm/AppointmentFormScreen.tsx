@@ -3,7 +3,7 @@ import {useNavigation} from '@react-navigation/native';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {Header} from '../../components/Header';
-import {QueryState} from '../../components/QueryState';
+import {PendingScreen} from '../../components/PendingScreen';
 import {Screen} from '../../components/Screen';
 import {useNow} from '../../context/useNow';
 import type {Routes, ScreenProps} from '../../navigation/routes';
@@ -37,11 +37,7 @@ function AppointmentEditor(visitIds: VisitIds) {
       />
     );
   }
-  return (
-    <Screen header={<Header title={t('appointmentForm.editTitle')} />}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </Screen>
-  );
+  return <PendingScreen title={t('appointmentForm.editTitle')} query={query} />;
 }
 
 function AppointmentCreator(prefills: NonNullable<Routes['AppointmentForm']>) {

@@ -18,6 +18,7 @@ import {Header} from '../../components/Header';
 import {PointList} from '../../components/PointList';
 import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/toasts';
+import {closeScreen} from '../../navigation/closeScreen';
 import type {ScreenProps} from '../../navigation/routes';
 import {CalendarChoice} from './CalendarChoice';
 import {useCalendarStatus} from './calendarStatus';
@@ -76,7 +77,7 @@ export function CalendarConnectScreen({
     await connectCalendar(connection).unwrap();
     showToast(t('calendarSync.connect.connected'));
     allowLeaving();
-    navigation.goBack();
+    closeScreen(navigation);
   }
 
   const submitForm = form.handleSubmit(async account => {

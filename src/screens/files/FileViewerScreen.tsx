@@ -13,6 +13,7 @@ import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
 import {Skeleton} from '../../components/Skeleton';
 import {showToast} from '../../components/toasts';
+import {closeScreen} from '../../navigation/closeScreen';
 import type {ScreenProps} from '../../navigation/routes';
 import {shareServerFile} from '../../store/downloads';
 import {useAppDispatch} from '../../store/hooks';
@@ -55,7 +56,7 @@ export function FileViewerScreen({
     if (isConfirmed) {
       await deleteMediaFile(file.id).unwrap();
       showToast(t('files.deleted'));
-      navigation.goBack();
+      closeScreen(navigation);
     }
   };
 

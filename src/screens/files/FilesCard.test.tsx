@@ -5,6 +5,7 @@ import {createPhoneWithVisit, launchAtNote} from '../../../test/notes';
 import {advanceTime, pressControl} from '../../../test/renderApp';
 import {ServerError} from '../../../test/ServerError';
 
+const RESPONSE_DELAY_MS = 5000;
 const STORED_FILE = {
   id: 'f1',
   clientId: CLIENT_ID,
@@ -87,4 +88,21 @@ test('a deleted file leaves the list', async () => {
   await pressControl('Delete');
 
   expect(screen.getByText('No photos or PDFs yet.')).toBeOnTheScreen();
+});
+
+test('a deletion that finishes after Back leaves the note open', async () => {
+  const phone = createPhone();
+  phone.server.addRoute(
+    'DELETE /media/f1',
+    () => new Promise(resolve => setTimeout(resolve, RESPONSE_DELAY_MS, null)),
+  );
+  await addPdf(phone);
+  await pressControl(/Referral.pdf/);
+  await pressControl('Delete file');
+  await pressControl('Delete');
+
+  await pressControl('Back');
+  await advanceTime(RESPONSE_DELAY_MS);
+
+  expect(screen.getByRole('button', {name: 'Add file'})).toBeVisible();
 });

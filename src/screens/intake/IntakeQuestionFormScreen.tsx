@@ -14,9 +14,10 @@ import {FormTextField} from '../../components/forms/TextField';
 import {useDiscardGuard} from '../../components/forms/useDiscardGuard';
 import {Header} from '../../components/Header';
 import {RadioRow, SwitchRow} from '../../components/ListRow';
-import {QueryState} from '../../components/QueryState';
+import {PendingScreen} from '../../components/PendingScreen';
 import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/toasts';
+import {closeScreen} from '../../navigation/closeScreen';
 import type {ScreenProps} from '../../navigation/routes';
 import {ChoicesCard} from './ChoicesCard';
 import {
@@ -36,30 +37,29 @@ const KIND_ICONS = {
 export function IntakeQuestionFormScreen({
   route,
 }: ScreenProps<'IntakeQuestionForm'>) {
+  const {t} = useTranslation();
   const query = useListCustomQuestionsQuery();
   const questionId = route.params?.questionId;
-  return query.data ? (
-    <QuestionForm questions={query.data.items} questionId={questionId} />
-  ) : (
-    <Screen header={<QuestionHeader questionId={questionId} />}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </Screen>
+  const title = t(
+    `intake.questionForm.${questionId ? 'editTitle' : 'newTitle'}`,
   );
-}
-
-function QuestionHeader({questionId}: {questionId?: string}) {
-  const {t} = useTranslation();
-  return (
-    <Header
-      title={t(`intake.questionForm.${questionId ? 'editTitle' : 'newTitle'}`)}
+  return query.data ? (
+    <QuestionForm
+      title={title}
+      questions={query.data.items}
+      questionId={questionId}
     />
+  ) : (
+    <PendingScreen title={title} query={query} />
   );
 }
 
 function QuestionForm({
+  title,
   questions,
   questionId,
 }: {
+  title: string;
   questions: CustomQuestionResponse[];
   questionId?: string;
 }) {
@@ -81,7 +81,7 @@ function QuestionForm({
     await saveQuestions(items);
     showToast(message);
     allowLeaving();
-    navigation.goBack();
+    closeScreen(navigation);
   }
 
   const saveQuestion = handleSubmit(({choices, ...fields}) => {
@@ -111,7 +111,7 @@ function QuestionForm({
 
   return (
     <Screen
-      header={<QuestionHeader questionId={questionId} />}
+      header={<Header title={title} />}
       footer={
         <Button
           fill

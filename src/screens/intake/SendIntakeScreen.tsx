@@ -5,6 +5,7 @@ import {Header} from '../../components/Header';
 import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/toasts';
+import {closeScreen} from '../../navigation/closeScreen';
 import type {ScreenProps} from '../../navigation/routes';
 import {useClientRecord} from '../../store/queries';
 import {getFirstName} from '../../utils/names';
@@ -50,9 +51,7 @@ function EmailButton({record, appointmentId}: SendProps) {
       showToast(
         t('intake.send.emailed', {name: getFirstName(record.client.name)}),
       );
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      closeScreen(navigation);
     }
   }
 

@@ -8,7 +8,7 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {showFormError} from '../../components/forms/showFormError';
 import {Header} from '../../components/Header';
-import {QueryState} from '../../components/QueryState';
+import {PendingScreen} from '../../components/PendingScreen';
 import {Screen} from '../../components/Screen';
 import {useIsOffline} from '../../context/OfflineContext';
 import type {ScreenProps} from '../../navigation/routes';
@@ -31,9 +31,7 @@ export function TakePaymentScreen({route, navigation}: Props) {
   return visitQuery.data ? (
     <PaymentForm visit={visitQuery.data} navigation={navigation} />
   ) : (
-    <Screen header={<Header title={t('payments.take.title')} />}>
-      <QueryState query={visitQuery}>{() => null}</QueryState>
-    </Screen>
+    <PendingScreen title={t('payments.take.title')} query={visitQuery} />
   );
 }
 

@@ -4,8 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useGetPaymentQuery, type RebookingOption} from '../../api/generated';
 import {Button} from '../../components/Button';
-import {Header} from '../../components/Header';
-import {QueryState} from '../../components/QueryState';
+import {PendingScreen} from '../../components/PendingScreen';
 import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/toasts';
 import {useStyles} from '../../context/ThemeContext';
@@ -29,12 +28,10 @@ export function VisitDoneScreen({route, navigation}: ScreenProps<'VisitDone'>) {
     <VisitSummary
       visit={visit}
       banner={<VisitDoneBanner visit={visit} payment={payment} />}
-      onDone={() => returnToToday(navigation)}
+      onDone={() => navigation.isFocused() && returnToToday(navigation)}
     />
   ) : (
-    <Screen header={<Header />}>
-      <QueryState query={visitQuery}>{() => null}</QueryState>
-    </Screen>
+    <PendingScreen query={visitQuery} />
   );
 }
 

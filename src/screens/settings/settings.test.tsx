@@ -96,6 +96,14 @@ test('saved limits show in their Settings row', async () => {
   expect(screen.getByText('4 clients a day · 15 min breaks')).toBeVisible();
 });
 
+test('Settings counts the locations in use', async () => {
+  await launchSignedInApp(createFakePhone());
+
+  await pressControl('Settings', 'tab');
+
+  expect(screen.getByText('2 locations')).toBeVisible();
+});
+
 test('a taken booking link is explained and stays typed', async () => {
   const phone = createFakePhone();
   refuseField(phone, 'PATCH /account', 'bookingSlug', 'That link is taken.');

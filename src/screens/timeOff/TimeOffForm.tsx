@@ -22,6 +22,7 @@ import {Header} from '../../components/Header';
 import {SwitchRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/toasts';
+import {closeScreen} from '../../navigation/closeScreen';
 import {addDays, countDaysBetween} from '../../utils/dates';
 import {
   buildBlockBody,
@@ -62,7 +63,7 @@ export function TimeOffForm({blockId, defaultValues}: TimeOffFormProps) {
   function closeForm(message: string) {
     showToast(message);
     allowLeaving();
-    navigation.goBack();
+    closeScreen(navigation);
   }
 
   const saveBlock = form.handleSubmit(async validValues => {

@@ -1,10 +1,10 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {BusyBlockResponse} from '../../api/generated';
-import {EmptyState, ErrorState} from '../../components/EmptyState';
+import {EmptyState} from '../../components/EmptyState';
 import {Header} from '../../components/Header';
+import {PendingScreen} from '../../components/PendingScreen';
 import {Screen} from '../../components/Screen';
-import {SkeletonCards} from '../../components/Skeleton';
 import {useNow} from '../../context/useNow';
 import type {ScreenProps} from '../../navigation/routes';
 import {getLocalDate} from '../../utils/dates';
@@ -37,15 +37,12 @@ function BlockEditor({blockId, date}: {blockId: string; date: string}) {
       <TimeOffForm blockId={block.id} defaultValues={getBlockValues(block)} />
     );
   }
+  if (isFetching || error) {
+    return <PendingScreen title={t('timeOff.edit')} query={{error, refetch}} />;
+  }
   return (
     <Screen header={<Header title={t('timeOff.edit')} />}>
-      {isFetching && <SkeletonCards count={2} />}
-      {!isFetching &&
-        (error ? (
-          <ErrorState error={error} onRetry={refetch} />
-        ) : (
-          <EmptyState icon="beach" title={t('timeOff.missing')} />
-        ))}
+      <EmptyState icon="beach" title={t('timeOff.missing')} />
     </Screen>
   );
 }
