@@ -33,10 +33,13 @@ test('forgotten password', async ({page, request, practice}) => {
   await getVisibleText(page, 'Check your email').waitFor();
   await captureScreen(page, 'account-reset-sent');
 
-  await page.goto(await waitForEmailedLink(request, practice.email));
+  const resetUrl = await waitForEmailedLink(request, practice.email);
+  await page.goto(resetUrl);
   await captureScreen(page, 'account-reset-page');
   await page.getByLabel('New password').fill('three random words');
   await pressButton(page, 'Save new password');
   await getVisibleText(page, 'Your password has been changed').waitFor();
   await captureScreen(page, 'account-reset-done');
+  await page.goto(resetUrl);
+  await captureScreen(page, 'account-reset-expired');
 });

@@ -8,11 +8,8 @@ import {
 } from '../support/app';
 import {test} from '../support/fixtures';
 import {createAccount} from '../support/practice';
-import {captureScreen} from '../support/screenshots';
+import {captureScreen, LONG_NAME} from '../support/screenshots';
 import {addExternalEvent, DEV_CALENDAR_URL} from '../support/settings';
-
-const LONG_NAME =
-  'Alexandrina Featherstonehaugh-Cholmondeley of Upper Swainswick';
 
 async function openCalendar(page: Page, account: Parameters<typeof signIn>[1]) {
   await signIn(page, account);
@@ -72,22 +69,26 @@ test('appointment form', async ({page, practice}) => {
   await practice.createAppointment({time: '12:00', clientId: client.id});
   await practice.patch('/limits', {maxMinutesPerDay: 120});
   await openCalendar(page, practice);
+  await captureScreen(page, 'calendar-long-name');
   await chooseAddAction(page, 'New appointment');
+  await pressButton(page, 'New client');
+  await captureScreen(page, 'appointment-form-new-client');
+  await pressButton(page, 'Search clients');
   await page.getByRole('textbox', {name: 'Client'}).fill('alex');
   await captureScreen(page, 'appointment-form-search');
   await pressButton(page, /07700 900123/);
   await page.getByRole('radio', {name: '14:00'}).click();
-  await captureScreen(page, 'appointment-form-times');
+  await captureScreen(page, 'appointment-form-times', {
+    scrollTarget: getVisibleText(page, 'Times on Tuesday'),
+  });
   await pressButton(page, 'Location: Walcot Clinic');
   await page.getByRole('radio', {name: 'Home visit'}).click();
   await captureScreen(page, 'appointment-form-address');
   await pressButton(page, 'Another time');
   await page.getByLabel('Start time').fill('13:00');
-  await getVisibleText(
-    page,
-    'This goes beyond your limits',
-  ).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'appointment-form-conflict');
+  await captureScreen(page, 'appointment-form-conflict', {
+    scrollTarget: getVisibleText(page, 'This goes beyond your limits'),
+  });
   await pressButton(page, /^Book /);
   await getVisibleText(page, 'Override your limits?').waitFor();
   await captureScreen(page, 'appointment-form-override');
@@ -98,14 +99,22 @@ test('moving an appointment', async ({page, sampleAccount}) => {
   await pressButton(page, /^Siobhán O’Neill, Tue 12 Jan/);
   await pressButton(page, /Move or edit/);
   await page.getByRole('radio', {name: '15:00'}).click();
-  await getVisibleText(page, 'the new details').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'appointment-form-move');
+  await captureScreen(page, 'appointment-form-move', {
+    scrollTarget: getVisibleText(page, 'the new details'),
+  });
 });
 
 test('time off', async ({page, sampleAccount}) => {
   await openCalendar(page, sampleAccount);
   await chooseAddAction(page, 'See all time off');
   await captureScreen(page, 'time-off-list');
+  await pressButton(page, /^Myofascial release course/);
+  await page.getByRole('switch', {name: 'All day'}).click();
+  await captureScreen(page, 'time-off-form');
+  await pressButton(page, 'Save');
+  await page
+    .getByRole('heading', {name: 'Edit time off'})
+    .waitFor({state: 'hidden'});
   await pressButton(page, 'Add time off');
   await pressButton(page, 'Save');
   await getVisibleText(page, 'Move or cancel').waitFor();

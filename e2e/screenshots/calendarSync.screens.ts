@@ -25,14 +25,14 @@ test('calendar sync', async ({page, request, practice}) => {
   await captureScreen(page, 'calendar-sync-choice');
   await connectWorkCalendar(page);
   await getVisibleText(page, 'Last synced').waitFor();
-  await captureScreen(page, 'calendar-sync-connected');
+  await captureScreen(page, 'calendar-sync-connected', {includesToast: true});
 
   await revokeCalendar(request, practice.email);
   await pressButton(page, 'Sync now');
   await getVisibleText(page, 'Calendar disconnected').waitFor();
   await captureScreen(page, 'calendar-sync-revoked');
 
-  await pressButton(page, 'Disconnect calendar');
+  await pressButton(page, 'Remove calendar');
   await pressButton(page, 'Disconnect');
   await pressButton(page, 'Google Calendar');
   await fillField(

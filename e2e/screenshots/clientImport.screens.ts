@@ -12,6 +12,7 @@ const MAX_ROW_COUNT = 20_000;
 test('client import', async ({page, practice}) => {
   await signIn(page, practice);
   await openSetting(page, 'Import clients');
+  await captureScreen(page, 'import');
   await chooseClientList(page, ['']);
   await getVisibleText(page, 'That file couldn’t be checked').waitFor();
   await captureScreen(page, 'import-refused');
@@ -19,6 +20,9 @@ test('client import', async ({page, practice}) => {
   await chooseClientList(page, CLIENT_LIST_LINES);
   await getVisibleText(page, 'ready to add').waitFor();
   await captureScreen(page, 'import-preview');
+  await pressButton(page, 'Contact: Leave out');
+  await captureScreen(page, 'import-column');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Import 3 clients');
   await getVisibleText(page, '3 clients added').waitFor();
   await captureScreen(page, 'import-report');

@@ -8,10 +8,7 @@ import {
 } from '../support/app';
 import {openClient, searchForClient} from '../support/clients';
 import {test} from '../support/fixtures';
-import {captureScreen} from '../support/screenshots';
-
-const LONG_NAME =
-  'Anastasia-Marguerite Featherstonehaugh-Cholmondeley O’Rourke';
+import {captureScreen, LONG_NAME} from '../support/screenshots';
 
 async function chooseMenuAction(page: Page, name: RegExp) {
   await pressButton(page, 'More');
@@ -42,6 +39,14 @@ test('client list', async ({page, sampleAccount}) => {
   await captureScreen(page, 'clients-offline');
   await openClient(page, LONG_NAME);
   await captureScreen(page, 'client-long-name-offline');
+  for (const tab of ['Notes', 'Payments', 'Details']) {
+    await openTab(page, tab);
+    await captureScreen(page, `client-${tab.toLowerCase()}-empty`, {
+      scrollTarget: page.getByRole('tab', {name: tab}),
+    });
+  }
+  await pressButton(page, /^No open alerts/);
+  await captureScreen(page, 'client-alerts-empty');
 });
 
 test('empty client list', async ({page, practice}) => {
@@ -60,11 +65,13 @@ test('client record', async ({page, sampleAccount}) => {
   await signIn(page, sampleAccount);
   await openClient(page, 'Tom Whitfield');
   await captureScreen(page, 'client-visits');
-  await getVisibleText(page, /^History/).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'client-history');
+  await captureScreen(page, 'client-history', {
+    scrollTarget: getVisibleText(page, /^History/),
+  });
   await openTab(page, 'Details');
-  await getVisibleText(page, 'Home visits').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'client-details');
+  await captureScreen(page, 'client-details', {
+    scrollTarget: getVisibleText(page, 'Home visits'),
+  });
 
   await pressButton(page, 'More');
   await captureScreen(page, 'client-menu');

@@ -7,9 +7,7 @@ import {
   submitSignIn,
 } from '../support/app';
 import {test} from '../support/fixtures';
-import {captureScreen} from '../support/screenshots';
-
-const LONG_NAME = 'Alexandria Wilhelmina Featherstonehaugh-Cholmondeley-Smythe';
+import {captureScreen, LONG_NAME} from '../support/screenshots';
 
 test('the day', async ({page, sampleAccount}) => {
   await signIn(page, sampleAccount);
@@ -35,6 +33,29 @@ test('the day', async ({page, sampleAccount}) => {
   await captureScreen(page, 'live-session');
   await pressButton(page, 'Minimise session');
   await captureScreen(page, 'today-in-session');
+});
+
+test('a long name, an overdue subscription and a session that overruns', async ({
+  page,
+  practice,
+}) => {
+  const client = await practice.createClient({name: LONG_NAME});
+  await practice.createAppointment({clientId: client.id});
+  const cancelled = await practice.createAppointment({time: '14:00'});
+  await practice.post(`/appointments/${cancelled.id}/cancel`);
+  await practice.setSubscriptionStatus('past_due');
+  await signIn(page, practice);
+  await captureScreen(page, 'today-long-name');
+  await pressButton(page, /Tom Whitfield.*Cancelled/);
+  await captureScreen(page, 'appointment-cancelled');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Start session');
+  await page.clock.fastForward('01:04:30');
+  await captureScreen(page, 'live-session-overrun');
+  await pressButton(page, 'Pause');
+  await disconnectServer(page);
+  await captureScreen(page, 'live-session-paused-offline');
 });
 
 test('a booking that was never started', async ({page, practice}) => {

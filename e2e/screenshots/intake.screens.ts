@@ -7,46 +7,19 @@ import {
   signIn,
 } from '../support/app';
 import {openClient} from '../support/clients';
-import {SERVER_URL} from '../support/environment';
 import {test} from '../support/fixtures';
-import {
-  completeIntakeForm,
-  visitIntakePages,
-  waitForEmailedLink,
-} from '../support/intake';
-import {captureScreen} from '../support/screenshots';
-
-const LONG_NAME =
-  'Alexandrina Featherstonehaugh-Cholmondeley of Upper Slaughter';
+import {completeIntakeForm, visitIntakePages} from '../support/intake';
+import {captureScreen, LONG_NAME} from '../support/screenshots';
 
 async function openIntakeTab(page: Page, clientName: string) {
   await openClient(page, clientName);
   await openTab(page, 'Intake');
 }
 
-async function captureSection(page: Page, text: string | RegExp, name: string) {
-  await getVisibleText(page, text)
-    .first()
-    .evaluate(element => element.scrollIntoView());
-  await captureScreen(page, name);
-}
-
 test('the client’s pages', async ({page, practice}) => {
   await visitIntakePages(page, practice, name =>
-    captureScreen(page, `intake-page-${name}`, {fullPage: true}),
+    captureScreen(page, `intake-page-${name}`, {isFullPage: true}),
   );
-});
-
-test('the invitation', async ({page, request, practice}) => {
-  const email = `tom.${practice.id}@example.com`;
-  const client = await practice.createClient({email});
-  await practice.post('/intake-forms', {clientId: client.id});
-  await waitForEmailedLink(request, email);
-  await page.goto(`${SERVER_URL}/dev/mail?recipient=${email}`);
-  await page.goto(
-    SERVER_URL + (await page.getByTitle('Message').getAttribute('src')),
-  );
-  await captureScreen(page, 'intake-email');
 });
 
 test('a completed form, and the therapist’s own questions', async ({
@@ -58,8 +31,12 @@ test('a completed form, and the therapist’s own questions', async ({
   await captureScreen(page, 'intake-tab');
   await pressButton(page, /Completed 9 Jan 2027/);
   await captureScreen(page, 'intake-form');
-  await captureSection(page, 'At the moment', 'intake-form-health');
-  await captureSection(page, 'Your consent', 'intake-form-consent');
+  await captureScreen(page, 'intake-form-health', {
+    scrollTarget: page.getByRole('heading', {name: 'At the moment'}),
+  });
+  await captureScreen(page, 'intake-form-consent', {
+    scrollTarget: page.getByRole('heading', {name: 'Your consent'}),
+  });
   await pressButton(page, 'Send a new form');
   await captureScreen(page, 'intake-send');
   await pressButton(page, /Your own questions/);

@@ -1,4 +1,3 @@
-import type {Locator} from '@playwright/test';
 import {
   disconnectServer,
   getVisibleText,
@@ -18,10 +17,7 @@ import {
   setPainScore,
 } from '../support/notes';
 import {TODAY} from '../support/practice';
-import {captureScreen} from '../support/screenshots';
-
-const scrollTo = (locator: Locator) =>
-  locator.evaluate(element => element.scrollIntoView());
+import {captureScreen, LONG_NAME} from '../support/screenshots';
 
 test('notes and files', async ({page, sampleAccount}) => {
   const {appointments} = await sampleAccount.get(
@@ -33,23 +29,26 @@ test('notes and files', async ({page, sampleAccount}) => {
   });
   await signIn(page, sampleAccount);
   await openNotesTab(page);
-  await scrollTo(page.getByRole('tab', {name: 'Notes'}));
-  await captureScreen(page, 'notes-tab');
+  await captureScreen(page, 'notes-tab', {
+    scrollTarget: page.getByRole('tab', {name: 'Notes'}),
+  });
   await page.getByLabel('Search notes').fill('soreness');
   await captureScreen(page, 'notes-search');
 
   await openListedNote(page, 'Signed');
   await captureScreen(page, 'note-signed');
-  await scrollTo(page.getByRole('heading', {name: 'Addendum'}));
-  await captureScreen(page, 'note-signed-lower');
+  await captureScreen(page, 'note-signed-lower', {
+    scrollTarget: page.getByRole('heading', {name: 'Addendum'}),
+  });
   await pressButton(page, 'Add addendum');
   await captureScreen(page, 'note-addendum');
   await getNoteField(page, 'Addendum').fill(
     'Tom rang: no soreness the next day.',
   );
   await pressButton(page, 'Close');
-  await getVisibleText(page, 'Unfinished addendum').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'note-addendum-unfinished');
+  await captureScreen(page, 'note-addendum-unfinished', {
+    scrollTarget: getVisibleText(page, 'Unfinished addendum'),
+  });
   await pressButton(page, 'Back');
 
   await pressButton(page, 'Clear search');
@@ -59,27 +58,30 @@ test('notes and files', async ({page, sampleAccount}) => {
   await captureScreen(page, 'note-last-note');
   await page.getByRole('button', {name: 'Keep what'}).click();
   await setPainScore(page, 'Pain score', 3);
-  await scrollTo(page.getByRole('heading', {name: 'Body areas'}));
-  await captureScreen(page, 'note-body');
+  await captureScreen(page, 'note-body', {
+    scrollTarget: page.getByRole('heading', {name: 'Body areas'}),
+  });
   await pressButton(page, 'All areas');
   await captureScreen(page, 'note-all-areas');
   await pressButton(page, 'Done');
   await pressButton(page, 'Add score after treatment');
   await attachPhoto(page, 'Posture.png');
-  await getVisibleText(page, 'Posture.jpg').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'note-pain-and-files');
+  await captureScreen(page, 'note-pain-and-files', {
+    scrollTarget: getVisibleText(page, 'Posture.jpg'),
+  });
   await getVisibleText(page, 'Posture.jpg').click();
   await page.getByLabel('Posture.jpg').waitFor();
   await captureScreen(page, 'file-viewer');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Add file');
+  await captureScreen(page, 'file-add');
 });
 
 test('note conflicts', async ({page, practice}) => {
   const note = await createDraftNote(practice);
-  const clientName =
-    'Alexandria Featherstonehaugh-Cholmondeley of Midsomer Norton';
-  await practice.patch(`/clients/${note.clientId}`, {name: clientName});
+  await practice.patch(`/clients/${note.clientId}`, {name: LONG_NAME});
   await signIn(page, practice);
-  await openNotesTab(page, clientName);
+  await openNotesTab(page, LONG_NAME);
   await openListedNote(page, 'Draft');
   await disconnectServer(page);
   await getNoteField(page, 'Subjective').fill('Dull ache, worse on stairs.');

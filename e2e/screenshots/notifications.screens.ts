@@ -7,7 +7,7 @@ import {
 } from '../support/app';
 import {postBooking} from '../support/booking';
 import {test} from '../support/fixtures';
-import {captureScreen} from '../support/screenshots';
+import {captureScreen, LONG_NAME} from '../support/screenshots';
 
 test('notifications', async ({page, sampleAccount}) => {
   await signIn(page, sampleAccount);
@@ -40,7 +40,7 @@ test('notifications when empty and offline', async ({
     request,
     practice,
     '2027-01-15T10:00:00Z',
-    {name: 'Alexandrina Featherstonehaugh-Cholmondeley de la Fontaine III'},
+    {name: LONG_NAME},
   );
   await request.post(`${manageUrl}/cancel`);
   await getVisibleText(page, 'Booking cancelled').waitFor();

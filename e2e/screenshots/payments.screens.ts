@@ -4,6 +4,7 @@ import {
   openTab,
   pressButton,
   reconnectServer,
+  setAppStatus,
   signIn,
 } from '../support/app';
 import {test} from '../support/fixtures';
@@ -13,10 +14,7 @@ import {
   openTakings,
   submitTestCard,
 } from '../support/payments';
-import {captureScreen} from '../support/screenshots';
-
-const LONG_NAME =
-  'Alexandrina Featherstonehaugh-Cholmondeley of Llanfairfechan';
+import {captureScreen, LONG_NAME} from '../support/screenshots';
 
 test('take payment', async ({page, practice}) => {
   await openTakePayment(page, practice);
@@ -63,6 +61,33 @@ test('take payment offline, with a long name', async ({page, practice}) => {
   await captureScreen(page, 'payment-extra');
 });
 
+test('paying later, and a refund', async ({page, practice}) => {
+  const {id: appointmentId} = await openTakePayment(page, practice, LONG_NAME);
+  await pressButton(page, 'Pay later');
+  await getVisibleText(page, 'In 4 weeks').waitFor();
+  await captureScreen(page, 'payment-later');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'payment-client-unpaid', {
+    scrollTarget: page.getByRole('tab', {name: 'Payments'}),
+  });
+
+  await practice.post('/payments', {
+    appointmentId,
+    amountPence: 499_999,
+    method: 'cash',
+  });
+  await setAppStatus(page, 'active');
+  await pressButton(page, /Cash.*Paid/);
+  await captureScreen(page, 'payment-corrections', {
+    scrollTarget: getVisibleText(page, /^Receipt no/),
+  });
+  await pressButton(page, /^Mark as refunded/);
+  await pressButton(page, 'Record refund');
+  await captureScreen(page, 'payment-refunded', {
+    scrollTarget: getVisibleText(page, /^£4,999.99$/).last(),
+  });
+});
+
 test('payment history and takings', async ({page, sampleAccount}) => {
   await signIn(page, sampleAccount);
   await openClientPayments(page, 'Adaeze Okafor');
@@ -92,10 +117,9 @@ test('payment history and takings', async ({page, sampleAccount}) => {
   await getVisibleText(page, 'By method').waitFor();
   await captureScreen(page, 'takings-tax-year');
 
-  await getVisibleText(page, 'Unpaid visits').evaluate(heading =>
-    heading.scrollIntoView(),
-  );
-  await captureScreen(page, 'takings-lists');
+  await captureScreen(page, 'takings-lists', {
+    scrollTarget: getVisibleText(page, 'Unpaid visits'),
+  });
 });
 
 test('empty takings', async ({page, practice}) => {

@@ -7,18 +7,16 @@ import {
 } from '../support/app';
 import {test} from '../support/fixtures';
 import {createAccount} from '../support/practice';
-import {captureScreen} from '../support/screenshots';
+import {captureScreen, LONG_NAME} from '../support/screenshots';
 import {fillField, openSetting} from '../support/settings';
-
-const LONG_NAME =
-  'Alexandrina Featherstonehaugh-Cholmondeley de la Fontaine III';
 
 test('settings', async ({page, sampleAccount}) => {
   await signIn(page, sampleAccount);
   await openTab(page, 'Settings');
   await captureScreen(page, 'settings');
-  await page.getByRole('button', {name: /^Account/}).scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings-end');
+  await captureScreen(page, 'settings-end', {
+    scrollTarget: getVisibleText(page, 'Notifications and privacy'),
+  });
 
   for (const [title, name] of [
     ['Edit profile', 'profile'],
@@ -31,12 +29,21 @@ test('settings', async ({page, sampleAccount}) => {
     await pressButton(page, 'Back');
   }
 
+  await openSetting(page, 'Booking link');
+  await pressButton(page, /^Change your link/);
+  await captureScreen(page, 'settings-change-link');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Back');
+
   await openSetting(page, 'Locations');
   await captureScreen(page, 'settings-locations');
   await pressButton(page, /^Home visit/);
   await pressButton(page, /^Tuesday:/);
   await pressButton(page, 'Add hours');
   await captureScreen(page, 'settings-location-form');
+  await captureScreen(page, 'settings-hours', {
+    scrollTarget: page.getByRole('heading', {name: 'Opening hours'}),
+  });
   await pressButton(page, 'Copy to…');
   await captureScreen(page, 'settings-copy-hours');
 });
@@ -47,6 +54,15 @@ test('settings of an empty practice, and offline', async ({page, request}) => {
   await signIn(page, account);
   await getVisibleText(page, 'Set up your practice').waitFor();
   await captureScreen(page, 'settings-checklist');
+
+  for (const [title, name] of [
+    ['Booking link', 'booking-link'],
+    ['Locations', 'locations'],
+  ]) {
+    await openSetting(page, title);
+    await captureScreen(page, `settings-${name}-empty`);
+    await pressButton(page, 'Back');
+  }
 
   await openSetting(page, 'Services');
   await captureScreen(page, 'settings-services-empty');

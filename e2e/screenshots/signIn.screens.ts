@@ -5,6 +5,9 @@ import {captureScreen} from '../support/screenshots';
 
 test('sign in', async ({page, request}) => {
   await page.goto('/');
+  await page.getByLabel('Email').waitFor();
+  await captureScreen(page, 'sign-in');
+
   await submitSignIn(page, {
     email: 'maya@example.com',
     password: 'not her password',
