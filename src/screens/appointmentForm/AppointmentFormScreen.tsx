@@ -5,11 +5,10 @@ import {EmptyState} from '../../components/EmptyState';
 import {Header} from '../../components/Header';
 import {PendingScreen} from '../../components/PendingScreen';
 import {Screen} from '../../components/Screen';
-import {useNow} from '../../context/useNow';
+import {useTodayDate} from '../../context/useNow';
 import type {Routes, ScreenProps} from '../../navigation/routes';
 import {usePractice} from '../../store/hooks';
 import {useVisit, type VisitIds} from '../../store/queries';
-import {getLocalDate} from '../../utils/dates';
 import {AppointmentForm} from './AppointmentForm';
 import {EMPTY_VALUES, getAppointmentValues} from './appointmentValues';
 
@@ -44,7 +43,7 @@ function AppointmentCreator(prefills: NonNullable<Routes['AppointmentForm']>) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {services, locations} = usePractice();
-  const today = getLocalDate(useNow());
+  const today = useTodayDate();
   const serviceId = chooseActiveId(services, prefills.serviceId);
   const clinic = locations.find(
     ({type, active}) => type === 'clinic' && active,

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Card, ListCard, SectionTitle} from '../../components/Card';
+import {DeferredContent} from '../../components/DeferredContent';
 import {TabHeader} from '../../components/Header';
 import {Icon} from '../../components/Icon';
 import {Avatar} from '../../components/IconCircle';
@@ -57,55 +58,57 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
         <CalendarSyncSettingRow />
       </ListCard>
 
-      <SectionTitle>{t('settings.sections.practice')}</SectionTitle>
-      <ListCard>
-        <ListRow
-          icon="chart-bar"
-          title={t('settings.rows.takings')}
-          subtitle={t('settings.rows.takingsDetail')}
-          onPress={() => navigation.navigate('Takings')}
-        />
-        <ListRow
-          icon="clipboard-text-outline"
-          title={t('settings.rows.intakeQuestions')}
-          subtitle={t('settings.rows.intakeQuestionsDetail')}
-          onPress={() => navigation.navigate('IntakeQuestions')}
-        />
-        <ListRow
-          icon="text-box-outline"
-          title={t('settings.rows.phrases')}
-          subtitle={t('settings.rows.phraseCount', {
-            count: Object.values(phrases).flat().length,
-          })}
-          onPress={() => navigation.navigate('Phrases')}
-        />
-        <ListRow
-          icon="file-import-outline"
-          title={t('settings.rows.importClients')}
-          subtitle={t('settings.rows.importClientsDetail')}
-          onPress={() => navigation.navigate('ImportClients')}
-        />
-      </ListCard>
+      <DeferredContent>
+        <SectionTitle>{t('settings.sections.practice')}</SectionTitle>
+        <ListCard>
+          <ListRow
+            icon="chart-bar"
+            title={t('settings.rows.takings')}
+            subtitle={t('settings.rows.takingsDetail')}
+            onPress={() => navigation.navigate('Takings')}
+          />
+          <ListRow
+            icon="clipboard-text-outline"
+            title={t('settings.rows.intakeQuestions')}
+            subtitle={t('settings.rows.intakeQuestionsDetail')}
+            onPress={() => navigation.navigate('IntakeQuestions')}
+          />
+          <ListRow
+            icon="text-box-outline"
+            title={t('settings.rows.phrases')}
+            subtitle={t('settings.rows.phraseCount', {
+              count: Object.values(phrases).flat().length,
+            })}
+            onPress={() => navigation.navigate('Phrases')}
+          />
+          <ListRow
+            icon="file-import-outline"
+            title={t('settings.rows.importClients')}
+            subtitle={t('settings.rows.importClientsDetail')}
+            onPress={() => navigation.navigate('ImportClients')}
+          />
+        </ListCard>
 
-      <SectionTitle>{t('settings.sections.phone')}</SectionTitle>
-      <ListCard>
-        <ListRow
-          icon="bell-outline"
-          title={t('settings.rows.notifications')}
-          subtitle={t(
-            `settings.rows.${account.clientRemindersEnabled ? 'remindersOn' : 'remindersOff'}`,
-          )}
-          onPress={() => navigation.navigate('NotificationSettings')}
-        />
-        <VibrationCuesRow />
-        <LockSettingRow />
-        <ListRow
-          icon="account-circle-outline"
-          title={t('account.title')}
-          subtitle={account.email}
-          onPress={() => navigation.navigate('Account')}
-        />
-      </ListCard>
+        <SectionTitle>{t('settings.sections.phone')}</SectionTitle>
+        <ListCard>
+          <ListRow
+            icon="bell-outline"
+            title={t('settings.rows.notifications')}
+            subtitle={t(
+              `settings.rows.${account.clientRemindersEnabled ? 'remindersOn' : 'remindersOff'}`,
+            )}
+            onPress={() => navigation.navigate('NotificationSettings')}
+          />
+          <VibrationCuesRow />
+          <LockSettingRow />
+          <ListRow
+            icon="account-circle-outline"
+            title={t('account.title')}
+            subtitle={account.email}
+            onPress={() => navigation.navigate('Account')}
+          />
+        </ListCard>
+      </DeferredContent>
     </Screen>
   );
 }

@@ -5,15 +5,14 @@ import {EmptyState} from '../../components/EmptyState';
 import {Header} from '../../components/Header';
 import {PendingScreen} from '../../components/PendingScreen';
 import {Screen} from '../../components/Screen';
-import {useNow} from '../../context/useNow';
+import {useTodayDate} from '../../context/useNow';
 import type {ScreenProps} from '../../navigation/routes';
-import {getLocalDate} from '../../utils/dates';
 import {TimeOffForm} from './TimeOffForm';
 import {getBlockValues, getNewValues} from './timeOffValues';
 import {useTimeOff} from './useTimeOff';
 
 export function TimeOffFormScreen({route}: ScreenProps<'TimeOffForm'>) {
-  const today = getLocalDate(useNow());
+  const today = useTodayDate();
   const {busyBlockId, date = today, time} = route.params ?? {};
   return busyBlockId ? (
     <BlockEditor blockId={busyBlockId} date={date} />

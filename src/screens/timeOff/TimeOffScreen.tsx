@@ -6,18 +6,17 @@ import {Header} from '../../components/Header';
 import {ListRow} from '../../components/ListRow';
 import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
-import {useNow} from '../../context/useNow';
+import {useTodayDate} from '../../context/useNow';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppDispatch} from '../../store/hooks';
 import {refreshPractice} from '../../store/sync/syncPractice';
-import {getLocalDate} from '../../utils/dates';
 import {formatInterval, isAllDay} from '../../utils/intervals';
 import {useTimeOff} from './useTimeOff';
 
 export function TimeOffScreen({navigation}: ScreenProps<'TimeOff'>) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const query = useTimeOff(getLocalDate(useNow()));
+  const query = useTimeOff(useTodayDate());
   return (
     <Screen
       header={
