@@ -37,7 +37,10 @@ def get_answers(practice, form):
 
 
 def load_signed_wording(app, form):
-    page = app.test_client().get(form["url"]).text
+    return find_signed_wording(app.test_client().get(form["url"]).text)
+
+
+def find_signed_wording(page):
     return re.search(r'data-signed-wording="([^"]+)"', page)[1]
 
 

@@ -174,11 +174,13 @@ class Deployment:
         with psycopg.connect(self.settings["DATABASE_URL"]) as connection:
             return connection.execute(statement, parameters).fetchall()
 
-    def start_web_server(self, **settings):
+    def start_web_server(self, *extra_arguments, **settings):
         """Return the process, whose `url` attribute is its address, once it is ready."""
         port = find_free_port()
         arguments = ["--config", "python:handspan.gunicorn_config", "--bind", f"{HOST}:{port}"]
-        process = self._start_module(f"web-{port}", "gunicorn", *arguments, **settings)
+        process = self._start_module(
+            f"web-{port}", "gunicorn", *arguments, *extra_arguments, **settings
+        )
         process.url = f"http://{HOST}:{port}"
         wait_until_ready(process)
         return process
