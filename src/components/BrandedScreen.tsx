@@ -3,6 +3,7 @@ import type {PropsWithChildren} from 'react';
 import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useStyles} from '../context/ThemeContext';
+import {useIsShortScreen} from '../context/useIsShortScreen';
 import type {Theme} from '../theme';
 import {Logo} from './Logo';
 import {Stack} from './Stack';
@@ -12,6 +13,7 @@ import {Text} from './Text';
 export function BrandedScreen({children}: PropsWithChildren) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isShortScreen = useIsShortScreen();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <View style={[styles.statusBar, {height: insets.top}]} />
@@ -19,7 +21,9 @@ export function BrandedScreen({children}: PropsWithChildren) {
         bounces={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{paddingBottom: insets.bottom}}>
-        <Stack gap="lg" style={styles.hero}>
+        <Stack
+          gap="lg"
+          style={[styles.hero, isShortScreen && styles.shortHero]}>
           <Logo />
           <Stack gap="xs">
             <Text role="heading" variant="headline" color="onHeader">
@@ -45,5 +49,6 @@ const createStyles = ({colors, spacing}: Theme) =>
       borderBottomRightRadius: 120,
       backgroundColor: colors.header,
     },
+    shortHero: {paddingTop: spacing.xl, paddingBottom: spacing.xl},
     content: {paddingVertical: spacing.xl, paddingHorizontal: spacing.lg},
   });

@@ -35,6 +35,8 @@ export interface ButtonProps {
   needsConnection?: boolean;
   /** Takes an equal share of a row. */
   fill?: boolean;
+  /** For a button outside the scroll view, whose text must not grow without limit. */
+  isPinned?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -47,6 +49,7 @@ export function Button({
   isBusy,
   needsConnection,
   fill,
+  isPinned = fill,
   style,
 }: ButtonProps) {
   const {colors} = useTheme();
@@ -87,7 +90,7 @@ export function Button({
         weight="semibold"
         color={color}
         align="center"
-        maxFontSizeMultiplier={fill ? MAX_PINNED_TEXT_SCALE : undefined}
+        maxFontSizeMultiplier={isPinned ? MAX_PINNED_TEXT_SCALE : undefined}
         style={styles.label}>
         {lacksConnection ? t('common.needsConnection') : label}
       </Text>

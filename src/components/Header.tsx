@@ -65,7 +65,10 @@ export function TabHeader({title, subtitle, actions, children}: HeaderProps) {
       <Row>
         <Stack fill gap="none">
           {!!subtitle && (
-            <Text variant="label" color="onHeader">
+            <Text
+              variant="label"
+              color="onHeader"
+              maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}>
               {subtitle}
             </Text>
           )}

@@ -28,16 +28,18 @@ export function IconCircle({
 export function Avatar({
   name,
   size = DEFAULT_SIZE,
+  isOnHeader,
 }: {
   name: string;
   size?: number;
+  isOnHeader?: boolean;
 }) {
   return (
-    <Circle size={size} color="primaryContainer">
+    <Circle size={size} color={isOnHeader ? 'onHeader' : 'primaryContainer'}>
       <Text
         variant={size > DEFAULT_SIZE ? 'title' : 'label'}
         weight="semibold"
-        color="onPrimaryContainer"
+        color={isOnHeader ? 'header' : 'onPrimaryContainer'}
         maxFontSizeMultiplier={1.2}>
         {getInitials(name)}
       </Text>

@@ -5,19 +5,13 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import {
-  KeyboardAvoidingView,
-  RefreshControl,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {useStyles, useTheme} from '../context/ThemeContext';
+import {useStyles} from '../context/ThemeContext';
 import type {Theme} from '../theme';
 import {OfflineBanner} from './OfflineBanner';
 import {Row} from './Stack';
-import {useAction} from './useAction';
+import {useRefreshControl} from './useRefreshControl';
 
 export const FLOATING_BUTTON_CLEARANCE = 88;
 
@@ -45,14 +39,11 @@ export function Screen({
   scrollRef,
   children,
 }: ScreenProps) {
-  const {colors} = useTheme();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
-  const {runAction: refresh, isRunning: isRefreshing} = useAction(() =>
-    onRefresh?.(),
-  );
+  const refreshControl = useRefreshControl(onRefresh);
 
   return (
     <View
@@ -69,16 +60,7 @@ export function Screen({
               ref={scrollRef}
               keyboardShouldPersistTaps="handled"
               keyboardDismissMode="interactive"
-              refreshControl={
-                onRefresh && (
-                  <RefreshControl
-                    refreshing={isRefreshing}
-                    onRefresh={refresh}
-                    colors={[colors.header]}
-                    tintColor={colors.primary}
-                  />
-                )
-              }
+              refreshControl={refreshControl}
               contentContainerStyle={[
                 styles.content,
                 !!heroCard && styles.heroContent,

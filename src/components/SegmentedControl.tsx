@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import {useStyles} from '../context/ThemeContext';
 import type {Theme} from '../theme';
-import {Text} from './Text';
+import {MAX_PINNED_TEXT_SCALE, Text} from './Text';
 import {Touchable} from './Touchable';
 
 interface SegmentedControlProps<Value> {
@@ -18,6 +18,7 @@ export function SegmentedControl<Value extends string>({
   isOnHeader,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles(createStyles);
+  const selectedColor = isOnHeader ? 'header' : 'text';
   const unselectedColor = isOnHeader ? 'onHeader' : 'textSecondary';
   return (
     <View
@@ -32,11 +33,19 @@ export function SegmentedControl<Value extends string>({
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={styles.target}>
-            <View style={[styles.segment, isSelected && styles.selected]}>
+            <View
+              style={[
+                styles.segment,
+                isSelected && styles.selected,
+                isSelected && isOnHeader && styles.selectedOnHeader,
+              ]}>
               <Text
                 variant="label"
                 weight="semibold"
-                color={isSelected ? 'text' : unselectedColor}>
+                color={isSelected ? selectedColor : unselectedColor}
+                maxFontSizeMultiplier={
+                  isOnHeader ? MAX_PINNED_TEXT_SCALE : undefined
+                }>
                 {option.label}
               </Text>
             </View>
@@ -47,7 +56,7 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
-const createStyles = ({colors, spacing, radii, sizes}: Theme) =>
+const createStyles = ({colors, radii, sizes}: Theme) =>
   StyleSheet.create({
     track: {
       flexDirection: 'row',
@@ -62,11 +71,12 @@ const createStyles = ({colors, spacing, radii, sizes}: Theme) =>
       flexGrow: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      paddingHorizontal: spacing.xs,
+      paddingHorizontal: 2,
       borderRadius: radii.control - 3,
     },
     selected: {
-      backgroundColor: colors.card,
+      backgroundColor: colors.selectedSegment,
       boxShadow: `0 1px 3px ${colors.shadow}`,
     },
+    selectedOnHeader: {backgroundColor: colors.onHeader},
   });

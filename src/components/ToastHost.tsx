@@ -8,7 +8,8 @@ import {Row} from './Stack';
 import {Text} from './Text';
 
 const VISIBILITY_MS = 2500;
-const TOP_MARGIN = 8;
+/** Clears the header's title and its Back button. */
+const TOP_MARGIN = 72;
 
 const toastConfig: ToastConfig = {
   success: ({text1}) => <ToastCard message={text1} />,

@@ -24,6 +24,8 @@ export const lightColors = {
   error: '#B3261E',
   errorContainer: '#FDECEA',
   neutralContainer: '#ECEFF2',
+  /** Lighter than `neutralContainer`, on which it sits, in both themes. */
+  selectedSegment: '#FFFFFF',
   figure: '#CFD9DF',
   shadow: '#14252B14',
   scrim: '#000000',
@@ -55,6 +57,7 @@ export const darkColors: Colors = {
   error: '#FF9B94',
   errorContainer: '#43201E',
   neutralContainer: '#29333A',
+  selectedSegment: '#414F59',
   figure: '#414F59',
   shadow: '#00000040',
 };

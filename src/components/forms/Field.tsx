@@ -1,9 +1,11 @@
 import type {PropsWithChildren} from 'react';
-import {StyleSheet, View} from 'react-native';
-import {useStyles} from '../../context/ThemeContext';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useStyles, useTheme} from '../../context/ThemeContext';
 import type {Theme} from '../../theme';
 import {Icon, type IconName} from '../Icon';
 import {Text} from '../Text';
+
+export const FIELD_PADDING = 14;
 
 export interface FieldProps {
   label: string;
@@ -38,11 +40,7 @@ export function Field({
           isFocused && styles.focused,
           !!error && styles.invalid,
         ]}>
-        {icon && (
-          <View style={styles.icon}>
-            <Icon name={icon} size={20} color="primary" />
-          </View>
-        )}
+        {icon && <FieldIcon name={icon} />}
         {children}
       </View>
       {!!error && (
@@ -55,6 +53,18 @@ export function Field({
           {hint}
         </Text>
       )}
+    </View>
+  );
+}
+
+/** Centred on the first line of text, at any text size. */
+function FieldIcon({name}: {name: IconName}) {
+  const styles = useStyles(createStyles);
+  const {lineHeight} = useTheme().typography.body;
+  const height = lineHeight * Math.max(useWindowDimensions().fontScale, 1);
+  return (
+    <View style={[styles.icon, {height}]}>
+      <Icon name={name} size={20} color="primary" />
     </View>
   );
 }
@@ -73,9 +83,9 @@ const createStyles = ({colors, radii, sizes}: Theme) =>
     focused: {borderColor: colors.primary},
     invalid: {borderColor: colors.error},
     icon: {
-      height: sizes.control - 2,
+      marginTop: FIELD_PADDING,
       justifyContent: 'center',
-      paddingLeft: 14,
+      paddingLeft: FIELD_PADDING,
       marginRight: -4,
     },
   });

@@ -6,7 +6,7 @@ import {Icon, type IconName} from '../Icon';
 import {RadioRow} from '../ListRow';
 import {Text} from '../Text';
 import {Touchable} from '../Touchable';
-import {Field, type FieldProps} from './Field';
+import {Field, FIELD_PADDING, type FieldProps} from './Field';
 
 interface PressableFieldProps extends FieldProps {
   valueText?: string;
@@ -92,6 +92,11 @@ export function SelectField<Value>({
 }
 
 const styles = StyleSheet.create({
-  control: {flex: 1, flexDirection: 'row', alignItems: 'center', padding: 14},
+  control: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: FIELD_PADDING,
+  },
   value: {flex: 1},
 });

@@ -11,7 +11,7 @@ import {useStyles, useTheme} from '../../context/ThemeContext';
 import type {Theme} from '../../theme';
 import {IconButton} from '../IconButton';
 import {Text} from '../Text';
-import {Field, type FieldProps} from './Field';
+import {Field, FIELD_PADDING, type FieldProps} from './Field';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   trailing?: ReactNode;
@@ -120,7 +120,7 @@ const createStyles = ({colors, spacing, typography}: Theme) =>
     inputFrame: {flex: 1, minWidth: 0},
     text: {
       ...typography.body,
-      padding: 14,
+      padding: FIELD_PADDING,
       color: colors.text,
       outlineWidth: 0,
       outlineStyle: 'solid',

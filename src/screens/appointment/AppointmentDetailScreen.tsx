@@ -15,7 +15,7 @@ import {formatLongDay} from '../../utils/dates';
 import {BookingActions} from './BookingActions';
 import {BookingPhoneCard} from './BookingPhoneCard';
 import {SessionButton} from './SessionButton';
-import {ClientCard, VisitCard} from './SummaryCards';
+import {BookingCard, ClientCard} from './SummaryCards';
 import {VisitAlerts} from './VisitAlerts';
 import {VisitTasks} from './VisitTasks';
 
@@ -71,7 +71,7 @@ function VisitDetails({visit}: {visit: Visit}) {
           phone={appointment.bookingPhone}
         />
       )}
-      <VisitCard appointment={appointment} />
+      <BookingCard appointment={appointment} />
       <VisitTasks visit={visit} />
       {isBooked && <BookingActions visit={visit} />}
     </>

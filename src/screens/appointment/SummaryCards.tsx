@@ -43,7 +43,7 @@ export function ClientCard({appointment}: {appointment: AppointmentResponse}) {
   );
 }
 
-export function VisitCard({appointment}: {appointment: AppointmentResponse}) {
+export function BookingCard({appointment}: {appointment: AppointmentResponse}) {
   const {t} = useTranslation();
   const travelMinutes = getTravelMinutes(appointment);
   const isAway = appointment.locationType !== 'clinic';

@@ -46,7 +46,11 @@ function IntakeRow({visit: {appointment, record}}: {visit: Visit}) {
     <ListRow
       needsConnection
       icon="clipboard-text-outline"
-      title={t('appointment.intake.send')}
+      title={t(
+        intakeState === 'missing'
+          ? 'appointment.intake.send'
+          : 'appointment.intake.title',
+      )}
       subtitle={
         intakeState === 'done'
           ? t('common.intake.done')

@@ -1,8 +1,8 @@
 import {useMemo, useRef, useState} from 'react';
-import {RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
 import type {BusyBlockResponse} from '../../api/generated';
-import {ActionSheet, BottomSheet} from '../../components/BottomSheet';
+import {BottomSheet} from '../../components/BottomSheet';
 import {Button} from '../../components/Button';
 import {FloatingButton} from '../../components/IconButton';
 import {OfflineBanner} from '../../components/OfflineBanner';
@@ -10,9 +10,9 @@ import {QueryState} from '../../components/QueryState';
 import {FLOATING_BUTTON_CLEARANCE, Screen} from '../../components/Screen';
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {useAction} from '../../components/useAction';
+import {useRefreshControl} from '../../components/useRefreshControl';
 import {useIsOffline} from '../../context/OfflineContext';
-import {useStyles, useTheme} from '../../context/ThemeContext';
+import {useStyles} from '../../context/ThemeContext';
 import {useNow} from '../../context/useNow';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppDispatch, usePractice} from '../../store/hooks';
@@ -21,6 +21,7 @@ import {refreshPractice} from '../../store/sync/syncPractice';
 import type {Theme} from '../../theme';
 import {addDays, getLocalDate} from '../../utils/dates';
 import {formatInterval} from '../../utils/intervals';
+import {AddSheet} from './AddSheet';
 import {CalendarHeader, type CalendarView} from './CalendarHeader';
 import {listWeekDates} from './calendarDates';
 import {
@@ -40,12 +41,11 @@ const NOW_SCROLL_MARGIN = 200;
 
 export function CalendarScreen({navigation}: ScreenProps<'Calendar'>) {
   const {t} = useTranslation();
-  const {colors} = useTheme();
   const styles = useStyles(createStyles);
   const dispatch = useAppDispatch();
   const {locations} = usePractice();
   const isOffline = useIsOffline();
-  const refresh = useAction(() => dispatch(refreshPractice()));
+  const refreshControl = useRefreshControl(() => dispatch(refreshPractice()));
   const now = useNow();
   const today = getLocalDate(now);
   // Null follows today, past midnight too.
@@ -119,6 +119,7 @@ export function CalendarScreen({navigation}: ScreenProps<'Calendar'>) {
       {!visibleDates.includes(today) && (
         <Button
           variant="secondary"
+          isPinned
           icon="calendar-today"
           label={t('calendar.returnToToday')}
           onPress={() => selectDate(today)}
@@ -144,14 +145,7 @@ export function CalendarScreen({navigation}: ScreenProps<'Calendar'>) {
         ref={scrollRef}
         style={styles.scrollView}
         contentContainerStyle={styles.content}
-        refreshControl={
-          <RefreshControl
-            refreshing={refresh.isRunning}
-            onRefresh={refresh.runAction}
-            colors={[colors.header]}
-            tintColor={colors.primary}
-          />
-        }>
+        refreshControl={refreshControl}>
         <QueryState query={{...query, data: days}} skeleton={<GridSkeleton />}>
           {weekDays => (
             <TimeGrid
@@ -180,29 +174,10 @@ export function CalendarScreen({navigation}: ScreenProps<'Calendar'>) {
           closeSheet();
         }}
       />
-      <ActionSheet
-        title={t('calendar.addTitle')}
+      <AddSheet
+        date={date}
         isVisible={openSheet === 'add'}
         onClose={closeSheet}
-        actions={[
-          {
-            title: t('calendar.newAppointment'),
-            icon: 'calendar-plus',
-            needsConnection: true,
-            onPress: () => navigation.navigate('AppointmentForm', {date}),
-          },
-          {
-            title: t('calendar.addTimeOff'),
-            icon: 'coffee-outline',
-            needsConnection: true,
-            onPress: () => navigation.navigate('TimeOffForm', {date}),
-          },
-          {
-            title: t('calendar.allTimeOff'),
-            icon: 'format-list-bulleted',
-            onPress: () => navigation.navigate('TimeOff'),
-          },
-        ]}
       />
       <BottomSheet
         title={t('calendar.busy')}

@@ -6,7 +6,7 @@ import {FloatingButton, IconButton} from '../../components/IconButton';
 import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
 import {SkeletonCards} from '../../components/Skeleton';
-import {Text} from '../../components/Text';
+import {MAX_PINNED_TEXT_SCALE, Text} from '../../components/Text';
 import {useTodayDate} from '../../context/useNow';
 import type {ScreenProps} from '../../navigation/routes';
 import {ClientList} from './list/ClientList';
@@ -57,6 +57,7 @@ export function ClientsScreen({navigation}: ScreenProps<'Clients'>) {
     <>
       <Text
         tabular
+        maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
         variant="label"
         color="onHeader"
         aria-label={t('clients.count', {count: clients.length})}>

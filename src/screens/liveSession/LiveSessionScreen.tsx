@@ -10,7 +10,7 @@ import {IconButton} from '../../components/IconButton';
 import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
 import {Row, Stack} from '../../components/Stack';
-import {Text} from '../../components/Text';
+import {MAX_PINNED_TEXT_SCALE, Text} from '../../components/Text';
 import {useStyles} from '../../context/ThemeContext';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppDispatch} from '../../store/hooks';
@@ -97,6 +97,7 @@ function SessionHeader({appointment}: {appointment?: AppointmentResponse}) {
               variant="title"
               color="onHeader"
               align="center"
+              maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
               numberOfLines={2}>
               {appointment.clientName}
             </Text>
@@ -104,7 +105,8 @@ function SessionHeader({appointment}: {appointment?: AppointmentResponse}) {
               variant="caption"
               color="onHeader"
               align="center"
-              numberOfLines={1}>
+              maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
+              numberOfLines={2}>
               {t('liveSession.summary', {
                 service: appointment.serviceName,
                 duration: appointment.durationMin,

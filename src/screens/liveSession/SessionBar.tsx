@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import type {AppointmentResponse} from '../../api/generated';
 import {Icon} from '../../components/Icon';
 import {Stack} from '../../components/Stack';
-import {Text} from '../../components/Text';
+import {MAX_PINNED_TEXT_SCALE, Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useStyles} from '../../context/ThemeContext';
 import {useAppSelector} from '../../store/hooks';
@@ -40,6 +40,7 @@ export function SessionBar() {
           variant="label"
           weight="semibold"
           color="onHeader"
+          maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
           numberOfLines={1}>
           {appointment.clientName}
         </Text>
@@ -52,7 +53,11 @@ export function SessionBar() {
 
 function ElapsedTime({appointment}: {appointment: AppointmentResponse}) {
   return (
-    <Text weight="semibold" color="onHeader" tabular>
+    <Text
+      weight="semibold"
+      color="onHeader"
+      tabular
+      maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}>
       {useSessionClock(appointment).elapsedText}
     </Text>
   );

@@ -1,10 +1,10 @@
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 import type {AppointmentResponse} from '../../api/generated';
 import {ProgressRing} from '../../components/ProgressRing';
 import {Text} from '../../components/Text';
+import {useIsShortScreen} from '../../context/useIsShortScreen';
 import {useSessionClock} from './useSessionClock';
 
-const SHORT_SCREEN_HEIGHT = 700;
 /** The longest time that fits inside the ring at the display size. */
 const MAX_DISPLAY_LENGTH = '99:59'.length;
 
@@ -14,7 +14,7 @@ export function SessionTimer({
   appointment: AppointmentResponse;
 }) {
   const {progress, elapsedText, statusText} = useSessionClock(appointment);
-  const size = useWindowDimensions().height < SHORT_SCREEN_HEIGHT ? 200 : 236;
+  const size = useIsShortScreen() ? 200 : 236;
   return (
     <ProgressRing
       progress={progress}

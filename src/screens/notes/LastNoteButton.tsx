@@ -3,12 +3,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {ActionSheet} from '../../components/BottomSheet';
 import {Icon} from '../../components/Icon';
+import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {useStyles} from '../../context/ThemeContext';
 import {EMPTY_NOTE_CONTENT} from '../../store/slices/drafts';
 import type {Theme} from '../../theme';
-import {formatDate} from '../../utils/dates';
+import {formatDayMonth} from '../../utils/dates';
 import {copyLastNote, hasText} from './noteContent';
 import type {NoteEditor} from './NoteEditor';
 import type {VisitNote} from './useEarlierNotes';
@@ -34,16 +35,15 @@ export function LastNoteButton({
           hasText(editor.getContent()) ? setIsAsking(true) : addLastNote()
         }>
         <Icon name="content-copy" size={20} color="onPrimaryContainer" />
-        <Text
-          variant="label"
-          weight="semibold"
-          color="onPrimaryContainer"
-          style={styles.label}>
-          {t('notes.lastNote.start')}
-        </Text>
-        <Text variant="label" color="onPrimaryContainer">
-          {formatDate(appointment.start)}
-        </Text>
+        <Row fill wrap gap="none" style={styles.labels}>
+          {' '}
+          <Text variant="label" weight="semibold" color="onPrimaryContainer">
+            {t('notes.lastNote.start')}
+          </Text>
+          <Text variant="label" color="onPrimaryContainer">
+            {formatDayMonth(appointment.start)}
+          </Text>
+        </Row>{' '}
         <Icon name="chevron-right" size={20} color="onPrimaryContainer" />
       </Touchable>
       <ActionSheet
@@ -80,5 +80,5 @@ const createStyles = ({colors, spacing, radii, sizes}: Theme) =>
       borderRadius: radii.control,
       backgroundColor: colors.primaryContainer,
     },
-    label: {flex: 1},
+    labels: {justifyContent: 'space-between', columnGap: spacing.sm},
   });

@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Icon} from '../../components/Icon';
 import {Row} from '../../components/Stack';
-import {Text} from '../../components/Text';
+import {MAX_PINNED_TEXT_SCALE, Text} from '../../components/Text';
 import {useAppSelector} from '../../store/hooks';
 import {isDraftUnsent} from '../../store/slices/drafts';
 import type {NoteEditor} from './NoteEditor';
@@ -38,7 +38,11 @@ export function SaveIndicator({editor}: {editor: NoteEditor}) {
     state && (
       <Row gap="xs" style={styles.indicator}>
         <Icon name={ICONS[state]} size={18} color="onHeader" />
-        <Text variant="caption" color="onHeader" style={styles.label}>
+        <Text
+          variant="caption"
+          color="onHeader"
+          maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
+          style={styles.label}>
           {t(`notes.saveState.${state}`)}
         </Text>
       </Row>

@@ -18,7 +18,13 @@ import {AddendumButton} from './AddendumButton';
 import {groupAreas} from './bodyAreas';
 import {BodyFigure} from './BodyFigure';
 import {FieldTitle} from './FieldTitle';
-import {formatField, SCORE_FIELDS, TEXT_FIELDS} from './noteContent';
+import {
+  describeLocalEdits,
+  formatField,
+  getVersions,
+  SCORE_FIELDS,
+  TEXT_FIELDS,
+} from './noteContent';
 import type {NoteEditor} from './NoteEditor';
 import {NoteHeader} from './NoteHeader';
 import {UnsentAddendumCard} from './UnsentAddendumCard';
@@ -46,6 +52,7 @@ export function SignedNoteView({
     client: appointment.clientName,
     date: formatDate(appointment.start),
   });
+  const hasUnsentEdits = describeLocalEdits(getVersions(draft, note)) !== '';
   const exportPdf = () =>
     dispatch(
       shareServerFile(
@@ -70,7 +77,9 @@ export function SignedNoteView({
           }
         />
       }
-      footer={<AddendumButton note={note} editor={editor} />}>
+      footer={
+        !hasUnsentEdits && <AddendumButton note={note} editor={editor} />
+      }>
       <UnsentAddendumCard editor={editor} />
       <UnsentEditsCard note={note} draft={draft} />
       <Card>

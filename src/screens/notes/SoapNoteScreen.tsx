@@ -4,9 +4,9 @@ import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
 import type {ScreenProps} from '../../navigation/routes';
 import {useVisit, type Visit} from '../../store/queries';
-import {getNoteContent} from '../../store/slices/drafts';
 import {ConflictView} from './ConflictView';
 import {EditorView} from './EditorView';
+import {getVersions} from './noteContent';
 import {SignedNoteView} from './SignedNoteView';
 import {useNoteDraft} from './useNoteDraft';
 
@@ -42,12 +42,13 @@ function OpenNote({visit}: {visit: Visit}) {
     );
   }
   if (note && draft.conflictingNote) {
-    const versions = {
-      base: getNoteContent(draft.baseNote),
-      local: draft.content,
-      remote: getNoteContent(note),
-    };
-    return <ConflictView visit={visit} note={note} versions={versions} />;
+    return (
+      <ConflictView
+        visit={visit}
+        note={note}
+        versions={getVersions(draft, note)}
+      />
+    );
   }
   return <EditorView visit={visit} editor={editor} />;
 }

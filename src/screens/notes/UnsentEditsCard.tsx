@@ -8,9 +8,9 @@ import {DetailRow} from '../../components/ListRow';
 import {Stack} from '../../components/Stack';
 import {showToast} from '../../components/toasts';
 import {useAppDispatch} from '../../store/hooks';
-import {getNoteContent, type Draft} from '../../store/slices/drafts';
+import type {Draft} from '../../store/slices/drafts';
 import {addAddendum, rebaseDraft} from './noteActions';
-import {describeLocalEdits} from './noteContent';
+import {describeLocalEdits, getVersions} from './noteContent';
 import {useKeepVersion} from './useKeepVersion';
 
 /** Offers the edits that a signature from another device shut out as an addendum. */
@@ -23,11 +23,7 @@ export function UnsentEditsCard({
 }) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const versions = {
-    base: getNoteContent(draft.baseNote),
-    local: draft.content,
-    remote: getNoteContent(note),
-  };
+  const versions = getVersions(draft, note);
   const text = describeLocalEdits(versions);
   const keepVersion = useKeepVersion(note, versions);
   const isConflictEmpty = draft.conflictingNote !== null && text === '';

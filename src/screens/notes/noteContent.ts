@@ -1,5 +1,9 @@
 import {t} from 'i18next';
-import type {NoteContent} from '../../store/slices/drafts';
+import {
+  getNoteContent,
+  type Draft,
+  type NoteContent,
+} from '../../store/slices/drafts';
 import {formatAreas, mergeAreas} from './bodyAreas';
 
 export const MAX_TEXT_LENGTH = 20_000;
@@ -90,6 +94,14 @@ export interface Versions {
   base: NoteContent;
   local: NoteContent;
   remote: NoteContent;
+}
+
+export function getVersions(draft: Draft, remoteNote: NoteContent): Versions {
+  return {
+    base: getNoteContent(draft.baseNote),
+    local: draft.content,
+    remote: getNoteContent(remoteNote),
+  };
 }
 
 /** A field edited on one side takes that edit. One edited on both keeps both texts, or the local score. */

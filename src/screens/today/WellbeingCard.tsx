@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import type {AppointmentResponse} from '../../api/generated';
 import {Button} from '../../components/Button';
 import {Card, Divider} from '../../components/Card';
@@ -18,6 +18,8 @@ import type {Theme} from '../../theme';
 import {describeDayLoad} from './dayLoad';
 
 const RING_SIZE = 64;
+/** On a narrower screen, the two actions share a line only without their icons. */
+const MIN_WIDTH_FOR_ICONS = 375;
 
 /** `appointments` is undefined until the schedule has loaded. */
 export function WellbeingCard({
@@ -33,6 +35,7 @@ export function WellbeingCard({
   const {clipboard} = useAdapters();
   const {account} = usePractice();
   const styles = useStyles(createStyles);
+  const showsIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS;
   const hasGauge = isLoading || !!appointments;
 
   function copyBookingLink() {
@@ -42,7 +45,7 @@ export function WellbeingCard({
   }
 
   return (
-    <Card style={hasGauge ? styles.card : styles.actionsOnlyCard}>
+    <Card style={hasGauge && styles.cardWithGauge}>
       {appointments && <Gauge appointments={appointments} />}
       {isLoading && <Skeleton height={RING_SIZE} />}
       <Stack gap="xs">
@@ -50,13 +53,13 @@ export function WellbeingCard({
         <Row wrap gap="none" style={styles.actions}>
           <Button
             variant="text"
-            icon="link-variant"
+            icon={showsIcons ? 'link-variant' : undefined}
             label={t('today.shareLink')}
             onPress={copyBookingLink}
           />
           <Button
             variant="text"
-            icon="plus"
+            icon={showsIcons ? 'plus' : undefined}
             label={t('today.newAppointment')}
             needsConnection
             onPress={() => navigation.navigate('AppointmentForm')}
@@ -104,7 +107,6 @@ function Gauge({appointments}: {appointments: AppointmentResponse[]}) {
 
 const createStyles = ({spacing}: Theme) =>
   StyleSheet.create({
-    card: {paddingBottom: spacing.xs},
-    actionsOnlyCard: {paddingVertical: spacing.xs},
+    cardWithGauge: {paddingBottom: spacing.xs},
     actions: {justifyContent: 'space-around', marginHorizontal: -spacing.sm},
   });

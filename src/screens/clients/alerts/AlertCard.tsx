@@ -16,7 +16,7 @@ import {Row, Stack} from '../../../components/Stack';
 import {Text} from '../../../components/Text';
 import {showToast} from '../../../components/toasts';
 import {useStyles} from '../../../context/ThemeContext';
-import type {Theme} from '../../../theme';
+import {TONES, type Theme} from '../../../theme';
 import {formatDate} from '../../../utils/dates';
 
 export const LEVEL_ICONS: Record<AlertLevel, IconName> = {
@@ -39,6 +39,9 @@ export function AlertCard({alert, onEdit}: AlertCardProps) {
   const [resolveAlert] = useResolveAlertMutation();
   const [reopenAlert] = useReopenAlertMutation();
   const {id, level, title, resolvedAt} = alert;
+  const levelName = t(`common.alerts.levels.${level}`);
+  const openTone = level === 'adapt' ? 'warning' : 'error';
+  const tone = resolvedAt ? 'neutral' : openTone;
   const source = t(
     alert.intakeFormId
       ? 'clients.alerts.fromIntake'
@@ -66,17 +69,16 @@ export function AlertCard({alert, onEdit}: AlertCardProps) {
   return (
     <Card style={styles.card}>
       <Row gap="md" style={styles.summary}>
-        <IconCircle
-          icon={LEVEL_ICONS[level]}
-          tone={resolvedAt ? 'neutral' : 'error'}
-        />
+        <IconCircle icon={LEVEL_ICONS[level]} tone={tone} />
         <Stack fill gap="none">
-          <Text
-            variant="caption"
-            weight="semibold"
-            color={resolvedAt ? 'textSecondary' : 'error'}>
-            {t(`common.alerts.levels.${level}`)}
-          </Text>
+          {!title.startsWith(levelName) && (
+            <Text
+              variant="caption"
+              weight="semibold"
+              color={TONES[tone].foreground}>
+              {levelName}
+            </Text>
+          )}
           <Text weight="semibold">{title}</Text>
           {!!details && <Text variant="label">{details}</Text>}
           <Text variant="label" color="textSecondary">

@@ -7,7 +7,7 @@ import {Header} from '../../../components/Header';
 import {IconButton} from '../../../components/IconButton';
 import {Avatar} from '../../../components/IconCircle';
 import {Row, Stack} from '../../../components/Stack';
-import {Text} from '../../../components/Text';
+import {MAX_PINNED_TEXT_SCALE, Text} from '../../../components/Text';
 import {useAdapters} from '../../../context/AdaptersContext';
 import {formatMonthAndYear, getAge} from '../../../utils/dates';
 import {useRecordActions} from '../useRecordActions';
@@ -41,16 +41,20 @@ export function ClientHeader({record}: {record: ClientRecord}) {
         </>
       }>
       <Row gap="md">
-        <Avatar name={name} size={AVATAR_SIZE} />
+        <Avatar name={name} size={AVATAR_SIZE} isOnHeader />
         <Stack fill gap="none">
           <Text
             role="heading"
             variant={name.length > LONG_NAME_LENGTH ? 'title' : 'headline'}
             color="onHeader"
+            maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
             numberOfLines={3}>
             {name}
           </Text>
-          <Text variant="label" color="onHeader" maxFontSizeMultiplier={1.4}>
+          <Text
+            variant="label"
+            color="onHeader"
+            maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}>
             {summary.filter(Boolean).join(' · ')}
           </Text>
         </Stack>

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import type {ClientRecord} from '../../../api/generated';
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
@@ -7,6 +8,8 @@ import {IconButton} from '../../../components/IconButton';
 import {DetailRow} from '../../../components/ListRow';
 import {Row, Stack} from '../../../components/Stack';
 import {useAdapters} from '../../../context/AdaptersContext';
+import {useStyles} from '../../../context/ThemeContext';
+import type {Theme} from '../../../theme';
 import {formatDate} from '../../../utils/dates';
 import {formatPhone} from '../../../utils/phones';
 import {FilesCard} from '../../files/FilesCard';
@@ -18,6 +21,7 @@ export function DetailsTab({record}: {record: ClientRecord}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {links} = useAdapters();
+  const styles = useStyles(createStyles);
   const {client} = record;
   const {phone, email, dob} = client;
 
@@ -45,7 +49,7 @@ export function DetailsTab({record}: {record: ClientRecord}) {
           value={phone && formatPhone(phone)}
         />
         {!!email && (
-          <Row>
+          <Row gap="none" style={styles.emailRow}>
             <Stack fill>
               <DetailRow label={t('clients.fields.email')} value={email} />
             </Stack>
@@ -81,3 +85,6 @@ export function DetailsTab({record}: {record: ClientRecord}) {
     </>
   );
 }
+
+const createStyles = ({spacing}: Theme) =>
+  StyleSheet.create({emailRow: {marginRight: -spacing.md}});

@@ -1,11 +1,11 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {useEffect, useMemo, useRef, type ReactElement} from 'react';
-import {RefreshControl, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import type {DirectoryEntry} from '../../../api/generated';
 import {FLOATING_BUTTON_CLEARANCE} from '../../../components/Screen';
 import {Text} from '../../../components/Text';
-import {useAction} from '../../../components/useAction';
-import {useStyles, useTheme} from '../../../context/ThemeContext';
+import {useRefreshControl} from '../../../components/useRefreshControl';
+import {useStyles} from '../../../context/ThemeContext';
 import type {Theme} from '../../../theme';
 import {ClientRow} from './ClientRow';
 import {ListCell} from './ListCell';
@@ -39,11 +39,10 @@ export function ClientList({
   onSelect,
   onRefresh,
 }: ClientListProps) {
-  const {colors} = useTheme();
   const styles = useStyles(createStyles);
   const list = useRef<FlashListRef<ListItem>>(null);
   const items = useMemo(() => sections.flatMap(buildItems), [sections]);
-  const {runAction: refresh, isRunning: isRefreshing} = useAction(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh);
 
   useEffect(() => {
     list.current?.scrollToTop({animated: false});
@@ -76,14 +75,7 @@ export function ClientList({
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      refreshControl={
-        <RefreshControl
-          refreshing={isRefreshing}
-          onRefresh={refresh}
-          colors={[colors.header]}
-          tintColor={colors.primary}
-        />
-      }
+      refreshControl={refreshControl}
       contentContainerStyle={styles.content}
     />
   );

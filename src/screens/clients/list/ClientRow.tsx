@@ -3,7 +3,6 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {DirectoryEntry} from '../../../api/generated';
 import {Avatar} from '../../../components/IconCircle';
-import {Stack} from '../../../components/Stack';
 import {StatusChip} from '../../../components/StatusChip';
 import {Text} from '../../../components/Text';
 import {Touchable} from '../../../components/Touchable';
@@ -29,7 +28,6 @@ export const ClientRow = memo(function MemoizedClientRow({
   onSelect,
 }: ClientRowProps) {
   const styles = useStyles(createStyles);
-  const isNew = !entry.lastVisitAt && !!entry.nextVisitAt;
   return (
     <View style={[styles.card, isFirst && styles.first, isLast && styles.last]}>
       <Touchable
@@ -37,43 +35,41 @@ export const ClientRow = memo(function MemoizedClientRow({
         style={[styles.row, !isFirst && styles.divided]}>
         <Avatar name={entry.name} />
         <View style={styles.content}>
-          <View style={styles.text}>
-            <Text weight="semibold" numberOfLines={2}>
+          <View style={styles.nameLine}>
+            <Text weight="semibold" numberOfLines={2} style={styles.name}>
               {entry.name}
             </Text>
-            <Text variant="label" color="textSecondary">
-              {describeVisits(entry, todayDate)}
-            </Text>
+            <ClientChips entry={entry} />
           </View>
-          <Stack gap="xs" style={styles.chips}>
-            {entry.alertCount > 0 && (
-              <StatusChip
-                tone="error"
-                icon="alert"
-                label={t('clients.row.alert')}
-              />
-            )}
-            {entry.duePence > 0 && (
-              <StatusChip
-                tone="warning"
-                label={t('common.chips.due', {
-                  amount: formatMoney(entry.duePence),
-                })}
-              />
-            )}
-            {isNew && <StatusChip label={t('clients.row.new')} />}
-            {!!entry.archivedAt && (
-              <StatusChip
-                tone="neutral"
-                label={t('clients.filters.archived')}
-              />
-            )}
-          </Stack>
+          <Text variant="label" color="textSecondary">
+            {describeVisits(entry, todayDate)}
+          </Text>
         </View>
       </Touchable>
     </View>
   );
 });
+
+function ClientChips({entry}: {entry: DirectoryEntry}) {
+  const isNew = !entry.lastVisitAt && !!entry.nextVisitAt;
+  return (
+    <>
+      {entry.alertCount > 0 && (
+        <StatusChip tone="error" icon="alert" label={t('clients.row.alert')} />
+      )}
+      {entry.duePence > 0 && (
+        <StatusChip
+          tone="warning"
+          label={t('common.chips.due', {amount: formatMoney(entry.duePence)})}
+        />
+      )}
+      {isNew && <StatusChip label={t('clients.row.new')} />}
+      {!!entry.archivedAt && (
+        <StatusChip tone="neutral" label={t('clients.filters.archived')} />
+      )}
+    </>
+  );
+}
 
 const createStyles = ({colors, spacing, radii}: Theme) =>
   StyleSheet.create({
@@ -94,12 +90,13 @@ const createStyles = ({colors, spacing, radii}: Theme) =>
       paddingVertical: spacing.md,
     },
     divided: {borderTopWidth: 1, borderTopColor: colors.border},
-    content: {
-      flex: 1,
+    content: {flex: 1},
+    nameLine: {
       flexDirection: 'row',
+      flexWrap: 'wrap',
       alignItems: 'center',
-      gap: spacing.sm,
+      columnGap: spacing.xs,
+      rowGap: 2,
     },
-    text: {flex: 1},
-    chips: {maxWidth: '45%', alignItems: 'flex-end'},
+    name: {flexGrow: 1, flexShrink: 1},
   });

@@ -4,6 +4,7 @@ import {StyleSheet, TextInput} from 'react-native';
 import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
 import {Row} from '../../../components/Stack';
+import {MAX_PINNED_TEXT_SCALE} from '../../../components/Text';
 import {useStyles, useTheme} from '../../../context/ThemeContext';
 import type {Theme} from '../../../theme';
 
@@ -39,6 +40,7 @@ export const SearchField = memo(function MemoizedSearchField({
         autoComplete="off"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_PINNED_TEXT_SCALE}
         style={styles.input}
       />
       {!!value && (
@@ -64,6 +66,7 @@ const createStyles = ({colors, spacing, radii, sizes, typography}: Theme) =>
       minWidth: 0,
       minHeight: sizes.touchTarget,
       padding: 0,
+      paddingRight: spacing.lg,
       fontFamily: typography.body.fontFamily,
       fontSize: typography.body.fontSize,
       color: colors.text,
