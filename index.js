@@ -20,7 +20,7 @@ import {
 import {redrawWidget, refreshInBackground} from './src/backgroundTasks';
 import {SessionManager} from './src/store/SessionManager';
 
-const {backgroundFetch, widget} = nativeAdapters;
+const {widget} = nativeAdapters;
 const sessionManager = new SessionManager(nativeAdapters);
 
 function Root() {
@@ -38,9 +38,10 @@ AppRegistry.registerComponent(appName, () => Root);
 registerWidgetTaskHandler(() => redrawWidget(sessionManager, widget));
 listenForBackgroundPresses();
 
-backgroundFetch.subscribe(() => refreshInBackground(sessionManager, widget));
-backgroundFetch.subscribe(deleteExpiredTemporaryFiles);
-startBackgroundFetch();
+startBackgroundFetch([
+  () => refreshInBackground(sessionManager, widget),
+  deleteExpiredTemporaryFiles,
+]);
 
 deleteExpiredTemporaryFiles();
 sessionManager.subscribe(() => {

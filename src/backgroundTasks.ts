@@ -12,17 +12,12 @@ export async function refreshInBackground(
   sessionManager: SessionManager,
   widget: Widget,
 ): Promise<void> {
-  await sessionManager.restoreSession();
-  const session = sessionManager.getState();
-  if (session.status === 'signed_in') {
-    await session.store.dispatch(syncAndFlush);
-  }
+  const store = await restoreStore(sessionManager);
+  await store?.dispatch(syncAndFlush);
   // It reads the session again, because the server may just have ended it.
   await redrawWidget(sessionManager, widget);
-  if (session.status === 'signed_in') {
-    // The process is suspended once this resolves, and a new booking's alerts are needed offline.
-    await session.store.dispatch(pullChanges());
-  }
+  // The process is suspended once this resolves, and a new booking's alerts are needed offline.
+  await store?.dispatch(pullChanges());
 }
 
 /** Rebuilds the widget from what the phone has stored. */
@@ -30,13 +25,19 @@ export async function redrawWidget(
   sessionManager: SessionManager,
   widget: Widget,
 ): Promise<void> {
-  await sessionManager.restoreSession();
-  const session = sessionManager.getState();
-  if (session.status === 'signed_in') {
-    await session.store.dispatch(updateWidget());
-  } else if (session.status === 'signed_out') {
+  const store = await restoreStore(sessionManager);
+  if (store) {
+    await store.dispatch(updateWidget());
+  } else if (sessionManager.getState().status === 'signed_out') {
     await widget.clearData();
   }
+}
+
+/** Resolves to null unless a therapist is signed in. */
+async function restoreStore(sessionManager: SessionManager) {
+  await sessionManager.restoreSession();
+  const session = sessionManager.getState();
+  return session.status === 'signed_in' ? session.store : null;
 }
 
 const syncAndFlush: AppThunk<Promise<void>> = async (

@@ -70,11 +70,6 @@ function createNotifications() {
   return notifications;
 }
 
-function createBackgroundFetch() {
-  const {subscribe, emit} = createEmitter<void>();
-  return {subscribe, runTasks: emit};
-}
-
 const clock: Clock = {
   getNow: () => Date.now(),
   getElapsedRealtimeMs: () => performance.now(),
@@ -87,7 +82,6 @@ const clock: Clock = {
 export function createMemoryStandIns() {
   return {
     appState: createAppState(),
-    backgroundFetch: createBackgroundFetch(),
     clock,
     links: createLinks(),
     notifications: createNotifications(),

@@ -12,7 +12,7 @@ import type {
 } from './device';
 import type {Files, Sharing} from './files';
 import type {Biometrics, ScreenPrivacy} from './lock';
-import type {BackgroundFetch, Notifications} from './notifications';
+import type {Notifications} from './notifications';
 import type {PaymentSheet} from './paymentSheet';
 import type {CreatePushChannel} from './pushChannel';
 import type {SubscriptionGate} from './subscriptionGate';
@@ -26,7 +26,6 @@ export interface Adapters {
   createSubscriptionGate(sendRequest: SendRequest): SubscriptionGate;
   createPushChannel: CreatePushChannel;
   appState: AppStateMonitor;
-  backgroundFetch: BackgroundFetch;
   biometrics: Biometrics;
   clipboard: Clipboard;
   clock: Clock;

@@ -1,5 +1,3 @@
-import type {Unsubscribe} from './device';
-
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface LocalNotification {
@@ -25,9 +23,4 @@ export interface Notifications {
   setVibrationCues(cues: VibrationCue[]): Promise<void>;
   /** Removes every displayed and scheduled notification. */
   cancelAll(): Promise<void>;
-}
-
-export interface BackgroundFetch {
-  /** Runs `task` when the platform grants time while the app is in the background. */
-  subscribe(task: () => Promise<void>): Unsubscribe;
 }

@@ -3,9 +3,11 @@ import {
   createPhoneWithEvents,
   receivePush,
 } from '../../test/events';
+import {buildAppointment} from '../../test/factories';
 import {DEVICE_TOKEN} from '../../test/fakePush';
 import {advanceTime, launchSignedInApp, restartApp} from '../../test/renderApp';
 import {ServerError} from '../../test/ServerError';
+import {refreshInBackground} from '../backgroundTasks';
 
 let phone: ReturnType<typeof createPhoneWithEvents>;
 
@@ -27,6 +29,24 @@ test('a booking shows a notification that links to its appointment', async () =>
       body: 'Tom Whitfield · Tue 12 Jan, 10:00 · Sports massage',
       url: 'handspan://clients/c1/appointments/a1',
     },
+  ]);
+});
+
+test('a booking reaches the widget', async () => {
+  await launchSignedInApp(phone);
+  phone.server.data.appointments.push(
+    buildAppointment({
+      id: 'a2',
+      clientName: 'Priya Nair',
+      start: '2027-01-12T14:00:00Z',
+    }),
+  );
+
+  await announceEvent(phone, phone.addEvent());
+
+  expect(phone.widget.getVisibleEntry()?.rows).toMatchObject([
+    {firstName: 'Tom'},
+    {firstName: 'Priya'},
   ]);
 });
 
@@ -93,10 +113,10 @@ test('reconnecting shows the missed unread events, oldest first', async () => {
 });
 
 test('a background fetch summarises many missed events', async () => {
-  await launchSignedInApp(phone);
+  const sessionManager = await launchSignedInApp(phone);
   Array.from({length: 4}, () => phone.addEvent());
 
-  phone.backgroundFetch.runTasks();
+  refreshInBackground(sessionManager, phone.widget);
   await advanceTime();
 
   expect(phone.notifications.shown).toMatchObject([

@@ -30,10 +30,11 @@ export function subscribeToEvents(): AppThunk<Unsubscribe> {
  */
 export function catchUpEvents(): AppThunk<Promise<void>> {
   return async (dispatch, getState, {runSerially, flushStorage}) => {
-    const getPosition = () => getState().preferences.lastEventSequenceNumber;
-    const previousPosition = getPosition();
+    const getSequenceNumber = () =>
+      getState().preferences.lastEventSequenceNumber;
+    const previousSequenceNumber = getSequenceNumber();
     await runSerially(notifyOfNewEvents).catch(ignoreApiError);
-    if (getPosition() !== previousPosition) {
+    if (getSequenceNumber() !== previousSequenceNumber) {
       // A background task may be ended as soon as this resolves.
       await Promise.all([flushStorage(), dispatch(syncPractice())]);
     }
@@ -45,14 +46,14 @@ const notifyOfNewEvents: AppThunk<Promise<void>> = async (
   getState,
   {adapters, sendRequest, token},
 ) => {
-  const position = getState().preferences.lastEventSequenceNumber;
-  const after = position ?? 0;
+  const handledSequenceNumber = getState().preferences.lastEventSequenceNumber;
+  const after = handledSequenceNumber ?? 0;
   const page = await sendRequest<EventList>({url: '/events', params: {after}});
   // Events from before this phone's first catch-up show only in the bell's list.
-  const hasNews = position !== null && page.items.length > 0;
+  const hasNewEvents = handledSequenceNumber !== null && page.items.length > 0;
   // A response that arrives after sign-out must not put a client's name on the screen.
   if (
-    hasNews &&
+    hasNewEvents &&
     (await adapters.keychain.getSecret('sessionToken')) === token
   ) {
     const notifications = buildNotifications(

@@ -3,19 +3,18 @@ import {useAdapters} from '../context/AdaptersContext';
 import {useAppDispatch} from '../store/hooks';
 import {catchUpEvents, subscribeToEvents} from './events';
 
-/** Catches up at launch, on each push message, on returning to the app and on background fetch. */
+/** Catches up at launch, on each push message and on returning to the app. */
 export function usePushEvents(): void {
   const dispatch = useAppDispatch();
-  const {appState, backgroundFetch} = useAdapters();
+  const {appState} = useAdapters();
 
   useEffect(() => {
     const catchUp = () => dispatch(catchUpEvents());
     catchUp();
     const subscriptions = [
       dispatch(subscribeToEvents()),
-      backgroundFetch.subscribe(catchUp),
       appState.subscribe(status => status === 'active' && catchUp()),
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
-  }, [dispatch, appState, backgroundFetch]);
+  }, [dispatch, appState]);
 }

@@ -24,6 +24,13 @@ export interface TimelineInput {
   namesHiddenFrom: number;
 }
 
+interface Day {
+  appointments: AppointmentResponse[];
+  tomorrowCount: number;
+}
+
+type EntryContent = Pick<WidgetEntry, 'countLabel' | 'rows' | 'notice'>;
+
 /** Everything that either platform's widget will show over the next week, without the app running. */
 export function buildTimeline(input: TimelineInput): WidgetEntry[] {
   const {now, lastStoredDate} = input;
@@ -48,60 +55,63 @@ export function buildNoticeEntry(
   return {
     startsAt,
     heading: t('common.appName'),
-    countLabel: null,
-    rows: [],
-    notice: {
-      title: t(`widget.${kind}.title`),
-      message: t(`widget.${kind}.message`),
-    },
+    ...buildNotice(t(`widget.${kind}.title`), t(`widget.${kind}.message`)),
   };
 }
 
+/** One entry for each time in the day at which the widget's content changes. */
 function buildDayEntries(
   [dayStart, dayEnd, nextDayEnd]: number[],
   {appointments, now, namesHiddenFrom}: TimelineInput,
 ): WidgetEntry[] {
-  const dayAppointments = listBetween(appointments, dayStart, dayEnd);
-  const tomorrowCount = listBetween(appointments, dayEnd, nextDayEnd).length;
+  const day: Day = {
+    appointments: listBetween(appointments, dayStart, dayEnd),
+    tomorrowCount: listBetween(appointments, dayEnd, nextDayEnd).length,
+  };
   const heading = formatLongDay(dayStart);
-
   const firstTime = Math.max(now, dayStart);
   const changeTimes = [
     namesHiddenFrom,
-    ...dayAppointments.map(({end}) => Date.parse(end)),
+    ...day.appointments.map(({end}) => Date.parse(end)),
   ].filter(time => time > firstTime && time < dayEnd);
 
   return [...new Set([firstTime, ...changeTimes])]
     .sort((first, second) => first - second)
-    .map(startsAt => {
-      const remaining = dayAppointments.filter(item =>
-        isRemaining(item, startsAt),
-      );
-      const count = remaining.length;
-      const entry = {
-        startsAt,
-        heading,
-        countLabel: null,
-        rows: [],
-        notice: null,
-      };
-      if (count === 0) {
-        const title = t(
-          dayAppointments.length ? 'widget.finished' : 'widget.empty',
-        );
-        const message = t('widget.tomorrow', {count: tomorrowCount});
-        return {...entry, notice: {title, message}};
-      }
-      if (startsAt >= namesHiddenFrom) {
-        const title = t('widget.locked.title', {count});
-        return {...entry, notice: {title, message: t('widget.locked.message')}};
-      }
-      return {
-        ...entry,
-        countLabel: t('widget.remaining', {count}),
-        rows: remaining.slice(0, MAX_ROW_COUNT).map(buildRow),
-      };
-    });
+    .map(startsAt => ({
+      startsAt,
+      heading,
+      ...buildContent(day, startsAt, startsAt >= namesHiddenFrom),
+    }));
+}
+
+function buildContent(
+  {appointments, tomorrowCount}: Day,
+  time: number,
+  hidesNames: boolean,
+): EntryContent {
+  const remaining = appointments.filter(item => isRemaining(item, time));
+  const count = remaining.length;
+  if (count === 0) {
+    return buildNotice(
+      t(appointments.length ? 'widget.finished' : 'widget.empty'),
+      t('widget.tomorrow', {count: tomorrowCount}),
+    );
+  }
+  if (hidesNames) {
+    return buildNotice(
+      t('widget.locked.title', {count}),
+      t('widget.locked.message'),
+    );
+  }
+  return {
+    countLabel: t('widget.remaining', {count}),
+    rows: remaining.slice(0, MAX_ROW_COUNT).map(buildRow),
+    notice: null,
+  };
+}
+
+function buildNotice(title: string, message: string): EntryContent {
+  return {countLabel: null, rows: [], notice: {title, message}};
 }
 
 /** The start of the local day that contains `now`, and of the days that follow it. */

@@ -1,22 +1,15 @@
 import NativeBackgroundFetch from 'react-native-background-fetch';
-import type {BackgroundFetch} from '../notifications';
 
 const FETCH_INTERVAL_MINUTES = 15;
 
-const tasks = new Set<() => Promise<void>>();
-
-export const backgroundFetch: BackgroundFetch = {
-  subscribe(task) {
-    tasks.add(task);
-    return () => tasks.delete(task);
-  },
-};
-
-/** Call it from the entry point: Android runs the headless task without mounting the app. */
-export function startBackgroundFetch(): void {
+/**
+ * Runs `tasks` whenever the platform grants time in the background. Call it from the entry point:
+ * Android runs the headless task without mounting the app.
+ */
+export function startBackgroundFetch(tasks: (() => Promise<void>)[]): void {
   const finishTask = (taskId: string) => NativeBackgroundFetch.finish(taskId);
   async function runTasks(taskId: string) {
-    await Promise.allSettled([...tasks].map(task => task()));
+    await Promise.allSettled(tasks.map(task => task()));
     finishTask(taskId);
   }
 

@@ -3,7 +3,7 @@ import {AppState} from 'react-native';
 import NativeBackgroundFetch from 'react-native-background-fetch';
 import BackgroundTimer from 'react-native-background-timer';
 import {InAppBrowser} from 'react-native-inappbrowser-reborn';
-import {backgroundFetch, startBackgroundFetch} from './backgroundFetch';
+import {startBackgroundFetch} from './backgroundFetch';
 import {appState, clock, connectivity} from './device';
 import {paymentSheet} from './paymentSheet';
 
@@ -60,14 +60,12 @@ test('connectivity reports changes only, and treats unknown as connected', () =>
 
 test('a background fetch finishes even if a task fails', async () => {
   const task = jest.fn(() => Promise.reject(new Error('failed')));
-  const unsubscribe = backgroundFetch.subscribe(task);
-  startBackgroundFetch();
+  startBackgroundFetch([task]);
   const [[runHeadlessTask]] = jest.mocked(
     NativeBackgroundFetch.registerHeadlessTask,
   ).mock.calls;
 
   await runHeadlessTask({taskId: 'fetch', timeout: false});
-  unsubscribe();
 
   expect(task).toHaveBeenCalled();
   expect(NativeBackgroundFetch.finish).toHaveBeenCalledWith('fetch');

@@ -1,7 +1,6 @@
 import {createServerSubscriptionGate} from '../../api/serverSubscriptionGate';
 import {createSocketPushChannel} from '../../push/socketPushChannel';
 import type {Adapters} from '..';
-import {backgroundFetch} from './backgroundFetch';
 import {DateTimeInput} from './DateTimeInput';
 import {appState, clipboard, clock, connectivity} from './device';
 import {files} from './files';
@@ -20,7 +19,6 @@ export const nativeAdapters: Adapters = {
   createSubscriptionGate: createServerSubscriptionGate,
   createPushChannel: createSocketPushChannel,
   appState,
-  backgroundFetch,
   biometrics,
   clipboard,
   clock,

@@ -13,7 +13,7 @@ export const sharing: Sharing = {
   },
   async shareDownload(download) {
     const file = await createTemporaryFile(download.filename);
-    let isStillNeeded = false;
+    let isAwaitingRead = false;
     try {
       await downloadToPath(download, file.path);
       await Share.open({
@@ -22,9 +22,9 @@ export const sharing: Sharing = {
         failOnCancel: false,
       });
       // Android resolves when an app is chosen, before that app reads the file, so it expires instead.
-      isStillNeeded = Platform.OS === 'android';
+      isAwaitingRead = Platform.OS === 'android';
     } finally {
-      if (!isStillNeeded) {
+      if (!isAwaitingRead) {
         await file.deleteFile();
       }
     }

@@ -2,7 +2,7 @@ import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import type {KeyValueStorage} from '../device';
 
 // Android's SQLite allows 999 parameters in a statement before Android 12, and each key is one.
-const MAX_KEY_COUNT_PER_REMOVAL = 500;
+const REMOVAL_BATCH_SIZE = 500;
 
 const database = createAsyncStorage('handspan');
 
@@ -11,14 +11,8 @@ export const storage: KeyValueStorage = {
   getAllKeys: () => database.getAllKeys(),
   setMany: entries => database.setMany(entries),
   async removeMany(keys) {
-    for (
-      let index = 0;
-      index < keys.length;
-      index += MAX_KEY_COUNT_PER_REMOVAL
-    ) {
-      await database.removeMany(
-        keys.slice(index, index + MAX_KEY_COUNT_PER_REMOVAL),
-      );
+    for (let index = 0; index < keys.length; index += REMOVAL_BATCH_SIZE) {
+      await database.removeMany(keys.slice(index, index + REMOVAL_BATCH_SIZE));
     }
   },
 };

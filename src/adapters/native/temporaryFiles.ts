@@ -7,7 +7,7 @@ const MAX_FILE_AGE_MS = 60 * 60_000;
 const {fs} = BlobUtil;
 const getRootDirectory = () => `${fs.dirs.CacheDir}/handspan-temporary`;
 
-export interface TemporaryFile {
+interface TemporaryFile {
   path: string;
   uri: string;
   deleteFile(): Promise<void>;

@@ -1,6 +1,6 @@
 import {Platform} from 'react-native';
 import {requestWidgetUpdate} from 'react-native-android-widget';
-import {darkTheme, lightTheme} from '../../theme';
+import {darkTheme, lightTheme, type Theme} from '../../theme';
 import {buildNoticeEntry} from '../../widget/buildTimeline';
 import type {Widget, WidgetEntry} from '../widget';
 import {AndroidWidgetView} from './AndroidWidgetView';
@@ -11,22 +11,12 @@ async function setTimeline(timeline: WidgetEntry[]): Promise<void> {
   // It does nothing on iOS. The name is that of the provider's class in android/.
   await requestWidgetUpdate({
     widgetName: 'TodayWidget',
-    renderWidget: ({height}) => ({
-      light: (
-        <AndroidWidgetView
-          entry={timeline[0]}
-          height={height}
-          theme={lightTheme}
-        />
-      ),
-      dark: (
-        <AndroidWidgetView
-          entry={timeline[0]}
-          height={height}
-          theme={darkTheme}
-        />
-      ),
-    }),
+    renderWidget({height}) {
+      const renderView = (theme: Theme) => (
+        <AndroidWidgetView entry={timeline[0]} height={height} theme={theme} />
+      );
+      return {light: renderView(lightTheme), dark: renderView(darkTheme)};
+    },
   });
 }
 
