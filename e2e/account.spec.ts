@@ -1,16 +1,11 @@
 import {readFile} from 'node:fs/promises';
 import {getVisibleText, pressButton, signIn, submitSignIn} from './support/app';
 import {expect, test} from './support/fixtures';
+import {createDraftNote} from './support/notes';
 import {fillField, openSetting} from './support/settings';
 
 test('acceptance check 12: account deletion', async ({page, practice}) => {
-  const appointment = await practice.createAppointment();
-  await practice.post(`/appointments/${appointment.id}/start`);
-  await practice.post(`/appointments/${appointment.id}/complete`);
-  await practice.post('/soap-notes', {
-    appointmentId: appointment.id,
-    subjective: 'Sore neck',
-  });
+  await createDraftNote(practice);
   await signIn(page, practice);
   await openSetting(page, 'Account');
   await pressButton(page, /^Delete account/);

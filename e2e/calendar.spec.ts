@@ -1,5 +1,12 @@
 import type {Page} from '@playwright/test';
-import {getVisibleText, openTab, pressButton, signIn} from './support/app';
+import {
+  getButton,
+  getVisibleText,
+  openTab,
+  pressButton,
+  signIn,
+} from './support/app';
+import {openClinicTimes} from './support/booking';
 import {expect, test} from './support/fixtures';
 
 async function swipeLeft(page: Page) {
@@ -36,23 +43,22 @@ test('a swipe, an empty slot and a new client make a booking', async ({
   ).toBeVisible();
 });
 
-test('acceptance check 5: a full day is hidden from clients, and the app asks to override', async ({
-  page,
-  practice,
-}) => {
+test('acceptance check 5: wellbeing limit', async ({page, practice}) => {
   await practice.patch('/limits', {maxAppointmentsPerDay: 2});
   const {clientId} = await practice.createAppointment({time: '10:00'});
   await practice.createAppointment({time: '12:00', clientId});
-  const slots = await page.request.get(`${practice.bookingUrl}/slots`, {
-    params: {serviceId: practice.service.id, locationId: practice.clinic.id},
-  });
-  expect((await slots.json()).days[0].date).toBe('2027-01-13');
+
+  await openClinicTimes(page, practice);
+
+  await expect(getButton(page, 'Wednesday 13 January')).toBeEnabled();
+  await expect(getButton(page, 'Tuesday 12 January')).toBeDisabled();
+
   await signIn(page, practice);
   await openTab(page, 'Calendar');
 
   await pressButton(page, 'New appointment, Tue 12 Jan at 15:00');
   await page.getByRole('textbox', {name: 'Client'}).fill('tom');
-  await page.getByRole('button', {name: 'Tom Whitfield', exact: true}).click();
+  await pressButton(page, 'Tom Whitfield');
   await pressButton(page, 'Book Tue 12 Jan, 15:00');
   await expect(page.getByRole('dialog')).toContainText(
     'Goes over your limit of 2 appointments a day.',

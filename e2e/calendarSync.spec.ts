@@ -1,9 +1,14 @@
-import {getVisibleText, openTab, pressButton, signIn} from './support/app';
-import {openClinicTimes} from './support/booking';
-import {SERVER_URL} from './support/environment';
-import {expect, test} from './support/fixtures';
-import {TODAY} from './support/practice';
 import {
+  getButton,
+  getVisibleText,
+  openTab,
+  pressButton,
+  signIn,
+} from './support/app';
+import {openClinicTimes} from './support/booking';
+import {expect, test} from './support/fixtures';
+import {
+  addExternalEvent,
   connectWorkCalendar,
   DEV_CALENDAR_URL,
   fillField,
@@ -12,6 +17,8 @@ import {
   submitCalendarAccount,
 } from './support/settings';
 
+const GREY = 'rgb(236, 239, 242)';
+
 test('acceptance check 9: calendar sync', async ({
   page,
   context,
@@ -19,37 +26,27 @@ test('acceptance check 9: calendar sync', async ({
   practice,
 }) => {
   const bookingPage = await context.newPage();
-  const findSlot = (time: string) =>
-    bookingPage.getByRole('button', {name: time, exact: true});
   await openClinicTimes(bookingPage, practice);
   await pressButton(bookingPage, 'Tuesday 12 January');
-  await expect(findSlot('14:00')).toBeVisible();
+  await expect(getButton(bookingPage, '14:00')).toBeVisible();
   await signIn(page, practice);
   await openSetting(page, 'Calendar sync');
   await pressButton(page, 'Another CalDAV calendar');
   await submitCalendarAccount(page, practice.email, 'app-password');
   await connectWorkCalendar(page);
 
-  await request.post(`${SERVER_URL}/dev/calendar/events`, {
-    data: {
-      username: practice.email,
-      start: `${TODAY}T14:00:00Z`,
-      end: `${TODAY}T15:00:00Z`,
-    },
-  });
+  await addExternalEvent(request, practice.email, '14:00', '15:00');
   await pressButton(page, 'Sync now');
   await pressButton(page, 'Back');
   await openTab(page, 'Calendar');
 
   await expect(
-    page.getByRole('button', {
-      name: /^Busy, .*14:00–15:00, From your calendar/,
-    }),
-  ).toBeVisible();
+    getButton(page, /^Busy, .*14:00–15:00, From your calendar/),
+  ).toHaveCSS('background-color', GREY);
   await openClinicTimes(bookingPage, practice);
   await pressButton(bookingPage, 'Tuesday 12 January');
-  await expect(findSlot('15:00')).toBeVisible();
-  await expect(findSlot('14:00')).toBeHidden();
+  await expect(getButton(bookingPage, '15:00')).toBeVisible();
+  await expect(getButton(bookingPage, '14:00')).toBeHidden();
 });
 
 test('a revoked calendar is reconnected from Today', async ({

@@ -22,8 +22,12 @@ export async function signIn(page: Page, credentials: Credentials) {
   await expect(page.getByRole('tab', {name: 'Today'})).toBeVisible();
 }
 
+export function getButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', {name, exact: true});
+}
+
 export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true}).click();
+  return getButton(page, name).click();
 }
 
 export function openTab(page: Page, name: string) {

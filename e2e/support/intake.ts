@@ -37,7 +37,7 @@ export async function completeAboutStep(page: Page, birthYear = '1972') {
 }
 
 /** Reports a nut allergy and apixaban. */
-export async function answerHealthQuestions(page: Page) {
+async function answerHealthQuestions(page: Page) {
   await getOption(page, 'blood thinners', 'Yes').check();
   await page.getByLabel('Which medicine?').fill('apixaban');
   await getOption(page, 'nuts or nut oils', 'Yes').check();
@@ -46,7 +46,7 @@ export async function answerHealthQuestions(page: Page) {
   }
 }
 
-export async function completeTreatmentStep(page: Page) {
+async function completeTreatmentStep(page: Page) {
   await getOption(page, 'face down', 'Yes').check();
   await pressButton(page, 'Continue');
 }

@@ -1,13 +1,12 @@
 import {readFile} from 'node:fs/promises';
 import type {Page} from '@playwright/test';
 import {openTab, pressButton} from './app';
+import {openClient} from './clients';
 import type {Practice} from './practice';
 
 /** A completed visit of Tom Whitfield's today, with an unsigned note. */
 export async function createDraftNote(practice: Practice, fields: object = {}) {
-  const appointment = await practice.createAppointment();
-  await practice.post(`/appointments/${appointment.id}/start`);
-  await practice.post(`/appointments/${appointment.id}/complete`);
+  const appointment = await practice.createCompletedAppointment();
   return practice.post('/soap-notes', {
     appointmentId: appointment.id,
     subjective: 'Dull ache',
@@ -16,9 +15,7 @@ export async function createDraftNote(practice: Practice, fields: object = {}) {
 }
 
 export async function openNotesTab(page: Page, clientName = 'Tom Whitfield') {
-  await openTab(page, 'Clients');
-  await page.getByPlaceholder('Search name').fill(clientName);
-  await page.getByRole('button', {name: clientName}).click();
+  await openClient(page, clientName);
   await openTab(page, 'Notes');
 }
 
@@ -44,7 +41,7 @@ export async function setPainScore(page: Page, name: string, score: number) {
 /** Attaches a screenshot of the page as the photo. */
 export async function attachPhoto(page: Page, name: string) {
   const buffer = await page.screenshot();
-  await page.getByRole('button', {name: 'Add file'}).click();
+  await pressButton(page, 'Add file');
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', {name: 'Choose a photo'}).click();
   await (await chooser).setFiles({name, mimeType: 'image/png', buffer});

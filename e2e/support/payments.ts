@@ -1,6 +1,8 @@
 import type {Page} from '@playwright/test';
 import {openTab, pressButton, signIn} from './app';
+import {openClient} from './clients';
 import type {Practice} from './practice';
+import {openSetting} from './settings';
 
 /** Completes a visit for a new client, and opens Take payment from their record. */
 export async function openTakePayment(
@@ -9,9 +11,9 @@ export async function openTakePayment(
   name = 'Tom Whitfield',
 ) {
   const client = await practice.createClient({name, email: 'tom@example.com'});
-  const appointment = await practice.createAppointment({clientId: client.id});
-  await practice.post(`/appointments/${appointment.id}/start`);
-  await practice.post(`/appointments/${appointment.id}/complete`);
+  const appointment = await practice.createCompletedAppointment({
+    clientId: client.id,
+  });
   await signIn(page, practice);
   await openClientPayments(page, name);
   await pressButton(page, /Sports massage.*£55 due/);
@@ -19,14 +21,12 @@ export async function openTakePayment(
 }
 
 export async function openClientPayments(page: Page, name: string) {
-  await openTab(page, 'Clients');
-  await pressButton(page, new RegExp(name));
+  await openClient(page, name);
   await openTab(page, 'Payments');
 }
 
-export async function openTakings(page: Page) {
-  await openTab(page, 'Settings');
-  await pressButton(page, /^Takings/);
+export function openTakings(page: Page) {
+  return openSetting(page, 'Takings');
 }
 
 export async function submitTestCard(

@@ -22,11 +22,13 @@ export async function createAccount(
     await request.post(`${SERVER_URL}/auth/sign-in`, {data: credentials})
   ).json();
 
+  const headers = {Authorization: `Bearer ${token}`};
+
   async function callApi(method: string, path: string, data?: object) {
     const response = await request.fetch(SERVER_URL + path, {
       method,
       data,
-      headers: {Authorization: `Bearer ${token}`},
+      headers,
     });
     await expect(response).toBeOK();
     return response.status() === 204 ? null : response.json();
@@ -40,11 +42,7 @@ export async function createAccount(
     post: (path: string, data: object = {}) => callApi('POST', path, data),
     patch: (path: string, data: object) => callApi('PATCH', path, data),
     download: async (path: string) =>
-      (
-        await request.get(SERVER_URL + path, {
-          headers: {Authorization: `Bearer ${token}`},
-        })
-      ).body(),
+      (await request.get(SERVER_URL + path, {headers})).body(),
     delete: (path: string) => callApi('DELETE', path),
     setSubscriptionStatus: (subscriptionStatus: string) =>
       request.patch(`${SERVER_URL}/dev/accounts/${account.id}`, {
@@ -100,6 +98,12 @@ export async function createPractice(request: APIRequestContext) {
     });
   }
 
+  async function createCompletedAppointment(fields?: Record<string, unknown>) {
+    const {id} = await createAppointment(fields);
+    await account.post(`/appointments/${id}/start`);
+    return account.post(`/appointments/${id}/complete`);
+  }
+
   return {
     ...account,
     clinic,
@@ -107,6 +111,7 @@ export async function createPractice(request: APIRequestContext) {
     service,
     createClient,
     createAppointment,
+    createCompletedAppointment,
   };
 }
 
