@@ -12,6 +12,7 @@ from tests.support.practice import PASSWORD
 
 OVERSIZED_BODY = b" " * (1024 * 1024 + 1)
 DEEPLY_NESTED_BODY = "[" * 100_000 + "]" * 100_000
+MORNING = {"start": "09:00", "end": "12:00"}
 
 
 def get_refusal(response):
@@ -90,3 +91,19 @@ def test_deeply_nested_body_is_a_bad_request(practice, paths, route):
     response = practice.api.post(paths[route], data=DEEPLY_NESTED_BODY)
 
     assert get_refusal(response) == (400, "That request couldn’t be read.")
+
+
+@pytest.mark.parametrize(
+    ("fields", "expected_field"),
+    [
+        ({"travelBufferMin": -1}, "travelBufferMin"),
+        ({"travelBufferMin": 121}, "travelBufferMin"),
+        ({"type": "spa"}, "type"),
+        ({"openingHours": [MORNING | {"weekday": 0}]}, "openingHours.0.weekday"),
+        ({"openingHours": [MORNING | {"weekday": 8}]}, "openingHours.0.weekday"),
+    ],
+)
+def test_location_value_out_of_range_is_refused(practice, fields, expected_field):
+    response = practice.api.patch(f"/locations/{practice.clinic_location.id}", json=fields)
+
+    assert (response.status_code, list(response.json["fields"])) == (422, [expected_field])
