@@ -4,7 +4,7 @@ import {buildPractice} from './factories';
 import {ServerError} from './ServerError';
 import {addDefaultRoutes} from './serverRoutes';
 
-export interface ServerRequest<Body = Record<string, unknown>> {
+interface ServerRequest<Body = Record<string, unknown>> {
   method: string;
   url: string;
   /** The values of the route's `:name` segments, then the query. */

@@ -5,6 +5,7 @@ import type {
   RebookingOptionList,
 } from '../src/api/generated';
 import {buildAppointmentUrl} from '../src/utils/deepLinks';
+import {openDefaultClient} from './clients';
 import {APPOINTMENT_ID, buildAppointment, CLIENT_ID, NOW} from './factories';
 import type {FakePhone} from './fakePhone';
 import {
@@ -92,9 +93,7 @@ export function createPhoneWithUnpaidVisit(
 }
 
 export async function openPaymentsTab(phone: FakePhone): Promise<void> {
-  await launchSignedInApp(phone);
-  await pressControl('Clients', 'tab');
-  await pressControl(/Tom Whitfield/);
+  await openDefaultClient(phone);
   await pressControl('Payments', 'tab');
 }
 

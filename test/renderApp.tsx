@@ -3,6 +3,7 @@ import {App} from '../App';
 import {SessionManager} from '../src/store/SessionManager';
 import {buildAppointment, buildClient} from './factories';
 import {createFakePhone, type FakePhone} from './fakePhone';
+import {assertNoRawText} from './rawText';
 
 const METRICS = {
   frame: {x: 0, y: 0, width: 390, height: 844},
@@ -13,6 +14,7 @@ const SETTLE_MS = 500;
 /** Runs timers and promises, so that syncs, storage writes and modal animations finish. */
 export async function advanceTime(durationMs = SETTLE_MS): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  assertNoRawText(screen.toJSON());
 }
 
 /** A phone whose server has Tom Whitfield booked for 10:00 today. */
