@@ -16,6 +16,8 @@ module.exports = {
   roots: ['src', 'test'],
   setupFilesAfterEnv: ['./test/setup.ts'],
   testTimeout: 60_000,
+  // Each suite leaves its modules in the worker's heap, and a 2 GB worker is too slow to exit in time.
+  workerIdleMemoryLimit: '512MB',
   transform: {
     '\\.(js|mjs|ts|tsx)$': 'babel-jest',
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
