@@ -3,7 +3,7 @@
 import uuid
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, UnaryExpression, bindparam, case, exists, func, select
+from sqlalchemy import ColumnElement, Select, UnaryExpression, bindparam, case, func, select
 
 from handspan.appointments.schemas import (
     AppointmentResponse,
@@ -93,16 +93,23 @@ _ALERT_COUNT = (
     .scalar_subquery()
 )
 
+# Not EXISTS, for which PostgreSQL expects an early match and so ignores the index.
+_BUSY_BLOCK_COUNT = (
+    select(func.count(BusyBlock.id))
+    .where(
+        func.tstzrange(BusyBlock.start, BusyBlock.end).bool_op("&&")(
+            func.tstzrange(Appointment.start, Appointment.end)
+        )
+    )
+    .scalar_subquery()
+)
+
 _HAS_CLASH = case(
     (
         Appointment.status.in_(
             [inline_enum(AppointmentStatus.BOOKED), inline_enum(AppointmentStatus.IN_SESSION)]
         ),
-        exists().where(
-            BusyBlock.therapist_id == Appointment.therapist_id,
-            BusyBlock.end > Appointment.start,
-            BusyBlock.start < Appointment.end,
-        ),
+        _BUSY_BLOCK_COUNT > 0,
     ),
     else_=False,
 )

@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from sqlalchemy import any_, func, not_, select, union_all
+from sqlalchemy import func, not_, select, union_all
 
 from handspan.accounts.practice_scope import get_therapist, get_today
 from handspan.appointments.outstanding import IS_OUTSTANDING
@@ -24,9 +24,9 @@ _LISTED_IDS = union_all(
     select(Appointment.id).where(Appointment.status == inline_enum(AppointmentStatus.IN_SESSION)),
     _OUTSTANDING_IDS.limit(MAX_LISTED_OUTSTANDING),
 )
-# Against an array, PostgreSQL always looks the IDs up; against a subquery, it may scan the table.
+# PostgreSQL assumes that an array is short, so it looks each ID up instead of scanning the history.
 _LIST_QUERY = select_appointment_responses(
-    Appointment.id == any_(func.array(_LISTED_IDS.scalar_subquery()))
+    Appointment.id.in_(select(func.unnest(func.array(_LISTED_IDS.scalar_subquery()))))
 )
 _COUNT_QUERY = select(func.count()).select_from(
     _OUTSTANDING_IDS.limit(MAX_COUNTED_OUTSTANDING).subquery()

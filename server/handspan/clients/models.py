@@ -50,6 +50,14 @@ class ClientOwned(TherapistOwned):
     )
 
 
+def build_client_index() -> Index:
+    """For a long table with another index on `therapist_id`.
+
+    Without it, PostgreSQL finds a client's rows by intersecting them with all the practice's.
+    """
+    return Index(None, "therapist_id", "client_id")
+
+
 class AlertLevel(enum.StrEnum):
     POSTPONE = "postpone"
     ALLERGY = "allergy"

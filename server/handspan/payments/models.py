@@ -5,7 +5,7 @@ from datetime import datetime
 from sqlalchemy import ForeignKey, Index, PrimaryKeyConstraint, UniqueConstraint, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from handspan.clients.models import ClientOwned
+from handspan.clients.models import ClientOwned, build_client_index
 from handspan.core.clock import get_now
 from handspan.core.database import Base, Entity
 from handspan.core.scope import TherapistOwned
@@ -42,6 +42,7 @@ METHOD_LABELS = {
 class Payment(ClientOwned, Entity):
     __tablename__ = "payments"
     __table_args__ = (
+        build_client_index(),
         Index(None, "therapist_id", "paid_at"),
         Index(None, "therapist_id", "refunded_at"),
         UniqueConstraint("therapist_id", "receipt_number"),

@@ -15,7 +15,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ExcludeConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from handspan.clients.models import ClientOwned
+from handspan.clients.models import ClientOwned, build_client_index
 from handspan.core.clock import get_now
 from handspan.core.database import Base, Entity
 from handspan.core.encrypted_fields import OptionalEncrypted
@@ -115,6 +115,7 @@ class Appointment(ClientOwned, Entity):
             name="ex_appointments_overlap",
         ),
         Index(None, "therapist_id", "start"),
+        build_client_index(),
         Index(
             "uq_appointments_in_session",
             "therapist_id",
@@ -192,6 +193,12 @@ class BusyBlock(TherapistOwned, Entity):
     __table_args__ = (
         CheckConstraint('start < "end"', name="interval_not_empty"),
         Index(None, "therapist_id", "end"),
+        Index(
+            "ix_busy_blocks_interval",
+            "therapist_id",
+            text('tstzrange(start, "end")'),
+            postgresql_using="gist",
+        ),
     )
 
     start: Mapped[datetime]

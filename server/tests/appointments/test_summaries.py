@@ -107,6 +107,13 @@ def test_overlapping_external_event_is_a_clash(practice, status, block_start, ha
     assert fetch_appointment(practice, appointment_id)["hasClash"] is has_clash
 
 
+def test_event_of_another_practice_is_not_a_clash(practice, other_practice):
+    appointment_id = create_appointment(practice, start="10:00")
+    create_busy_block(other_practice, "10:30", "12:00", source=BusyBlockSource.EXTERNAL)
+
+    assert fetch_appointment(practice, appointment_id)["hasClash"] is False
+
+
 def test_appointment_of_another_practice_is_not_found(practice, other_practice):
     appointment_id = create_appointment(practice)
 

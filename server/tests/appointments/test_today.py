@@ -103,6 +103,13 @@ def test_older_outstanding_visits_are_reached_by_paging(practice, unpaid_ids):
     assert page["nextCursor"] is None
 
 
+@pytest.mark.usefixtures("unpaid_ids")
+def test_visits_of_another_practice_do_not_fill_the_outstanding_list(other_practice):
+    appointment_id = create_completed_visit(other_practice, "2020-01-06")
+
+    assert list_today_ids(other_practice, "outstanding") == [appointment_id]
+
+
 def test_today_omits_another_practice(practice, other_practice):
     create_appointment(other_practice, date=TODAY)
     create_completed_visit(other_practice)
