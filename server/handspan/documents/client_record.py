@@ -8,7 +8,6 @@ from handspan.clients.models import AlertLevel
 from handspan.clients.schemas import AlertResponse
 from handspan.core.formatting import format_date, format_exact_money
 from handspan.core.phones import format_phone
-from handspan.documents.design import TableColumn
 from handspan.documents.labels import (
     ALERT_LEVEL_LABELS,
     APPOINTMENT_STATUS_LABELS,
@@ -18,8 +17,8 @@ from handspan.documents.labels import (
     format_receipt_number,
     join_phrases,
 )
-from handspan.documents.pdf import PdfDocument
-from handspan.documents.soap_note import add_note_content, describe_therapist, open_client_document
+from handspan.documents.pdf import Answer, Field, PdfDocument, TableColumn
+from handspan.documents.soap_note import describe_therapist, list_note_fields, open_client_document
 from handspan.intake.models import IntakeAnswer
 from handspan.intake.questions import AGREED
 from handspan.payments.models import METHOD_LABELS
@@ -107,15 +106,14 @@ def _add_visits(document: PdfDocument, record: ClientRecord) -> None:
     document.add_heading("Visits and treatment notes")
     notes_by_visit_id = {note.appointment_id: note for note in record.soap_notes}
     for visit in record.appointments:
-        document.add_subheading(
-            join_phrases(format_local_datetime(visit.start), visit.service_name)
+        note = notes_by_visit_id.get(visit.id)
+        document.add_fields(
+            _list_visit_fields(visit) + (list_note_fields(note) if note else []),
+            subheading=join_phrases(format_local_datetime(visit.start), visit.service_name),
         )
-        document.add_fields(_list_visit_fields(visit))
-        if note := notes_by_visit_id.get(visit.id):
-            add_note_content(document, note)
 
 
-def _list_visit_fields(visit: AppointmentResponse) -> list[tuple[str, str | None]]:
+def _list_visit_fields(visit: AppointmentResponse) -> list[Field]:
     summary = join_phrases(
         APPOINTMENT_STATUS_LABELS[visit.status],
         "Under 24 hours’ notice" if visit.late_cancellation else None,
@@ -139,22 +137,20 @@ def _add_intake_forms(document: PdfDocument, record: ClientRecord) -> None:
         document.add_heading(f"Intake form, {format_local_date(form.completed_at)}")
         alert_keys = {alert.answer_key for alert in form.reported_alerts or []}
         for section, answers in itertools.groupby(form.answers or [], attrgetter("section")):
-            document.add_subheading(section)
-            for answer in answers:
-                document.add_answer(
-                    *_describe_answer(answer), is_emphasized=answer.key in alert_keys
-                )
+            rows = [_build_answer(answer, answer.key in alert_keys) for answer in answers]
+            document.add_answers(rows, subheading=section)
         consent = join_phrases(form.consent_name, format_local_datetime(form.completed_at))
         review = format_local_datetime(form.reviewed_at) if form.reviewed_at else "Not yet"
-        document.add_answer("Consent given by", consent)
-        document.add_answer("Reviewed by the therapist", review)
+        document.add_answers(
+            [Answer("Consent given by", consent), Answer("Reviewed by the therapist", review)]
+        )
 
 
-def _describe_answer(answer: IntakeAnswer) -> tuple[str, str]:
-    """Return the question and the answer. An agreement's details are the notice agreed to."""
+def _build_answer(answer: IntakeAnswer, has_alert: bool) -> Answer:
+    # An agreement's details are the notice that was agreed to, and not the client's words.
     if answer.answer == AGREED and answer.details:
-        return f"{answer.question}\n{answer.details}", answer.answer
-    return answer.question, join_phrases(answer.answer, answer.details)
+        return Answer(f"{answer.question}\n{answer.details}", answer.answer)
+    return Answer(answer.question, join_phrases(answer.answer, answer.details), has_alert)
 
 
 def _add_payments(document: PdfDocument, record: ClientRecord) -> None:

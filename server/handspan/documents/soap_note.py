@@ -5,7 +5,7 @@ from handspan.clients.schemas import ClientResponse
 from handspan.core.formatting import format_date
 from handspan.core.phones import format_phone
 from handspan.documents.labels import format_local_datetime, join_phrases
-from handspan.documents.pdf import PdfDocument
+from handspan.documents.pdf import Field, PdfDocument
 from handspan.scheduling.models import Appointment
 from handspan.soap_notes.body_areas import format_body_areas
 from handspan.soap_notes.schemas import SoapNoteResponse
@@ -22,7 +22,7 @@ def render_soap_note(note: SoapNoteResponse, visit: Appointment, client: ClientR
         ]
     )
     document.add_heading("Treatment note")
-    add_note_content(document, note)
+    document.add_fields(list_note_fields(note))
     return document.render()
 
 
@@ -41,22 +41,20 @@ def describe_therapist() -> str:
     return "\n".join(filter(None, (therapist.display_name, credentials, contact)))
 
 
-def add_note_content(document: PdfDocument, note: SoapNoteResponse) -> None:
-    document.add_fields(
-        [
-            ("Subjective", note.subjective),
-            ("Objective", note.objective),
-            ("Assessment", note.assessment),
-            ("Plan", note.plan),
-            ("Body areas", format_body_areas(note.body_areas)),
-            ("Pain score", _describe_pain(note)),
-            ("Signed", _describe_signature(note)),
-            *(
-                ("Addendum", f"{format_local_datetime(addendum.at)}\n{addendum.text}")
-                for addendum in note.addenda
-            ),
-        ]
-    )
+def list_note_fields(note: SoapNoteResponse) -> list[Field]:
+    return [
+        ("Subjective", note.subjective),
+        ("Objective", note.objective),
+        ("Assessment", note.assessment),
+        ("Plan", note.plan),
+        ("Body areas", format_body_areas(note.body_areas)),
+        ("Pain score", _describe_pain(note)),
+        ("Signed", _describe_signature(note)),
+        *(
+            ("Addendum", f"{format_local_datetime(addendum.at)}\n{addendum.text}")
+            for addendum in note.addenda
+        ),
+    ]
 
 
 def _describe_pain(note: SoapNoteResponse) -> str:

@@ -94,12 +94,22 @@ def test_longest_field_continues_over_pages(practice):
 
 @pytest.mark.parametrize(
     ("typed_text", "expected_text"),
-    [("**{nb}** <b>", "**{nb}** <b>"), ("Happy 😀", "Happy □"), ("a\tb\r\nc", "a b c")],
+    [
+        ('#read("pdf.py") *a* $b$ -- <c> // "d"', '#read("pdf.py") *a* $b$ -- <c> // "d"'),
+        ("a\tb\r\nc", "a b c"),
+    ],
 )
 def test_typed_text_is_never_read_as_markup(practice, typed_text, expected_text):
     note = create_signed_note(practice, subjective=typed_text)
 
     assert f"Subjective {expected_text}" in read_text(practice, f"/soap-notes/{note['id']}")
+
+
+@pytest.mark.parametrize("text", ["x" * 19_000, "a\t" * 9_000, "😀\x01\u202e"], ids=len)
+def test_unusual_text_does_not_stop_the_document(practice, text):
+    note = create_signed_note(practice, subjective=text, plan="Rest.")
+
+    assert "Plan Rest." in read_text(practice, f"/soap-notes/{note['id']}")
 
 
 @pytest.mark.parametrize(
@@ -201,7 +211,7 @@ def test_notice_is_not_printed_as_the_clients_words(practice):
     client_id = create_client(practice)
     create_intake_form(practice, client_id, "Your privacy", answer_text="Agreed")
 
-    assert "Epilepsy Agreed Your privacy" in read_text(practice, f"/clients/{client_id}")
+    assert "Epilepsy Your privacy Agreed" in read_text(practice, f"/clients/{client_id}")
 
 
 def test_intake_answer_continues_over_pages(practice):

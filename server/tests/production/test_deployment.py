@@ -104,6 +104,12 @@ def test_worker_closes_the_socket_of_an_expired_session(deployment, api):
     assert wait_until(lambda: not client.connected)
 
 
+def test_web_server_typesets_a_pdf(api):
+    client_id = api.send("POST", "/clients", {"name": "Tom Whitfield"}).json()["id"]
+
+    assert api.send("GET", f"/clients/{client_id}/pdf").content.startswith(b"%PDF-")
+
+
 def test_worker_builds_an_export_that_the_web_server_streams(api):
     api.send("POST", "/clients", {"name": "Tom Whitfield"})
 
