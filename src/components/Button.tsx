@@ -22,7 +22,7 @@ const LABEL_COLORS = {
   onHeader: 'onHeader',
 } as const satisfies Record<string, ColorName>;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   /** While a returned promise is pending, the button shows a spinner and ignores presses. */
   onPress(): unknown;

@@ -11,7 +11,7 @@ const MAX_HEADLINE_SCALE = 1.4;
 /** For text outside the scroll view, which must leave room for a field and the keyboard. */
 export const MAX_PINNED_TEXT_SCALE = 1.5;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   weight?: FontWeight;

@@ -90,7 +90,7 @@ export function searchClients(
   return prefixMatches.concat(otherMatches);
 }
 
-export interface LikelyDuplicate {
+interface LikelyDuplicate {
   entry: DirectoryEntry;
   sharedDetail: 'name' | 'phone' | 'email';
 }

@@ -15,7 +15,7 @@ interface PressableFieldProps extends FieldProps {
 }
 
 /** A field that shows a value and opens something to change it. */
-export function PressableField({
+function PressableField({
   valueText,
   placeholder,
   onPress,

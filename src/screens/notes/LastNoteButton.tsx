@@ -36,14 +36,13 @@ export function LastNoteButton({
         }>
         <Icon name="content-copy" size={20} color="onPrimaryContainer" />
         <Row fill wrap gap="none" style={styles.labels}>
-          {' '}
           <Text variant="label" weight="semibold" color="onPrimaryContainer">
             {t('notes.lastNote.start')}
           </Text>
           <Text variant="label" color="onPrimaryContainer">
             {formatDayMonth(appointment.start)}
           </Text>
-        </Row>{' '}
+        </Row>
         <Icon name="chevron-right" size={20} color="onPrimaryContainer" />
       </Touchable>
       <ActionSheet

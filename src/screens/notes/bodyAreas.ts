@@ -38,12 +38,12 @@ export type Side = (typeof SIDES)[number];
 export type SidedRegion = (typeof SIDED_REGIONS)[number];
 export type Region = SidedRegion | (typeof UNSIDED_REGIONS)[number];
 
-export interface AreaGroup {
+interface AreaGroup {
   label: string;
   areas: BodyArea[];
 }
 
-export function isSidedRegion(region: Region): region is SidedRegion {
+function isSidedRegion(region: Region): region is SidedRegion {
   return SIDED_REGIONS.some(sidedRegion => sidedRegion === region);
 }
 

@@ -3,7 +3,7 @@ import type {ExtendedBodyPart, Slug} from 'react-native-body-highlighter';
 import type {BodyArea} from '../../api/generated';
 import {listRegionAreas, SIDES, type Region, type Side} from './bodyAreas';
 
-export type FigureView = 'front' | 'back';
+type FigureView = 'front' | 'back';
 
 const REGIONS_BY_SLUG: Record<Slug, Region> = {
   abs: 'abdomen',

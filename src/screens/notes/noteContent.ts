@@ -14,15 +14,11 @@ export const TEXT_FIELDS = [
   'plan',
 ] as const;
 export const SCORE_FIELDS = ['painScore', 'painScoreAfter'] as const;
-export const NOTE_FIELDS = [
-  ...TEXT_FIELDS,
-  'bodyAreas',
-  ...SCORE_FIELDS,
-] as const;
+const NOTE_FIELDS = [...TEXT_FIELDS, 'bodyAreas', ...SCORE_FIELDS] as const;
 
 export type TextFieldName = (typeof TEXT_FIELDS)[number];
 export type ScoreFieldName = (typeof SCORE_FIELDS)[number];
-export type NoteFieldName = keyof NoteContent;
+type NoteFieldName = keyof NoteContent;
 
 export function hasText(content: NoteContent): boolean {
   return TEXT_FIELDS.some(field => content[field].trim() !== '');

@@ -3,7 +3,7 @@ import type {AppointmentResponse, LimitsResponse} from '../../api/generated';
 import {isOccupying} from '../../utils/appointments';
 import {formatDuration} from '../../utils/dates';
 
-export interface DayLoadDescription {
+interface DayLoadDescription {
   /** The share of the limit that is booked, which can exceed 1; null without a daily limit. */
   fraction: number | null;
   title: string;

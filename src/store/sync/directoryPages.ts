@@ -2,7 +2,7 @@ import type {DirectoryEntry} from '../../api/generated';
 
 const PAGE_SIZE = 250;
 
-export interface DirectoryChange {
+interface DirectoryChange {
   clientId: string;
   /** Null removes the client. */
   entry: DirectoryEntry | null;

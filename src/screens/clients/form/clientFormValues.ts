@@ -23,7 +23,7 @@ export function parsePhone(text: string): string | null {
 }
 
 /** Returns the local date for DD/MM/YYYY, or null if there is no such date. */
-export function parseDateOfBirth(text: string): string | null {
+function parseDateOfBirth(text: string): string | null {
   const [, day, month, year] = DAY_MONTH_YEAR.exec(text) ?? [];
   const localDate =
     year && `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
