@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {t} from 'i18next';
-import type {PropsWithChildren} from 'react';
+import type {PropsWithChildren, ReactNode} from 'react';
 import {
   useFormState,
   type FieldValues,
@@ -20,6 +20,9 @@ interface FormScreenProps<
   Output,
 > extends PropsWithChildren {
   title: string;
+  subtitle?: string;
+  /** Goes below the header's title row. */
+  headerContent?: ReactNode;
   form: UseFormReturn<Values, unknown, Output>;
   saveLabel?: string;
   savedMessage?: string;
@@ -29,6 +32,8 @@ interface FormScreenProps<
 /** A form with a pinned Save button. It goes back once the phone's copy includes the change. */
 export function FormScreen<Values extends FieldValues, Output>({
   title,
+  subtitle,
+  headerContent,
   form,
   saveLabel,
   savedMessage,
@@ -57,7 +62,11 @@ export function FormScreen<Values extends FieldValues, Output>({
 
   return (
     <Screen
-      header={<Header title={title} />}
+      header={
+        <Header title={title} subtitle={subtitle}>
+          {headerContent}
+        </Header>
+      }
       footer={
         <Button
           fill

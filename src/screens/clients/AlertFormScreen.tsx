@@ -1,5 +1,4 @@
 import {zodResolver} from '@hookform/resolvers/zod';
-import {useNavigation} from '@react-navigation/native';
 import {useController, useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
@@ -10,17 +9,12 @@ import {
   type AlertResponse,
   type ClientResponse,
 } from '../../api/generated';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {DateTimeField} from '../../components/forms/DateTimeField';
+import {FormScreen} from '../../components/forms/FormScreen';
 import {SelectField} from '../../components/forms/SelectField';
-import {showFormError} from '../../components/forms/showFormError';
 import {FormTextField} from '../../components/forms/TextField';
-import {useDiscardGuard} from '../../components/forms/useDiscardGuard';
-import {Header} from '../../components/Header';
 import {SwitchRow} from '../../components/ListRow';
-import {Screen} from '../../components/Screen';
-import {showToast} from '../../components/toasts';
 import {useAdapters} from '../../context/AdaptersContext';
 import type {ScreenProps} from '../../navigation/routes';
 import {addDays, getLocalDate} from '../../utils/dates';
@@ -58,7 +52,6 @@ interface AlertFormProps {
 
 function AlertForm({client, alert}: AlertFormProps) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const {clock} = useAdapters();
   const [createAlert] = useCreateAlertMutation();
   const [updateAlert] = useUpdateAlertMutation();
@@ -84,7 +77,6 @@ function AlertForm({client, alert}: AlertFormProps) {
   const {control} = form;
   const level = useController({control, name: 'level'});
   const dueDate = useController({control, name: 'dueDate'});
-  const allowLeaving = useDiscardGuard(form.formState.isDirty);
 
   function setIsPregnancy(isPregnancy: boolean) {
     const todayDate = getLocalDate(clock.getNow());
@@ -93,35 +85,19 @@ function AlertForm({client, alert}: AlertFormProps) {
     );
   }
 
-  const submitForm = form.handleSubmit(async values => {
-    try {
-      await (alert
-        ? updateAlert({alertId: alert.id, alertPatch: values}).unwrap()
-        : createAlert({clientId: client.id, ...values}).unwrap());
-      showToast(t('clients.alerts.form.saved'));
-      allowLeaving();
-      navigation.goBack();
-    } catch (error) {
-      showFormError(form, error);
-    }
-  });
+  const saveAlert = (values: z.output<typeof schema>) =>
+    alert
+      ? updateAlert({alertId: alert.id, alertPatch: values}).unwrap()
+      : createAlert({clientId: client.id, ...values}).unwrap();
 
   return (
-    <Screen
-      header={
-        <Header
-          title={t(`clients.alerts.form.${alert ? 'editTitle' : 'newTitle'}`)}
-          subtitle={client.name}
-        />
-      }
-      footer={
-        <Button
-          fill
-          needsConnection
-          label={t('clients.alerts.form.save')}
-          onPress={submitForm}
-        />
-      }>
+    <FormScreen
+      title={t(`clients.alerts.form.${alert ? 'editTitle' : 'newTitle'}`)}
+      subtitle={client.name}
+      form={form}
+      saveLabel={t('clients.alerts.form.save')}
+      savedMessage={t('clients.alerts.form.saved')}
+      onSave={saveAlert}>
       <Card>
         <FormTextField
           control={control}
@@ -164,6 +140,6 @@ function AlertForm({client, alert}: AlertFormProps) {
           />
         )}
       </Card>
-    </Screen>
+    </FormScreen>
   );
 }

@@ -15,6 +15,7 @@ import {Header} from '../../components/Header';
 import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/toasts';
 import {useAdapters} from '../../context/AdaptersContext';
+import {closeScreen} from '../../navigation/closeScreen';
 import type {ScreenProps} from '../../navigation/routes';
 import {findLikelyDuplicates} from '../../utils/clientSearch';
 import {getLocalDate} from '../../utils/dates';
@@ -69,7 +70,11 @@ function ClientForm({client}: {client?: ClientResponse}) {
       const {id} = await createClient(values).unwrap();
       showToast(t('clients.form.added'));
       allowLeaving();
-      navigation.dispatch(StackActions.replace('ClientDetail', {clientId: id}));
+      if (navigation.isFocused()) {
+        navigation.dispatch(
+          StackActions.replace('ClientDetail', {clientId: id}),
+        );
+      }
     }
   }
 
@@ -81,7 +86,7 @@ function ClientForm({client}: {client?: ClientResponse}) {
     await updateClient({clientId, clientPatch}).unwrap();
     showToast(t('common.saved'));
     allowLeaving();
-    navigation.goBack();
+    closeScreen(navigation);
   }
 
   const submitForm = form.handleSubmit(async values => {

@@ -1,8 +1,6 @@
 import type {ReactNode} from 'react';
 import type {ClientRecord} from '../../api/generated';
-import {Header} from '../../components/Header';
-import {QueryState} from '../../components/QueryState';
-import {Screen} from '../../components/Screen';
+import {PendingScreen} from '../../components/PendingScreen';
 import {useClientRecord} from '../../store/queries';
 
 interface RecordGateProps {
@@ -17,8 +15,6 @@ export function RecordGate({clientId, title, children}: RecordGateProps) {
   return query.data ? (
     children(query.data, query.refetch)
   ) : (
-    <Screen header={<Header title={title} />}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </Screen>
+    <PendingScreen title={title} query={query} />
   );
 }

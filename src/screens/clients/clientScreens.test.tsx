@@ -16,6 +16,7 @@ import {
 import {ServerError} from '../../../test/ServerError';
 import type {ClientDeletionSummary} from '../../api/generated';
 
+const RESPONSE_DELAY_MS = 5000;
 const PRIYA = {id: 'c2', name: 'Priya Nair'};
 
 async function enterText(label: string, text: string) {
@@ -89,6 +90,27 @@ describe('the form', () => {
 
     const [request] = phone.server.listRequests('PATCH /clients/c1');
     expect(request.body).toEqual({name: 'Tom Hale'});
+  });
+
+  test('a save that finishes after Back leaves the record open', async () => {
+    const phone = createPhoneWithClients();
+    phone.server.addRoute(
+      'PATCH /clients/c1',
+      () =>
+        new Promise(resolve =>
+          setTimeout(resolve, RESPONSE_DELAY_MS, phone.server.clients[0]),
+        ),
+    );
+    await openDefaultClient(phone);
+    await pressControl('Edit client');
+    await enterText('Name', 'Tom Hale');
+    await pressControl('Save client');
+
+    await pressControl('Back');
+    await pressControl('Discard');
+    await advanceTime(RESPONSE_DELAY_MS);
+
+    expect(screen.getByRole('button', {name: 'Edit client'})).toBeVisible();
   });
 
   test('a field that the server refuses keeps its text and shows why', async () => {

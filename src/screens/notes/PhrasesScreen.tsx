@@ -4,16 +4,12 @@ import {useTranslation} from 'react-i18next';
 import {useReplacePhrasesMutation} from '../../api/generated';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {FormScreen} from '../../components/forms/FormScreen';
 import {FormTextField} from '../../components/forms/TextField';
-import {useDiscardGuard} from '../../components/forms/useDiscardGuard';
-import {Header} from '../../components/Header';
 import {IconButton} from '../../components/IconButton';
-import {Screen} from '../../components/Screen';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {Row} from '../../components/Stack';
 import {Text} from '../../components/Text';
-import {showToast} from '../../components/toasts';
-import type {ScreenProps} from '../../navigation/routes';
 import {useAppDispatch, usePractice} from '../../store/hooks';
 import {practiceReceived} from '../../store/slices/practice';
 import {mapTextFields, TEXT_FIELDS, type TextFieldName} from './noteContent';
@@ -23,62 +19,54 @@ const MAX_PHRASE_LENGTH = 200;
 
 type PhraseValues = Record<TextFieldName, {text: string}[]>;
 
-export function PhrasesScreen({navigation}: ScreenProps<'Phrases'>) {
+export function PhrasesScreen() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const practice = usePractice();
   const [replacePhrases] = useReplacePhrasesMutation();
   const [selectedField, setSelectedField] =
     useState<TextFieldName>('subjective');
-  const {control, formState, getValues} = useForm<PhraseValues>({
+  const form = useForm<PhraseValues>({
     defaultValues: mapTextFields(field =>
       practice.phrases[field].map(text => ({text})),
     ),
   });
-  const allowLeaving = useDiscardGuard(formState.isDirty);
 
-  async function savePhrases() {
+  async function savePhrases(values: PhraseValues) {
     const phrases = await replacePhrases(
       mapTextFields(field =>
-        getValues(field)
-          .map(({text}) => text.trim())
-          .filter(Boolean),
+        values[field].map(({text}) => text.trim()).filter(Boolean),
       ),
     ).unwrap();
     dispatch(practiceReceived({...practice, phrases}));
-    showToast(t('notes.phrases.saved'));
-    allowLeaving();
-    navigation.goBack();
   }
 
   return (
-    <Screen
-      header={
-        <Header title={t('notes.phrases.title')}>
-          <SegmentedControl<TextFieldName>
-            isOnHeader
-            options={TEXT_FIELDS.map(field => ({
-              value: field,
-              label: t(`notes.fields.${field}`),
-            }))}
-            value={selectedField}
-            onChange={setSelectedField}
-          />
-        </Header>
-      }
-      footer={
-        <Button
-          fill
-          needsConnection
-          label={t('common.save')}
-          onPress={savePhrases}
+    <FormScreen
+      title={t('notes.phrases.title')}
+      headerContent={
+        <SegmentedControl<TextFieldName>
+          isOnHeader
+          options={TEXT_FIELDS.map(field => ({
+            value: field,
+            label: t(`notes.fields.${field}`),
+          }))}
+          value={selectedField}
+          onChange={setSelectedField}
         />
-      }>
+      }
+      form={form}
+      savedMessage={t('notes.phrases.saved')}
+      onSave={savePhrases}>
       <Text variant="label" color="textSecondary">
         {t('notes.phrases.intro')}
       </Text>
-      <PhraseList key={selectedField} control={control} field={selectedField} />
-    </Screen>
+      <PhraseList
+        key={selectedField}
+        control={form.control}
+        field={selectedField}
+      />
+    </FormScreen>
   );
 }
 

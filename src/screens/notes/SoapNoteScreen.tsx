@@ -1,7 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Header} from '../../components/Header';
-import {QueryState} from '../../components/QueryState';
-import {Screen} from '../../components/Screen';
+import {PendingScreen} from '../../components/PendingScreen';
 import type {ScreenProps} from '../../navigation/routes';
 import {useVisit, type Visit} from '../../store/queries';
 import {ConflictView} from './ConflictView';
@@ -19,9 +17,10 @@ export function SoapNoteScreen({route}: ScreenProps<'SoapNote'>) {
     return <OpenNote key={visit.appointment.id} visit={visit} />;
   }
   return (
-    <Screen header={<Header title={t('notes.title')} />}>
-      <QueryState query={{...query, data: undefined}}>{() => null}</QueryState>
-    </Screen>
+    <PendingScreen
+      title={t('notes.title')}
+      query={{...query, data: undefined}}
+    />
   );
 }
 
