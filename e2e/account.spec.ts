@@ -1,8 +1,14 @@
 import {readFile} from 'node:fs/promises';
-import {getVisibleText, pressButton, signIn, submitSignIn} from './support/app';
+import {
+  fillField,
+  getVisibleText,
+  pressButton,
+  signIn,
+  submitSignIn,
+} from './support/app';
 import {expect, test} from './support/fixtures';
 import {createDraftNote} from './support/notes';
-import {fillField, openSetting} from './support/settings';
+import {openSetting} from './support/settings';
 
 test('acceptance check 12: account deletion', async ({page, practice}) => {
   await createDraftNote(practice);

@@ -1,4 +1,5 @@
 import {
+  fillField,
   getButton,
   getVisibleText,
   openTab,
@@ -6,16 +7,15 @@ import {
   signIn,
 } from './support/app';
 import {openClinicTimes} from './support/booking';
-import {expect, test} from './support/fixtures';
 import {
   addExternalEvent,
   connectWorkCalendar,
   DEV_CALENDAR_URL,
-  fillField,
-  openSetting,
   revokeCalendar,
   submitCalendarAccount,
-} from './support/settings';
+} from './support/calendarSync';
+import {expect, test} from './support/fixtures';
+import {openSetting} from './support/settings';
 
 const GREY = 'rgb(236, 239, 242)';
 

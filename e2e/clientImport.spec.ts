@@ -1,10 +1,7 @@
 import {getVisibleText, pressButton, signIn} from './support/app';
+import {chooseClientList, CLIENT_LIST_LINES} from './support/clientImport';
 import {expect, test} from './support/fixtures';
-import {
-  chooseClientList,
-  CLIENT_LIST_LINES,
-  openSetting,
-} from './support/settings';
+import {openSetting} from './support/settings';
 
 test('a list is imported with a reassigned column', async ({
   page,

@@ -7,6 +7,7 @@ import {
   setAppStatus,
   signIn,
 } from './support/app';
+import {chooseClientList} from './support/clientImport';
 import {openClient} from './support/clients';
 import {expect, test} from './support/fixtures';
 import {
@@ -21,7 +22,7 @@ import {
   waitForEmailedLink,
 } from './support/intake';
 import {exportNote, getNoteField} from './support/notes';
-import {chooseClientList, openSetting} from './support/settings';
+import {openSetting} from './support/settings';
 
 test('acceptance check 10: intake link', async ({page, practice}) => {
   const {url} = await createIntakeForm(practice);

@@ -1,7 +1,6 @@
-import {getVisibleText, pressButton, signIn} from './support/app';
+import {fillField, getVisibleText, pressButton, signIn} from './support/app';
 import {expect, test} from './support/fixtures';
 import {createAccount} from './support/practice';
-import {fillField} from './support/settings';
 
 test('the checklist takes an empty practice to a working booking page', async ({
   page,

@@ -1,25 +1,8 @@
-import type {
-  AlertResponse,
-  ClientResponse,
-  DirectoryEntry,
-} from '../src/api/generated';
+import type {AlertResponse, ClientResponse} from '../src/api/generated';
 import {buildClient, CLIENT_ID, NOW} from './factories';
 import {createFakePhone, type FakePhone} from './fakePhone';
 import {advanceTime, launchSignedInApp, pressControl} from './renderApp';
 import {findById} from './serverRoutes';
-
-export function buildDirectoryEntry(
-  fields: Partial<DirectoryEntry> = {},
-): DirectoryEntry {
-  return {
-    ...buildClient(),
-    lastVisitAt: null,
-    nextVisitAt: null,
-    alertCount: 0,
-    duePence: 0,
-    ...fields,
-  };
-}
 
 export function buildAllergyAlert(
   fields: Partial<AlertResponse> = {},

@@ -6,8 +6,8 @@ import type {
   ReadPosition,
 } from '../src/api/generated';
 import {APPOINTMENT_ID, CLIENT_ID, NOW} from './factories';
-import type {FakePhone} from './fakePhone';
-import {advanceTime, createPhoneWithAppointment} from './renderApp';
+import {createPhoneWithAppointment, type FakePhone} from './fakePhone';
+import {advanceTime} from './renderApp';
 
 /** A phone whose server has the event routes, and `addEvent` to store an event without a push. */
 export function createPhoneWithEvents(pageSize = 50) {

@@ -1,6 +1,8 @@
 import type {
   AppointmentResponse,
+  BusyBlockResponse,
   ClientResponse,
+  DirectoryEntry,
   Practice,
   SoapNoteResponse,
 } from '../src/api/generated';
@@ -100,6 +102,37 @@ export function buildClient(
     preferences: null,
     createdAt: '2026-08-01T09:00:00Z',
     archivedAt: null,
+    ...fields,
+  };
+}
+
+export function buildDirectoryEntry(
+  fields: Partial<DirectoryEntry> = {},
+): DirectoryEntry {
+  const {id, name, email, phone, createdAt, archivedAt} = buildClient(fields);
+  return {
+    id,
+    name,
+    email,
+    phone,
+    createdAt,
+    archivedAt,
+    lastVisitAt: fields.lastVisitAt ?? null,
+    nextVisitAt: fields.nextVisitAt ?? null,
+    alertCount: fields.alertCount ?? 0,
+    duePence: fields.duePence ?? 0,
+  };
+}
+
+export function buildBusyBlock(
+  fields: Partial<BusyBlockResponse> = {},
+): BusyBlockResponse {
+  return {
+    id: 'b1',
+    start: '2027-01-12T12:00:00Z',
+    end: '2027-01-12T13:00:00Z',
+    source: 'manual',
+    label: null,
     ...fields,
   };
 }

@@ -4,7 +4,7 @@ import {createEmitter, createMemoryStandIns} from '../dev/adapters/memory';
 import {createWidgetStandIn} from '../dev/adapters/widget';
 import type {Adapters} from '../src/adapters';
 import type {DateTimeInputProps} from '../src/adapters/device';
-import {NOW} from './factories';
+import {buildAppointment, buildClient, NOW} from './factories';
 import {createFakePush} from './fakePush';
 import {InMemoryServer} from './InMemoryServer';
 
@@ -102,3 +102,13 @@ export function createFakePhone(server = new InMemoryServer()) {
 }
 
 export type FakePhone = ReturnType<typeof createFakePhone>;
+
+/** A phone whose server has Tom Whitfield booked for 10:00 today. */
+export function createPhoneWithAppointment(
+  fields: Parameters<typeof buildAppointment>[0] = {},
+): FakePhone {
+  const phone = createFakePhone();
+  phone.server.clients.push(buildClient());
+  phone.server.data.appointments.push(buildAppointment(fields));
+  return phone;
+}

@@ -7,7 +7,6 @@ import type {
 } from '../src/api/generated';
 import {buildClient, CLIENT_ID, NOW} from './factories';
 import {createFakePhone, type FakePhone} from './fakePhone';
-import {launchSignedInApp, pressControl} from './renderApp';
 
 export const NUT_ALLERGY: ReportedAlert = {
   alertId: 'alert-1',
@@ -103,10 +102,4 @@ export function createPhoneWithForms(
     return form;
   });
   return phone;
-}
-
-export async function launchOnClient(phone: FakePhone): Promise<void> {
-  await launchSignedInApp(phone);
-  await pressControl('Clients', 'tab');
-  await pressControl(/Tom Whitfield/);
 }

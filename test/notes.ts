@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import type {AppointmentResponse, SoapNoteResponse} from '../src/api/generated';
 import type {Routes} from '../src/navigation/routes';
 import {
@@ -8,12 +8,8 @@ import {
   CLIENT_ID,
   NOW,
 } from './factories';
-import type {FakePhone} from './fakePhone';
-import {
-  advanceTime,
-  createPhoneWithAppointment,
-  launchSignedInApp,
-} from './renderApp';
+import {createPhoneWithAppointment, type FakePhone} from './fakePhone';
+import {advanceTime, launchSignedInApp} from './renderApp';
 import {findById} from './serverRoutes';
 
 export const AUTOSAVE_MS = 5000;
@@ -95,8 +91,4 @@ export async function launchAtNote(phone: FakePhone) {
   const sessionManager = await launchSignedInApp(phone);
   await openNote();
   return sessionManager;
-}
-
-export function typeText(label: string, text: string): void {
-  fireEvent.changeText(screen.getByLabelText(label), text);
 }

@@ -7,13 +7,8 @@ import type {
 import {buildAppointmentUrl} from '../src/utils/deepLinks';
 import {openDefaultClient} from './clients';
 import {APPOINTMENT_ID, buildAppointment, CLIENT_ID, NOW} from './factories';
-import type {FakePhone} from './fakePhone';
-import {
-  createPhoneWithAppointment,
-  launchSignedInApp,
-  openDeepLink,
-  pressControl,
-} from './renderApp';
+import {createPhoneWithAppointment, type FakePhone} from './fakePhone';
+import {launchSignedInApp, openDeepLink, pressControl} from './renderApp';
 import {findById} from './serverRoutes';
 
 export const SHEET_URL = 'https://processor.test/sheet';

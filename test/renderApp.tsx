@@ -1,8 +1,13 @@
-import {act, render, screen, userEvent} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
 import {App} from '../App';
 import {SessionManager} from '../src/store/SessionManager';
-import {buildAppointment, buildClient} from './factories';
-import {createFakePhone, type FakePhone} from './fakePhone';
+import type {FakePhone} from './fakePhone';
 import {assertNoRawText} from './rawText';
 
 const METRICS = {
@@ -15,16 +20,6 @@ const SETTLE_MS = 500;
 export async function advanceTime(durationMs = SETTLE_MS): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
   assertNoRawText(screen.toJSON());
-}
-
-/** A phone whose server has Tom Whitfield booked for 10:00 today. */
-export function createPhoneWithAppointment(
-  fields: Parameters<typeof buildAppointment>[0] = {},
-): FakePhone {
-  const phone = createFakePhone();
-  phone.server.clients.push(buildClient());
-  phone.server.data.appointments.push(buildAppointment(fields));
-  return phone;
 }
 
 /** Starts the app with whatever the phone has stored. */
@@ -66,6 +61,10 @@ export async function pressControl(
 ): Promise<void> {
   await userEvent.press(await screen.findByRole(role, {name}));
   await advanceTime();
+}
+
+export function fillField(label: string, text: string): void {
+  fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 export async function openDeepLink(

@@ -2,7 +2,6 @@ import type {
   ChangesPage,
   ClientRecord,
   ClientResponse,
-  DirectoryEntry,
   NewSoapNote,
   Schedule,
   SoapNoteUpdate,
@@ -12,7 +11,7 @@ import {
   applyPendingActions,
   type QueuedAction,
 } from '../src/store/slices/queue';
-import {buildNote, NOW} from './factories';
+import {buildDirectoryEntry, buildNote, NOW} from './factories';
 import type {InMemoryServer} from './InMemoryServer';
 import {ServerError} from './ServerError';
 
@@ -68,30 +67,9 @@ function addClientRoutes(server: InMemoryServer) {
     ]);
     return {client, ...Object.fromEntries(lists)};
   }
-  function buildEntry({
-    id,
-    name,
-    email,
-    phone,
-    createdAt,
-    archivedAt,
-  }: ClientResponse): DirectoryEntry {
-    return {
-      id,
-      name,
-      email,
-      phone,
-      createdAt,
-      archivedAt,
-      lastVisitAt: null,
-      nextVisitAt: null,
-      alertCount: 0,
-      duePence: 0,
-    };
-  }
 
   server.addRoute('GET /clients', () => ({
-    items: server.clients.map(buildEntry),
+    items: server.clients.map(buildDirectoryEntry),
     nextCursor: null,
   }));
   server.addRoute('GET /clients/:id/record', ({params}) =>
@@ -100,7 +78,7 @@ function addClientRoutes(server: InMemoryServer) {
   server.addRoute('GET /changes', (): ChangesPage => ({
     items: server.clients.map(client => ({
       clientId: client.id,
-      entry: buildEntry(client),
+      entry: buildDirectoryEntry(client),
       record: buildRecord(client),
     })),
     nextCursor: 1,

@@ -5,39 +5,34 @@ import {SessionManager} from '../src/store/SessionManager';
 import {draftOpened, listDrafts} from '../src/store/slices/drafts';
 import {syncPractice} from '../src/store/sync/syncPractice';
 import type {AppDispatch, AppThunk} from '../src/store/types';
-import {buildAppointment, buildClient} from './factories';
-import {createFakePhone, type FakePhone} from './fakePhone';
+import {buildAppointment} from './factories';
+import type {FakePhone} from './fakePhone';
 import {ServerError} from './ServerError';
 
 export const appointment = buildAppointment();
 
-export async function settle(promise: unknown) {
+/** Runs the fake timers before and after `promise`, so that it and its storage writes finish. */
+export async function awaitWithTimers(promise: unknown) {
   await jest.advanceTimersByTimeAsync(100);
   await promise;
   await jest.advanceTimersByTimeAsync(100);
 }
 
-export function createPhone() {
-  const phone = createFakePhone();
-  phone.server.clients.push(buildClient());
-  phone.server.data.appointments.push(buildAppointment());
-  return phone;
-}
-
-export async function launch(phone: FakePhone) {
+/** A new process's session manager, with whatever the phone has stored. */
+export async function restoreSession(phone: FakePhone) {
   const manager = new SessionManager(phone);
-  await settle(manager.restoreSession());
+  await awaitWithTimers(manager.restoreSession());
   return manager;
 }
 
 export async function signIn(phone: FakePhone) {
   phone.server.isReachable = true;
   phone.server.sessionError = null;
-  const manager = await launch(phone);
-  await settle(
+  const manager = await restoreSession(phone);
+  await awaitWithTimers(
     manager.signIn({email: 'maya@example.com', password: 'password'}),
   );
-  await dispatch(manager, syncPractice());
+  await dispatchAction(manager, syncPractice());
   return manager;
 }
 
@@ -51,11 +46,11 @@ function getStore(manager: SessionManager) {
   return session.store;
 }
 
-export function dispatch(
+export function dispatchAction(
   manager: SessionManager,
   action: AppThunk<unknown> | UnknownAction,
 ) {
-  return settle((getStore(manager).dispatch as AppDispatch)(action));
+  return awaitWithTimers((getStore(manager).dispatch as AppDispatch)(action));
 }
 
 export const getStoreState = (manager: SessionManager) =>
@@ -73,8 +68,11 @@ export const listStoredKeys = (phone: FakePhone) => [
 export async function signInWithUnsentDraft(phone: FakePhone) {
   const manager = await signIn(phone);
   phone.server.isReachable = false;
-  await dispatch(manager, draftOpened({appointment, note: null}));
-  await dispatch(manager, saveDraft(appointment.id, {subjective: 'Sore neck'}));
+  await dispatchAction(manager, draftOpened({appointment, note: null}));
+  await dispatchAction(
+    manager,
+    saveDraft(appointment.id, {subjective: 'Sore neck'}),
+  );
   return manager;
 }
 
@@ -86,5 +84,5 @@ export async function refuseSession(
 ) {
   phone.server.isReachable = true;
   phone.server.sessionError = new ServerError(status, {code, message: ''});
-  await dispatch(manager, syncPractice());
+  await dispatchAction(manager, syncPractice());
 }

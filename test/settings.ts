@@ -1,4 +1,3 @@
-import {fireEvent, screen} from '@testing-library/react-native';
 import type {FakePhone} from './fakePhone';
 import {launchSignedInApp, pressControl} from './renderApp';
 import {ServerError} from './ServerError';
@@ -11,10 +10,6 @@ export async function openSetting(
   await launchSignedInApp(phone);
   await pressControl('Settings', 'tab');
   await pressControl(new RegExp(`^${title}`));
-}
-
-export function fillField(label: string, text: string): void {
-  fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
 export function refuseField(

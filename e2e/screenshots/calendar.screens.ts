@@ -6,10 +6,10 @@ import {
   pressButton,
   signIn,
 } from '../support/app';
+import {addExternalEvent, DEV_CALENDAR_URL} from '../support/calendarSync';
 import {test} from '../support/fixtures';
 import {createAccount} from '../support/practice';
 import {captureScreen, LONG_NAME} from '../support/screenshots';
-import {addExternalEvent, DEV_CALENDAR_URL} from '../support/settings';
 
 async function openCalendar(page: Page, account: Parameters<typeof signIn>[1]) {
   await signIn(page, account);

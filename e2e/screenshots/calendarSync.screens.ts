@@ -1,14 +1,13 @@
-import {getVisibleText, pressButton, signIn} from '../support/app';
-import {test} from '../support/fixtures';
-import {captureScreen} from '../support/screenshots';
+import {fillField, getVisibleText, pressButton, signIn} from '../support/app';
 import {
   connectWorkCalendar,
   DEV_CALENDAR_URL,
-  fillField,
-  openSetting,
   revokeCalendar,
   submitCalendarAccount,
-} from '../support/settings';
+} from '../support/calendarSync';
+import {test} from '../support/fixtures';
+import {captureScreen} from '../support/screenshots';
+import {openSetting} from '../support/settings';
 
 test('calendar sync', async ({page, request, practice}) => {
   await signIn(page, practice);

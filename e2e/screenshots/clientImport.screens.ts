@@ -1,11 +1,8 @@
 import {getVisibleText, openTab, pressButton, signIn} from '../support/app';
+import {chooseClientList, CLIENT_LIST_LINES} from '../support/clientImport';
 import {test} from '../support/fixtures';
 import {captureScreen} from '../support/screenshots';
-import {
-  chooseClientList,
-  CLIENT_LIST_LINES,
-  openSetting,
-} from '../support/settings';
+import {openSetting} from '../support/settings';
 
 const MAX_ROW_COUNT = 20_000;
 

@@ -1,5 +1,6 @@
 import {
   disconnectServer,
+  fillField,
   getVisibleText,
   openTab,
   pressButton,
@@ -8,7 +9,7 @@ import {
 import {test} from '../support/fixtures';
 import {createAccount} from '../support/practice';
 import {captureScreen, LONG_NAME} from '../support/screenshots';
-import {fillField, openSetting} from '../support/settings';
+import {openSetting} from '../support/settings';
 
 test('settings', async ({page, sampleAccount}) => {
   await signIn(page, sampleAccount);

@@ -30,6 +30,10 @@ export function pressButton(page: Page, name: string | RegExp) {
   return getButton(page, name).click();
 }
 
+export function fillField(page: Page, label: string, text: string) {
+  return page.getByLabel(label, {exact: true}).fill(text);
+}
+
 export function openTab(page: Page, name: string) {
   return page.getByRole('tab', {name, exact: true}).click();
 }

@@ -1,24 +1,24 @@
 import {buildPractice} from '../../test/factories';
+import {createPhoneWithAppointment} from '../../test/fakePhone';
 import {
-  settle,
-  createPhone,
-  launch,
-  signIn,
-  dispatch,
+  awaitWithTimers,
+  dispatchAction,
   listDraftTexts,
   listStoredKeys,
-  signInWithUnsentDraft,
   refuseSession,
+  restoreSession,
+  signIn,
+  signInWithUnsentDraft,
 } from '../../test/sessions';
 import {syncPractice} from './sync/syncPractice';
 
 test.each(['signed_out', 'token_refused', 'subscription_inactive'])(
   '%s wipes the cached records',
   async reason => {
-    const phone = createPhone();
+    const phone = createPhoneWithAppointment();
     const manager = await signIn(phone);
 
-    await settle(manager.endSession(reason));
+    await awaitWithTimers(manager.endSession(reason));
 
     expect(
       listStoredKeys(phone).filter(key => key.startsWith('cache/')),
@@ -27,29 +27,34 @@ test.each(['signed_out', 'token_refused', 'subscription_inactive'])(
 );
 
 test('deleting the account wipes unsent drafts too', async () => {
-  const phone = createPhone();
+  const phone = createPhoneWithAppointment();
   const manager = await signInWithUnsentDraft(phone);
 
-  await settle(manager.endSession('account_deleted'));
+  await awaitWithTimers(manager.endSession('account_deleted'));
 
   expect(listStoredKeys(phone)).toEqual([]);
 });
 
 test('a token refused after an unanswered deletion wipes unsent drafts', async () => {
-  const phone = createPhone();
+  const phone = createPhoneWithAppointment();
   const manager = await signInWithUnsentDraft(phone);
   await expect(manager.deleteAccount()).rejects.toMatchObject({
     code: 'unreachable',
   });
   await jest.advanceTimersByTimeAsync(100);
 
-  await refuseSession(phone, await launch(phone), 401, 'session_refused');
+  await refuseSession(
+    phone,
+    await restoreSession(phone),
+    401,
+    'session_refused',
+  );
 
   expect(listStoredKeys(phone)).toEqual([]);
 });
 
 test('a token refused while a deletion awaits its response wipes unsent drafts', async () => {
-  const phone = createPhone();
+  const phone = createPhoneWithAppointment();
   const manager = await signInWithUnsentDraft(phone);
   phone.server.isReachable = true;
   phone.server.dropsResponses = true;
@@ -57,20 +62,20 @@ test('a token refused while a deletion awaits its response wipes unsent drafts',
     manager.endSession('token_refused'),
   );
 
-  await settle(manager.deleteAccount());
+  await awaitWithTimers(manager.deleteAccount());
 
   expect(listStoredKeys(phone)).toEqual([]);
 });
 
 test('a sync after an unanswered deletion shows that the account still exists', async () => {
-  const phone = createPhone();
+  const phone = createPhoneWithAppointment();
   const manager = await signInWithUnsentDraft(phone);
   await expect(manager.deleteAccount()).rejects.toMatchObject({
     code: 'unreachable',
   });
   await jest.advanceTimersByTimeAsync(100);
   phone.server.isReachable = true;
-  await dispatch(manager, syncPractice());
+  await dispatchAction(manager, syncPractice());
 
   await refuseSession(phone, manager, 401, 'session_refused');
 
@@ -83,7 +88,7 @@ test.each([
 ])(
   'a draft left unsent by a %d syncs after the same therapist signs in',
   async (status, code) => {
-    const phone = createPhone();
+    const phone = createPhoneWithAppointment();
     await refuseSession(
       phone,
       await signInWithUnsentDraft(phone),
@@ -98,7 +103,7 @@ test.each([
 );
 
 test('another therapist does not see an unsent draft', async () => {
-  const phone = createPhone();
+  const phone = createPhoneWithAppointment();
   await refuseSession(
     phone,
     await signInWithUnsentDraft(phone),

@@ -1,9 +1,8 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {buildAppointment, CLIENT_ID} from '../../test/factories';
-import type {FakePhone} from '../../test/fakePhone';
+import {createPhoneWithAppointment, type FakePhone} from '../../test/fakePhone';
 import {
   advanceTime,
-  createPhoneWithAppointment,
   launchSignedInApp,
   pressControl,
   restartApp,

@@ -1,8 +1,8 @@
+import {createPhoneWithAppointment} from '../../test/fakePhone';
 import {
   appointment,
-  createPhone,
-  dispatch,
-  settle,
+  awaitWithTimers,
+  dispatchAction,
   signIn,
   signInWithUnsentDraft,
 } from '../../test/sessions';
@@ -15,20 +15,20 @@ describe.each([
   'subscription_inactive',
 ] as const)('a session that ends as %s', reason => {
   test('wipes the widget’s data', async () => {
-    const phone = createPhone();
+    const phone = createPhoneWithAppointment();
     const manager = await signIn(phone);
-    await dispatch(manager, updateWidget());
+    await dispatchAction(manager, updateWidget());
 
-    await settle(manager.endSession(reason));
+    await awaitWithTimers(manager.endSession(reason));
 
     expect(phone.widget.timeline).toEqual([]);
   });
 
   test('keeps an unsent draft for the next sign-in', async () => {
-    const phone = createPhone();
+    const phone = createPhoneWithAppointment();
     const manager = await signInWithUnsentDraft(phone);
 
-    await settle(manager.endSession(reason));
+    await awaitWithTimers(manager.endSession(reason));
     await signIn(phone);
 
     expect(phone.server.data.soapNotes).toMatchObject([
@@ -37,13 +37,13 @@ describe.each([
   });
 
   test('keeps a queued action, with its time, for the next sign-in', async () => {
-    const phone = createPhone();
+    const phone = createPhoneWithAppointment();
     const manager = await signIn(phone);
     phone.server.isReachable = false;
     const startedAt = new Date().toISOString();
-    await dispatch(manager, recordSessionAction('start', appointment));
+    await dispatchAction(manager, recordSessionAction('start', appointment));
 
-    await settle(manager.endSession(reason));
+    await awaitWithTimers(manager.endSession(reason));
     await signIn(phone);
 
     expect(

@@ -1,4 +1,4 @@
-import {buildDirectoryEntry} from '../../test/clients';
+import {buildDirectoryEntry} from '../../test/factories';
 import {
   buildClientIndex,
   findLikelyDuplicates,

@@ -1,14 +1,18 @@
 import {act, screen} from '@testing-library/react-native';
 import {buildAppointment, NOW} from '../../../test/factories';
-import {createFakePhone, type FakePhone} from '../../../test/fakePhone';
+import {
+  createFakePhone,
+  createPhoneWithAppointment,
+  type FakePhone,
+} from '../../../test/fakePhone';
 import {
   advanceTime,
-  createPhoneWithAppointment,
+  fillField,
   launchSignedInApp,
   pressControl,
 } from '../../../test/renderApp';
 import {ServerError} from '../../../test/ServerError';
-import {fillField, openSetting, refuseField} from '../../../test/settings';
+import {openSetting, refuseField} from '../../../test/settings';
 import type {PracticeExportResponse} from '../../api/generated';
 import {saveDraft} from '../../store/draftActions';
 import type {SessionState} from '../../store/SessionManager';

@@ -5,8 +5,8 @@ import {
   buildAppointment,
   CLIENT_ID,
 } from '../../../test/factories';
+import {createPhoneWithAppointment} from '../../../test/fakePhone';
 import {
-  createPhoneWithAppointment,
   launchSignedInApp,
   openDeepLink,
   pressControl,

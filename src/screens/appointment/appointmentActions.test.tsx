@@ -1,14 +1,13 @@
 import {screen} from '@testing-library/react-native';
 import {ActivityIndicator} from 'react-native';
 import {buildAllergyAlert} from '../../../test/clients';
-import type {FakePhone} from '../../../test/fakePhone';
-import {createPhoneWithForms} from '../../../test/intake';
-import {buildAppointment} from '../../../test/factories';
 import {
   createPhoneWithAppointment,
-  launchSignedInApp,
-  pressControl,
-} from '../../../test/renderApp';
+  type FakePhone,
+} from '../../../test/fakePhone';
+import {createPhoneWithForms} from '../../../test/intake';
+import {buildAppointment} from '../../../test/factories';
+import {launchSignedInApp, pressControl} from '../../../test/renderApp';
 
 async function openAppointment(phone: FakePhone) {
   await launchSignedInApp(phone);

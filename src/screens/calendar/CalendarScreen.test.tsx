@@ -1,14 +1,8 @@
 import {screen} from '@testing-library/react-native';
-import {
-  createPhoneWithAppointment,
-  pressControl,
-  setServerReachable,
-} from '../../../test/renderApp';
-import {
-  buildBusyBlock,
-  openCalendar,
-  serveBusyBlocks,
-} from '../../../test/scheduling';
+import {buildBusyBlock} from '../../../test/factories';
+import {createPhoneWithAppointment} from '../../../test/fakePhone';
+import {pressControl, setServerReachable} from '../../../test/renderApp';
+import {openCalendar, serveBusyBlocks} from '../../../test/scheduling';
 
 async function jumpToDecember() {
   await pressControl('January: go to a date');

@@ -1,5 +1,8 @@
-import {buildAppointment, buildPractice} from '../../../test/factories';
-import {buildBusyBlock} from '../../../test/scheduling';
+import {
+  buildAppointment,
+  buildBusyBlock,
+  buildPractice,
+} from '../../../test/factories';
 import type {Schedule} from '../../api/generated';
 import {setTimeZone} from '../../utils/dates';
 import {buildDayLayout, getHourRange, suggestStartMinute} from './dayLayout';

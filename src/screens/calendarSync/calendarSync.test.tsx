@@ -3,11 +3,12 @@ import {NOW} from '../../../test/factories';
 import {createFakePhone} from '../../../test/fakePhone';
 import {
   advanceTime,
+  fillField,
   launchSignedInApp,
   pressControl,
   restartApp,
 } from '../../../test/renderApp';
-import {fillField, openSetting, refuseField} from '../../../test/settings';
+import {openSetting, refuseField} from '../../../test/settings';
 import type {CalendarStatus} from '../../api/generated';
 
 const NO_CONNECTION: CalendarStatus = {

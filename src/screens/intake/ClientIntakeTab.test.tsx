@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
+import {openDefaultClient} from '../../../test/clients';
 import {
   buildCompletedForm,
   buildOpenForm,
   createPhoneWithForms,
-  launchOnClient,
 } from '../../../test/intake';
 import {pressControl} from '../../../test/renderApp';
 
@@ -21,7 +21,7 @@ test.each([
     'Time for a new form',
   ],
 ])('the tab describes %s', async (_description, form, expectedText) => {
-  await launchOnClient(createPhoneWithForms(form));
+  await openDefaultClient(createPhoneWithForms(form));
 
   await pressControl('Intake', 'tab');
 

@@ -1,15 +1,12 @@
 import {screen} from '@testing-library/react-native';
+import {openDefaultClient} from '../../../test/clients';
 import {CLIENT_ID} from '../../../test/factories';
 import type {FakePhone} from '../../../test/fakePhone';
-import {
-  buildOpenForm,
-  createPhoneWithForms,
-  launchOnClient,
-} from '../../../test/intake';
+import {buildOpenForm, createPhoneWithForms} from '../../../test/intake';
 import {pressControl, setServerReachable} from '../../../test/renderApp';
 
 async function openSendScreen(phone: FakePhone) {
-  await launchOnClient(phone);
+  await openDefaultClient(phone);
   await pressControl('Intake');
 }
 

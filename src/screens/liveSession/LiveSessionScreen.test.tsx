@@ -1,8 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {buildAppointment, buildNote} from '../../../test/factories';
+import {createPhoneWithAppointment} from '../../../test/fakePhone';
 import {
   advanceTime,
-  createPhoneWithAppointment,
   launchSignedInApp,
   openDeepLink,
   pressControl,

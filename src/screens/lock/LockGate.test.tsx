@@ -1,8 +1,10 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import type {FakePhone} from '../../../test/fakePhone';
+import {
+  createPhoneWithAppointment,
+  type FakePhone,
+} from '../../../test/fakePhone';
 import {
   advanceTime,
-  createPhoneWithAppointment,
   launchApp,
   launchSignedInApp,
   openDeepLink,

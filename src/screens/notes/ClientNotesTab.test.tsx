@@ -4,9 +4,8 @@ import {
   addEarlierNote,
   createPhoneWithVisit,
   openScreen,
-  typeText,
 } from '../../../test/notes';
-import {launchSignedInApp} from '../../../test/renderApp';
+import {fillField, launchSignedInApp} from '../../../test/renderApp';
 
 test.each([
   ['CAFE tennis', ['15 Dec 2026']],
@@ -25,7 +24,7 @@ test.each([
   await launchSignedInApp(phone);
   await openScreen('ClientDetail', {clientId: CLIENT_ID, tab: 'notes'});
 
-  typeText('Search notes', query);
+  fillField('Search notes', query);
 
   expect(
     screen.queryAllByText(/^\d+ \w+ 202\d$/).map(date => date.props.children),

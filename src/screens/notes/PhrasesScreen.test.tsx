@@ -1,7 +1,11 @@
 import {screen} from '@testing-library/react-native';
 import {createFakePhone} from '../../../test/fakePhone';
-import {openScreen, typeText} from '../../../test/notes';
-import {launchSignedInApp, pressControl} from '../../../test/renderApp';
+import {openScreen} from '../../../test/notes';
+import {
+  fillField,
+  launchSignedInApp,
+  pressControl,
+} from '../../../test/renderApp';
 
 async function launchAtPhrases() {
   const phone = createFakePhone();
@@ -16,7 +20,7 @@ async function launchAtPhrases() {
 test('edits to several fields are saved together, in their order', async () => {
   const phone = await launchAtPhrases();
   await pressControl('Add phrase');
-  typeText('Phrase 2', 'Headache');
+  fillField('Phrase 2', 'Headache');
   await pressControl('Move phrase 2 up');
   await pressControl('Plan', 'tab');
   await pressControl('Remove phrase 1');
@@ -33,7 +37,7 @@ test('edits to several fields are saved together, in their order', async () => {
 
 test('leaving with unsaved edits asks first', async () => {
   await launchAtPhrases();
-  typeText('Phrase 1', 'Headache');
+  fillField('Phrase 1', 'Headache');
 
   await pressControl('Back');
 

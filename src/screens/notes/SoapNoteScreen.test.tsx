@@ -6,10 +6,10 @@ import {
   getServerNote,
   launchAtNote,
   SIGNATURE,
-  typeText,
 } from '../../../test/notes';
 import {
   advanceTime,
+  fillField,
   pressControl,
   setServerReachable,
 } from '../../../test/renderApp';
@@ -35,7 +35,7 @@ describe('editing', () => {
     await launchAtNote(createPhoneWithVisit());
     renderField.mockClear();
 
-    typeText('Plan', 'R');
+    fillField('Plan', 'R');
 
     expect(renderField.mock.calls.map(([props]) => props.label)).toEqual([
       'Plan',
@@ -44,7 +44,7 @@ describe('editing', () => {
 
   test('a phrase is added to the typed text', async () => {
     await launchAtNote(createPhoneWithVisit());
-    typeText('Objective', 'Tender');
+    fillField('Objective', 'Tender');
 
     await pressControl('Add “Tight”');
 
@@ -92,7 +92,7 @@ describe('editing', () => {
     'with text typed, starting from the last note asks first: %s',
     async (choice, expectedText) => {
       await launchWithLastNote();
-      typeText('Subjective', 'Slept badly');
+      fillField('Subjective', 'Slept badly');
       await pressControl(/Start from last note/);
 
       await pressControl(choice);
@@ -118,7 +118,7 @@ describe('signing', () => {
   test('text typed since the last autosave is in the signed note', async () => {
     const phone = createPhoneWithVisit({subjective: 'Ache'});
     await launchAtNote(phone);
-    typeText('Plan', 'Rest');
+    fillField('Plan', 'Rest');
 
     await pressControl('Sign');
     await pressControl('Sign note');
@@ -154,7 +154,7 @@ describe('a signed note', () => {
       createPhoneWithVisit({subjective: 'Ache', ...SIGNATURE}),
     );
     await pressControl('Add addendum');
-    typeText('Addendum', 'Soreness settled');
+    fillField('Addendum', 'Soreness settled');
 
     await pressControl('Save addendum');
 
@@ -167,7 +167,7 @@ describe('a signed note', () => {
       createPhoneWithVisit({subjective: 'Ache', ...SIGNATURE}),
     );
     await pressControl('Add addendum');
-    typeText('Addendum', 'Soreness settled');
+    fillField('Addendum', 'Soreness settled');
     await pressControl('Close');
 
     await pressControl('Discard addendum');

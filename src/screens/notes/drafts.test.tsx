@@ -7,11 +7,11 @@ import {
   launchAtNote,
   openNote,
   SIGNATURE,
-  typeText,
 } from '../../../test/notes';
 import type {FakePhone} from '../../../test/fakePhone';
 import {
   advanceTime,
+  fillField,
   pressControl,
   restartApp,
   setServerReachable,
@@ -21,7 +21,7 @@ import type {SoapNoteResponse} from '../../api/generated';
 import type {SessionManager} from '../../store/SessionManager';
 
 async function typeAndAutosave(text: string) {
-  typeText('Subjective', text);
+  fillField('Subjective', text);
   await advanceTime(AUTOSAVE_MS);
 }
 
@@ -68,7 +68,7 @@ describe('autosave', () => {
       await launchAtNote(phone);
       await typeAndAutosave('Ache');
       await advanceTime(2000);
-      typeText('Subjective', 'Ache at night');
+      fillField('Subjective', 'Ache at night');
 
       await interrupt(phone);
       await advanceTime();
@@ -121,7 +121,7 @@ describe('autosave', () => {
 describe('a token refused before the autosave', () => {
   async function typeThenSignInAgain(phone: FakePhone, therapistId: string) {
     const sessionManager: SessionManager = await launchAtNote(phone);
-    typeText('Subjective', 'Ache');
+    fillField('Subjective', 'Ache');
     await refuseTokenAndSignIn(phone, sessionManager, therapistId);
   }
 
@@ -147,7 +147,7 @@ describe('an unfinished addendum', () => {
     const phone = createPhoneWithVisit({subjective: 'Ache', ...SIGNATURE});
     const sessionManager = await launchAtNote(phone);
     await pressControl('Add addendum');
-    typeText('Addendum', 'Soreness settled');
+    fillField('Addendum', 'Soreness settled');
     return {phone, sessionManager};
   }
 
@@ -177,7 +177,7 @@ describe('two phones', () => {
   async function createConflict(remoteChanges: Partial<SoapNoteResponse>) {
     const phone = createPhoneWithVisit({subjective: 'Ache'});
     await launchAtNote(phone);
-    typeText('Subjective', 'Ache on stairs');
+    fillField('Subjective', 'Ache on stairs');
     changeNote(getServerNote(phone), remoteChanges);
     await setServerReachable(phone, true);
     return phone;

@@ -1,12 +1,15 @@
 import {screen} from '@testing-library/react-native';
-import {createFakePhone} from '../../../test/fakePhone';
 import {
+  createFakePhone,
   createPhoneWithAppointment,
+} from '../../../test/fakePhone';
+import {
+  fillField,
   launchSignedInApp,
   pressControl,
   restartApp,
 } from '../../../test/renderApp';
-import {fillField, openSetting, refuseField} from '../../../test/settings';
+import {openSetting, refuseField} from '../../../test/settings';
 
 test('a new service is listed with its price after saving', async () => {
   const phone = createFakePhone();

@@ -1,11 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {buildBusyBlock} from '../../../test/factories';
 import {createFakePhone} from '../../../test/fakePhone';
 import {pressControl} from '../../../test/renderApp';
-import {
-  buildBusyBlock,
-  openCalendar,
-  serveBusyBlocks,
-} from '../../../test/scheduling';
+import {openCalendar, serveBusyBlocks} from '../../../test/scheduling';
 
 async function openBlock(fields: Parameters<typeof buildBusyBlock>[0] = {}) {
   const phone = createFakePhone();

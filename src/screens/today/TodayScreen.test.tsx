@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildAppointment} from '../../../test/factories';
+import {createPhoneWithAppointment} from '../../../test/fakePhone';
 import {
-  createPhoneWithAppointment,
   launchSignedInApp,
   pressControl,
   restartApp,

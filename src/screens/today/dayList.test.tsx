@@ -1,9 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {RefreshControl} from 'react-native';
 import {buildAppointment} from '../../../test/factories';
+import {createPhoneWithAppointment} from '../../../test/fakePhone';
 import {
   advanceTime,
-  createPhoneWithAppointment,
   launchSignedInApp,
   setServerReachable,
 } from '../../../test/renderApp';

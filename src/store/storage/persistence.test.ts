@@ -1,20 +1,20 @@
 import {buildNote, CLIENT_ID} from '../../../test/factories';
+import {createPhoneWithAppointment} from '../../../test/fakePhone';
 import {
   appointment,
-  settle,
-  createPhone,
-  launch,
-  signIn,
-  dispatch,
+  awaitWithTimers,
+  dispatchAction,
   getStoreState,
   listDraftTexts,
+  restoreSession,
+  signIn,
   signInWithUnsentDraft,
 } from '../../../test/sessions';
 import {saveDraft} from '../draftActions';
 import {openRecord} from '../sync/clientRecords';
 
 test('nothing is stored as plain text', async () => {
-  const phone = createPhone();
+  const phone = createPhoneWithAppointment();
   await signInWithUnsentDraft(phone);
 
   const storedBytes = [...phone.storage.values.values()].map(value =>
@@ -27,15 +27,15 @@ test('nothing is stored as plain text', async () => {
 });
 
 test('a record of 5 MB that was never opened opens offline', async () => {
-  const phone = createPhone();
+  const phone = createPhoneWithAppointment();
   phone.server.data.soapNotes = Array.from({length: 260}, (_, index) =>
     buildNote({id: `n${index}`, plan: 'x'.repeat(20_000)}),
   );
   await signIn(phone);
   phone.server.isReachable = false;
-  const manager = await launch(phone);
+  const manager = await restoreSession(phone);
 
-  await dispatch(manager, openRecord(CLIENT_ID));
+  await dispatchAction(manager, openRecord(CLIENT_ID));
 
   expect(
     getStoreState(manager).records[CLIENT_ID].record.soapNotes,
@@ -43,7 +43,7 @@ test('a record of 5 MB that was never opened opens offline', async () => {
 });
 
 test('a failed read at launch does not overwrite saved drafts', async () => {
-  const phone = createPhone();
+  const phone = createPhoneWithAppointment();
   await signInWithUnsentDraft(phone);
   const readItem = phone.storage.getItem.getMockImplementation();
   phone.storage.getItem.mockImplementation(key =>
@@ -51,26 +51,26 @@ test('a failed read at launch does not overwrite saved drafts', async () => {
       ? Promise.reject(new Error('read failed'))
       : readItem(key),
   );
-  const manager = await launch(phone);
+  const manager = await restoreSession(phone);
   phone.storage.getItem.mockImplementation(readItem);
 
-  await settle(manager.restoreSession());
+  await awaitWithTimers(manager.restoreSession());
 
   expect(listDraftTexts(manager)).toEqual(['Sore neck']);
 });
 
 test('a failed read at launch is reported', async () => {
-  const phone = createPhone();
+  const phone = createPhoneWithAppointment();
   await signIn(phone);
   phone.storage.getItem.mockRejectedValueOnce(new Error('read failed'));
 
-  const manager = await launch(phone);
+  const manager = await restoreSession(phone);
 
   expect(manager.getState().status).toBe('storage_error');
 });
 
 test('a draft is stored although writes to the cache fail', async () => {
-  const phone = createPhone();
+  const phone = createPhoneWithAppointment();
   const writeEntries = phone.storage.setMany.getMockImplementation();
   const isRecordWrite = entries =>
     Object.keys(entries).some(key => /^cache\/(?!session)/.test(key));
@@ -81,30 +81,33 @@ test('a draft is stored although writes to the cache fail', async () => {
   );
   await signInWithUnsentDraft(phone);
 
-  const manager = await launch(phone);
+  const manager = await restoreSession(phone);
 
   expect(listDraftTexts(manager)).toEqual(['Sore neck']);
 });
 
 test('a failed write of a draft is repeated', async () => {
-  const phone = createPhone();
+  const phone = createPhoneWithAppointment();
   const manager = await signInWithUnsentDraft(phone);
   const writeEntries = phone.storage.setMany.getMockImplementation();
   phone.storage.setMany.mockRejectedValue(new Error('disk full'));
-  await dispatch(manager, saveDraft(appointment.id, {subjective: 'Sore back'}));
+  await dispatchAction(
+    manager,
+    saveDraft(appointment.id, {subjective: 'Sore back'}),
+  );
   phone.storage.setMany.mockImplementation(writeEntries);
 
   await jest.advanceTimersByTimeAsync(5000);
 
-  expect(listDraftTexts(await launch(phone))).toEqual(['Sore back']);
+  expect(listDraftTexts(await restoreSession(phone))).toEqual(['Sore back']);
 });
 
 test('a corrupt cache is replaced by signing in, which keeps unsent drafts', async () => {
-  const phone = createPhone();
+  const phone = createPhoneWithAppointment();
   await signInWithUnsentDraft(phone);
   phone.storage.values.set('cache/schedule', '1:1:AAAA');
 
-  const {status} = (await launch(phone)).getState();
+  const {status} = (await restoreSession(phone)).getState();
   await signIn(phone);
 
   expect(status).toBe('signed_out');
@@ -112,11 +115,11 @@ test('a corrupt cache is replaced by signing in, which keeps unsent drafts', asy
 });
 
 test('a launch rewrites nothing that is unchanged', async () => {
-  const phone = createPhone();
+  const phone = createPhoneWithAppointment();
   await signInWithUnsentDraft(phone);
   phone.storage.setMany.mockClear();
 
-  await launch(phone);
+  await restoreSession(phone);
 
   expect(phone.storage.setMany).not.toHaveBeenCalled();
 });

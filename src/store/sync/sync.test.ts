@@ -4,16 +4,16 @@ import {
   buildNote,
   CLIENT_ID,
 } from '../../../test/factories';
+import {createPhoneWithAppointment} from '../../../test/fakePhone';
 import {ServerError} from '../../../test/ServerError';
 import {
   appointment,
-  createPhone,
-  launch,
-  signIn,
-  dispatch,
+  dispatchAction,
   getStoreState,
   listDraftTexts,
   listStoredKeys,
+  restoreSession,
+  signIn,
   signInWithUnsentDraft,
 } from '../../../test/sessions';
 import {saveDraft} from '../draftActions';
@@ -23,7 +23,7 @@ import {openRecord} from './clientRecords';
 import {syncPractice} from './syncPractice';
 
 test('a deleted client’s record leaves the phone', async () => {
-  const phone = createPhone();
+  const phone = createPhoneWithAppointment();
   const manager = await signIn(phone);
   phone.server.addRoute('GET /changes', () => ({
     items: [{clientId: CLIENT_ID, entry: null, record: null}],
@@ -31,7 +31,7 @@ test('a deleted client’s record leaves the phone', async () => {
     remainingCount: 0,
   }));
 
-  await dispatch(manager, syncPractice());
+  await dispatchAction(manager, syncPractice());
 
   expect(listStoredKeys(phone)).not.toContain(`cache/record/${CLIENT_ID}`);
 });
@@ -46,10 +46,10 @@ test.each([
 ])(
   'an unfinished addendum %s',
   async (_name, appointments, expectedClientIds) => {
-    const phone = createPhone();
+    const phone = createPhoneWithAppointment();
     const manager = await signIn(phone);
-    await dispatch(manager, draftOpened({appointment, note: null}));
-    await dispatch(
+    await dispatchAction(manager, draftOpened({appointment, note: null}));
+    await dispatchAction(
       manager,
       draftUpdated({appointmentId: appointment.id, addendumText: 'Settled'}),
     );
@@ -66,7 +66,7 @@ test.each([
       remainingCount: 0,
     }));
 
-    await dispatch(manager, syncPractice());
+    await dispatchAction(manager, syncPractice());
 
     expect(
       listDrafts(getStoreState(manager).drafts).map(draft => draft.clientId),
@@ -75,11 +75,11 @@ test.each([
 );
 
 test('a draft in conflict leaves the phone when its client is deleted', async () => {
-  const phone = createPhone();
+  const phone = createPhoneWithAppointment();
   const manager = await signInWithUnsentDraft(phone);
   phone.server.data.soapNotes = [buildNote({plan: 'From another phone'})];
   phone.server.isReachable = true;
-  await dispatch(manager, syncPractice());
+  await dispatchAction(manager, syncPractice());
   phone.server.data.soapNotes = [];
   phone.server.data.appointments = [];
   phone.server.addRoute('GET /changes', ({params}) => ({
@@ -90,17 +90,17 @@ test('a draft in conflict leaves the phone when its client is deleted', async ()
     remainingCount: 0,
   }));
 
-  await dispatch(manager, syncPractice());
-  await dispatch(manager, syncPractice());
+  await dispatchAction(manager, syncPractice());
+  await dispatchAction(manager, syncPractice());
 
   expect(listDraftTexts(manager)).toEqual([]);
 });
 
 test('a draft that the server keeps failing does not hold up another', async () => {
-  const phone = createPhone();
+  const phone = createPhoneWithAppointment();
   const manager = await signInWithUnsentDraft(phone);
   const laterAppointment = buildAppointment({id: 'a2'});
-  await dispatch(
+  await dispatchAction(
     manager,
     draftOpened({appointment: laterAppointment, note: null}),
   );
@@ -109,21 +109,24 @@ test('a draft that the server keeps failing does not hold up another', async () 
   });
   phone.server.isReachable = true;
 
-  await dispatch(manager, saveDraft('a2', {subjective: 'Sore back'}));
+  await dispatchAction(manager, saveDraft('a2', {subjective: 'Sore back'}));
 
   expect(phone.server.requests.at(-1).body.appointmentId).toBe('a2');
 });
 
 test('the refusal of an earlier edit does not hold back a later one', async () => {
-  const phone = createPhone();
+  const phone = createPhoneWithAppointment();
   const manager = await signInWithUnsentDraft(phone);
-  await dispatch(manager, saveDraft(appointment.id, {subjective: 'Sore back'}));
+  await dispatchAction(
+    manager,
+    saveDraft(appointment.id, {subjective: 'Sore back'}),
+  );
   phone.server.addRoute('POST /soap-notes', () => {
     throw new ServerError(422, {code: 'invalid_input', message: 'Too long.'});
   });
   phone.server.isReachable = true;
 
-  await dispatch(manager, syncPractice());
+  await dispatchAction(manager, syncPractice());
 
   expect(
     phone.server
@@ -133,15 +136,15 @@ test('the refusal of an earlier edit does not hold back a later one', async () =
 });
 
 test('actions queued offline are sent in order after a restart', async () => {
-  const phone = createPhone();
+  const phone = createPhoneWithAppointment();
   const manager = await signIn(phone);
   phone.server.isReachable = false;
-  await dispatch(manager, recordSessionAction('start', appointment));
-  await dispatch(manager, recordSessionAction('pause', appointment));
-  await dispatch(manager, recordSessionAction('complete', appointment));
+  await dispatchAction(manager, recordSessionAction('start', appointment));
+  await dispatchAction(manager, recordSessionAction('pause', appointment));
+  await dispatchAction(manager, recordSessionAction('complete', appointment));
   phone.server.isReachable = true;
 
-  await dispatch(await launch(phone), syncPractice());
+  await dispatchAction(await restoreSession(phone), syncPractice());
 
   const urls = phone.server.requests
     .map(({url}) => url)
@@ -154,13 +157,13 @@ test('actions queued offline are sent in order after a restart', async () => {
 });
 
 test('an action whose response was lost is resent with the same Idempotency-Key', async () => {
-  const phone = createPhone();
+  const phone = createPhoneWithAppointment();
   const manager = await signIn(phone);
   phone.server.dropsResponses = true;
-  await dispatch(manager, recordSessionAction('start', appointment));
+  await dispatchAction(manager, recordSessionAction('start', appointment));
   phone.server.dropsResponses = false;
 
-  await dispatch(await launch(phone), syncPractice());
+  await dispatchAction(await restoreSession(phone), syncPractice());
 
   const [first, second] = phone.server.listRequests(
     'POST /appointments/a1/start',
@@ -171,38 +174,38 @@ test('an action whose response was lost is resent with the same Idempotency-Key'
 });
 
 test('an action that the server keeps failing does not hold up drafts', async () => {
-  const phone = createPhone();
+  const phone = createPhoneWithAppointment();
   const manager = await signInWithUnsentDraft(phone);
-  await dispatch(manager, recordSessionAction('start', appointment));
+  await dispatchAction(manager, recordSessionAction('start', appointment));
   phone.server.addRoute('POST /appointments/:id/start', () => {
     throw new ServerError(500, {code: 'internal_server_error', message: ''});
   });
   phone.server.isReachable = true;
 
-  await dispatch(manager, syncPractice());
+  await dispatchAction(manager, syncPractice());
 
   expect(phone.server.data.soapNotes).toHaveLength(1);
 });
 
 test('a repeated failure to sync changes no state, so it re-renders nothing', async () => {
-  const phone = createPhone();
+  const phone = createPhoneWithAppointment();
   const manager = await signIn(phone);
-  await dispatch(manager, openRecord(CLIENT_ID));
+  await dispatchAction(manager, openRecord(CLIENT_ID));
   phone.server.isReachable = false;
-  await dispatch(manager, syncPractice());
+  await dispatchAction(manager, syncPractice());
   const previousState = getStoreState(manager);
 
-  await dispatch(manager, syncPractice());
+  await dispatchAction(manager, syncPractice());
 
   expect(getStoreState(manager)).toBe(previousState);
 });
 
 test('downloading an unchanged record keeps the open copy', async () => {
-  const manager = await signIn(createPhone());
-  await dispatch(manager, openRecord(CLIENT_ID));
+  const manager = await signIn(createPhoneWithAppointment());
+  await dispatchAction(manager, openRecord(CLIENT_ID));
   const previousRecords = getStoreState(manager).records;
 
-  await dispatch(manager, syncPractice());
+  await dispatchAction(manager, syncPractice());
 
   expect(getStoreState(manager).records).toBe(previousRecords);
 });

@@ -1,4 +1,4 @@
-import {buildDirectoryEntry} from '../../../../test/clients';
+import {buildDirectoryEntry} from '../../../../test/factories';
 import {buildClientIndex} from '../../../utils/clientSearch';
 import {describeVisits} from './describeVisits';
 import {selectClients} from './filters';
