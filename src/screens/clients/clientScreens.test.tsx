@@ -93,7 +93,7 @@ describe('the form', () => {
   });
 
   test('a save that finishes after Back leaves the record open', async () => {
-    const phone = createPhoneWithClients();
+    const phone = createPhoneWithClients({});
     phone.server.addRoute(
       'PATCH /clients/c1',
       () =>
