@@ -47,6 +47,7 @@ export async function captureScreen(
 
   await page.evaluate(() => document.fonts.ready);
   if (!includesToast) {
+    await page.waitForTimeout(ANIMATION_MS);
     await expect(page.getByRole('status').first()).not.toBeInViewport();
   }
   for (const viewport of [SMALL_VIEWPORT, DEFAULT_VIEWPORT]) {
