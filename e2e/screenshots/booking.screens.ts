@@ -6,6 +6,7 @@ import {
   pickTime,
   visitClientPages,
 } from '../support/booking';
+import {SERVER_URL} from '../support/environment';
 import {test} from '../support/fixtures';
 import {createAccount, setServerClock, TODAY} from '../support/practice';
 import {captureScreen, LONG_NAME} from '../support/screenshots';
@@ -57,4 +58,9 @@ test('a taken time, a late change and long names', async ({
 test('a practice that is not set up', async ({page, request}) => {
   await page.goto((await createAccount(request)).bookingUrl);
   await captureScreen(page, 'booking-not-set-up');
+});
+
+test('a refused request', async ({page}) => {
+  await page.goto(`${SERVER_URL}/auth/sign-in`);
+  await captureScreen(page, 'page-error');
 });

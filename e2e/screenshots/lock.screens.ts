@@ -14,6 +14,7 @@ test('lock', async ({page, practice}) => {
     window.handspan.biometrics.biometricResult = 'cancelled';
   });
   await setAppStatus(page, 'background');
+  await captureScreen(page, 'launch');
   await page.clock.fastForward('06:00');
   await setAppStatus(page, 'active');
   await getVisibleText(page, 'Unlock with Face ID').waitFor();

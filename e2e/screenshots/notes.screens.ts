@@ -75,6 +75,19 @@ test('notes and files', async ({page, sampleAccount}) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Add file');
   await captureScreen(page, 'file-add');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, /^Choose a PDF/);
+  await (
+    await fileChooser
+  ).setFiles({
+    name: `${LONG_NAME}.pdf`,
+    mimeType: 'application/pdf',
+    buffer: await sampleAccount.download(
+      `/clients/${appointments[1].clientId}/pdf`,
+    ),
+  });
+  await pressButton(page, /\.pdf/);
+  await captureScreen(page, 'file-viewer-pdf');
 });
 
 test('note conflicts', async ({page, practice}) => {

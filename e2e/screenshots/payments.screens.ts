@@ -83,6 +83,7 @@ test('paying later, and a refund', async ({page, practice}) => {
   });
   await pressButton(page, /^Mark as refunded/);
   await pressButton(page, 'Record refund');
+  await getVisibleText(page, 'Date refunded').waitFor();
   await captureScreen(page, 'payment-refunded', {
     scrollTarget: getVisibleText(page, /^£4,999.99$/).last(),
   });

@@ -79,4 +79,14 @@ test('settings of an empty practice, and offline', async ({page, request}) => {
   await disconnectServer(page);
   await getVisibleText(page, 'Offline').waitFor();
   await captureScreen(page, 'settings-offline');
+  for (const [title, name] of [
+    ['Account', 'account'],
+    ['Calendar sync', 'calendar-sync'],
+    ['Edit profile', 'settings-profile'],
+    ['Takings', 'takings'],
+  ]) {
+    await openSetting(page, title);
+    await captureScreen(page, `${name}-offline`);
+    await pressButton(page, 'Back');
+  }
 });

@@ -26,7 +26,7 @@
     }
   </style>
 </head>
-<body style="margin:0;padding:12px;background:#F5F7FA;color:#14252B;font:medium/1.5 Inter,-apple-system,'Segoe UI',Roboto,Arial,sans-serif;overflow-wrap:anywhere">
+<body style="margin:0;padding:12px;background:#F5F7FA;color:#14252B;font:16px/1.5 Inter,-apple-system,'Segoe UI',Roboto,Arial,sans-serif;font-size:1rem;overflow-wrap:anywhere">
   <div style="max-width:520px;margin:0 auto">
     <div class="header" style="padding:20px;border-radius:16px 16px 0 0;background:#007B8E;color:#FFFFFF;font-size:1.125em;font-weight:700">{{ sender_name }}</div>
     <div class="card" style="padding:24px 20px 8px;border-radius:0 0 16px 16px;background:#FFFFFF">

@@ -3,7 +3,7 @@ export const clientImport = {
   intro: {
     title: 'Bring your clients with you',
     message:
-      'Export your list from your old booking system, your contacts or a spreadsheet, then choose the file.',
+      'Export a list from your old booking system, your contacts or a spreadsheet.',
     formats: 'A CSV or Excel (.xlsx) file of up to 20,000 rows and {{limit}}.',
     preview: 'You check the columns before anything is added.',
     duplicates:

@@ -14,6 +14,7 @@ export const common = {
   save: 'Save',
   saved: 'Saved',
   tryAgain: 'Try again',
+  tapToRetry: 'Tap to try again',
   showPassword: 'Show password',
   hidePassword: 'Hide password',
   offline: 'Offline',
@@ -32,6 +33,7 @@ export const common = {
     unreachable: 'Can’t reach Handspan. Check your connection and try again.',
     timeout: 'That took too long. Check your connection and try again.',
     loadFailed: 'This didn’t load',
+    timesFailed: 'Free times didn’t load',
   },
   discard: {
     title: 'Discard your changes?',

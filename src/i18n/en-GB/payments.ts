@@ -55,7 +55,7 @@ export const payments = {
   done: {
     paid: '{{amount}} paid',
     complete: 'Visit complete',
-    due: '{{name}} · {{amount}} still to pay',
+    due: '{{name}}\n{{amount}} still to pay',
     backToToday: 'Back to Today',
     rebook: 'Book {{name}}’s next visit',
     rebooked: 'Next visit booked',
@@ -78,10 +78,10 @@ export const payments = {
     lastSent: 'Last sent {{time}}',
     share: 'Share receipt',
     shareShort: 'Share',
-    shareHint: 'Save, print or message the PDF',
-    incomplete: 'Claiming on a health cash plan?',
+    shareHint: 'Save, print or send it',
+    incomplete: 'Help clients claim it back',
     incompleteHint:
-      'Add your address, qualifications and membership number to your receipts.',
+      'Health cash plans need your address, qualifications and membership number on the receipt.',
   },
   detail: {
     title: 'Payment',

@@ -7,11 +7,11 @@ export const settings = {
     phone: 'Notifications and privacy',
   },
   rows: {
-    bookingLinkDetail: 'Share it, or show its QR code',
+    bookingLinkDetail: 'Your link and QR code',
     takings: 'Takings',
-    takingsDetail: 'By week, month or tax year',
+    takingsDetail: 'Week, month or tax year',
     intakeQuestions: 'Intake questions',
-    intakeQuestionsDetail: 'Add your own to the form',
+    intakeQuestionsDetail: 'Add your own',
     phrases: 'Note phrases',
     phraseCount_zero: 'None yet',
     phraseCount_one: '1 phrase',
@@ -23,6 +23,7 @@ export const settings = {
     remindersOff: 'Client reminders off',
     none: 'None yet',
     noneActive: 'None in use',
+    activeCount: '{{count}} in use',
   },
   inactiveSection: 'Not in use',
   inactiveNote:
@@ -72,7 +73,7 @@ export const settings = {
   },
   locations: {
     title: 'Locations',
-    count: '{{count}} locations',
+
     add: 'Add location',
     emptyTitle: 'No locations yet',
     emptyMessage:
@@ -125,7 +126,7 @@ export const settings = {
   },
   services: {
     title: 'Services',
-    count: '{{count}} services',
+
     add: 'Add service',
     emptyTitle: 'No services yet',
     emptyMessage:

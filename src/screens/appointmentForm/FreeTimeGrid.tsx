@@ -1,6 +1,6 @@
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useTranslation} from 'react-i18next';
-import {getErrorMessage, isUnreachableError} from '../../api/errors';
+import {isUnreachableError} from '../../api/errors';
 import {Banner} from '../../components/Banner';
 import {Skeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
@@ -46,8 +46,8 @@ export function FreeTimeGrid({
     ) : (
       <Banner
         tone="error"
-        title={getErrorMessage(error)}
-        message={t('common.tryAgain')}
+        title={t('common.errors.timesFailed')}
+        message={t('common.tapToRetry')}
         onPress={query.refetch}
       />
     );

@@ -1,6 +1,5 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {getErrorMessage} from '../../api/errors';
 import type {AppointmentResponse, RebookingOption} from '../../api/generated';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
@@ -79,8 +78,8 @@ function OptionList({
     return (
       <Banner
         tone="warning"
-        title={getErrorMessage(error)}
-        message={t('common.tryAgain')}
+        title={t('common.errors.timesFailed')}
+        message={t('common.tapToRetry')}
         onPress={refetch}
       />
     );

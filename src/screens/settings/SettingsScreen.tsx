@@ -39,13 +39,13 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
         <ListRow
           icon="map-marker-outline"
           title={t('settings.locations.title')}
-          subtitle={summarizeCatalog('locations', locations)}
+          subtitle={summarizeCatalog(locations)}
           onPress={() => navigation.navigate('Locations')}
         />
         <ListRow
           icon="spa-outline"
           title={t('settings.services.title')}
-          subtitle={summarizeCatalog('services', services)}
+          subtitle={summarizeCatalog(services)}
           onPress={() => navigation.navigate('Services')}
         />
         <ListRow

@@ -104,7 +104,7 @@ test('Settings counts the locations in use', async () => {
 
   await pressControl('Settings', 'tab');
 
-  expect(screen.getByText('2 locations')).toBeVisible();
+  expect(screen.getByText('2 in use')).toBeVisible();
 });
 
 test('a taken booking link is explained and stays typed', async () => {

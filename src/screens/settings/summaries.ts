@@ -4,8 +4,9 @@ import type {LimitsResponse, ServiceResponse} from '../../api/generated';
 import {formatDuration} from '../../utils/dates';
 import {formatMoney} from '../../utils/money';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function summarizeCatalog(
-  kind: 'locations' | 'services',
   items: {name: string; active: boolean}[],
 ): string {
   const activeItems = items.filter(({active}) => active);
@@ -14,7 +15,7 @@ export function summarizeCatalog(
   }
   return activeItems.length === 1
     ? activeItems[0].name
-    : t(`settings.${kind}.count`, {count: activeItems.length});
+    : t('settings.rows.activeCount', {count: activeItems.length});
 }
 
 /** "60 min · £55" */
@@ -44,6 +45,7 @@ export function summarizeLimits({
       t('settings.limits.summary.days', {count: maxDaysPerWeek}),
     t('settings.limits.summary.break', {count: minBreakMin}),
   ]
-    .filter(Boolean)
+    .filter(part => typeof part === 'string')
+    .map(part => part.replaceAll(' ', NO_BREAK_SPACE))
     .join(' · ');
 }
