@@ -66,6 +66,7 @@ test('notes and files', async ({page, sampleAccount}) => {
   await pressButton(page, 'Done');
   await pressButton(page, 'Add score after treatment');
   await attachPhoto(page, 'Posture.png');
+  await getVisibleText(page, 'Posture.jpg').waitFor();
   await captureScreen(page, 'note-pain-and-files', {
     scrollTarget: getVisibleText(page, 'Posture.jpg'),
   });

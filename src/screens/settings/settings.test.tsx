@@ -96,7 +96,7 @@ test('saved limits show in their Settings row', async () => {
   await pressControl('Decrease: Appointments a day');
   await pressControl('Save');
 
-  expect(screen.getByText('4 clients a day · 15 min breaks')).toBeVisible();
+  expect(screen.getByText('4 clients a day, 15 min breaks')).toBeVisible();
 });
 
 test('Settings counts the locations in use', async () => {

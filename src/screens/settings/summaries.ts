@@ -47,5 +47,5 @@ export function summarizeLimits({
   ]
     .filter(part => typeof part === 'string')
     .map(part => part.replaceAll(' ', NO_BREAK_SPACE))
-    .join(' · ');
+    .join(', ');
 }
