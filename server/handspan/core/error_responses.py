@@ -24,6 +24,7 @@ from handspan.core.request_limits import describe_size_limit
 logger = logging.getLogger(__name__)
 
 _PYDANTIC_MAX_LENGTH_MESSAGE = re.compile(r"String should have at most (\d+) characters")
+_DEFAULT_MESSAGE = "That request couldn’t be handled. Go back and try again."
 _MESSAGES_BY_STATUS = {
     400: "That request couldn’t be read.",
     404: NotFoundError().message,
@@ -64,7 +65,7 @@ def _reword_validation_message(message: str) -> str:
 
 def _handle_http_exception(error: HTTPException) -> ResponseReturnValue:
     status_code = error.code or 500
-    message = _MESSAGES_BY_STATUS.get(status_code, error.name)
+    message = _MESSAGES_BY_STATUS.get(status_code, _DEFAULT_MESSAGE)
     if status_code == 413:
         message = describe_size_limit(request.max_content_length or 0)
     code = error.name.lower().replace(" ", "_")

@@ -54,6 +54,13 @@ def test_browser_gets_an_html_page_for_an_unknown_path(anonymous_api):
     assert "We can’t find that page" in response.text
 
 
+def test_unsupported_method_is_explained_in_a_sentence(anonymous_api):
+    assert anonymous_api.get("/auth/sign-in").json == {
+        "code": "method_not_allowed",
+        "message": "That request couldn’t be handled. Go back and try again.",
+    }
+
+
 def test_control_characters_in_a_name_become_spaces(practice):
     response = practice.api.post("/clients", json={"name": "Ann\x1b\r\nLee\x7f"})
 
