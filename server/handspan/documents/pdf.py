@@ -11,7 +11,7 @@ from handspan.accounts.practice_scope import get_therapist
 from handspan.core.clock import get_now
 from handspan.documents.labels import format_local_date
 
-_TYPESET_COMMAND = (sys.executable, "-I", Path(__file__).with_name("typeset.py"))
+_TYPESET_COMMAND = (sys.executable, "-I", "typeset.py")
 _TYPESET_TIMEOUT_SECONDS = 100
 
 # A label and its value.
@@ -71,6 +71,7 @@ class PdfDocument:
         # Standard error is kept out of the logs, because a diagnostic can quote the content.
         return subprocess.run(
             _TYPESET_COMMAND,
+            cwd=Path(__file__).parent,
             input=json.dumps(content).encode(),
             capture_output=True,
             check=True,

@@ -13,6 +13,7 @@ from tests.support.processes import SERVER_DIRECTORY, TIMEOUT_SECONDS
     "command",
     [
         "gunicorn --config python:handspan.gunicorn_config --bind 127.0.0.1:0",
+        "handspan.worker",
         "celery --app handspan.worker worker",
         "celery --app handspan.worker beat",
         "flask --app handspan.wsgi db upgrade",

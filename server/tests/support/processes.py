@@ -186,9 +186,8 @@ class Deployment:
         return process
 
     def start_worker(self, **settings):
-        return self._start_module(
-            "worker", "celery", "--app", "handspan.worker", "worker", **settings
-        )
+        arguments = [sys.executable, "-OO", "-m", "handspan.worker"]
+        return self._start_process("worker", arguments, **settings)
 
     def start_scheduler(self):
         return self._start_module("scheduler", "celery", "--app", "handspan.worker", "beat")
