@@ -16,7 +16,7 @@ const gracefulShutdown = {signal: 'SIGTERM', timeout: 5000} as const;
 
 export default defineConfig({
   testDir: 'e2e',
-  // The tests share the server's clock.
+  // Screenshots and benchmarks move the server's clock. The tests do not, and run on two workers.
   workers: 1,
   timeout: 90_000,
   expect: {timeout: 15_000},

@@ -36,9 +36,13 @@ function ToastCard({message, isError}: {message?: string; isError?: boolean}) {
     <Row accessible role="status" aria-live="polite" style={styles.card}>
       <Icon
         name={isError ? 'alert-circle' : 'check-circle'}
-        color={isError ? 'error' : 'success'}
+        color={isError ? 'errorContainer' : 'successContainer'}
       />
-      <Text variant="label" weight="semibold" style={styles.message}>
+      <Text
+        variant="label"
+        weight="semibold"
+        color="card"
+        style={styles.message}>
         {message}
       </Text>
     </Row>
@@ -52,9 +56,8 @@ const createStyles = ({colors, spacing, radii}: Theme) =>
       paddingVertical: spacing.md,
       paddingHorizontal: spacing.lg,
       borderRadius: radii.card,
-      borderWidth: 1,
-      borderColor: colors.border,
-      backgroundColor: colors.card,
+      // Inverted, so that it stands apart from the cards beneath it.
+      backgroundColor: colors.text,
       boxShadow: `0 6px 20px ${colors.shadow}`,
     },
     message: {flexShrink: 1},

@@ -8,6 +8,7 @@ import {
 } from 'react-hook-form';
 import {useAppDispatch} from '../../store/hooks';
 import {syncPractice} from '../../store/sync/syncPractice';
+import {closeScreen} from '../../utils/closeScreen';
 import {Button} from '../Button';
 import {Header} from '../Header';
 import {Screen} from '../Screen';
@@ -55,9 +56,7 @@ export function FormScreen<Values extends FieldValues, Output>({
     allowLeaving();
     await dispatch(syncPractice());
     showToast(savedMessage ?? t('common.saved'));
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen(navigation);
   });
 
   return (

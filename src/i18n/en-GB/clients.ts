@@ -106,6 +106,7 @@ export const clients = {
     confirm: 'Add as a new client',
   },
   detail: {
+    title: 'Client',
     age: 'Age {{age}}',
     visits_zero: 'No visits yet',
     visits_one: '1 visit',

@@ -13,7 +13,7 @@ import {useDiscardGuard} from '../../components/forms/useDiscardGuard';
 import {Header} from '../../components/Header';
 import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/toasts';
-import {closeScreen} from '../../navigation/closeScreen';
+import {closeScreen} from '../../utils/closeScreen';
 import {formatDayAndTime} from '../../utils/dates';
 import {
   appointmentSchema,

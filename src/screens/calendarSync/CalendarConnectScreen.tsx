@@ -18,7 +18,7 @@ import {Header} from '../../components/Header';
 import {PointList} from '../../components/PointList';
 import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/toasts';
-import {closeScreen} from '../../navigation/closeScreen';
+import {closeScreen} from '../../utils/closeScreen';
 import type {ScreenProps} from '../../navigation/routes';
 import {CalendarChoice} from './CalendarChoice';
 import {useCalendarStatus} from './calendarStatus';

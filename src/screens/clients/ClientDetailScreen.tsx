@@ -132,7 +132,7 @@ function AmountDueBanner({
     duePence > 0 && (
       <Banner
         tone="warning"
-        icon="currency-gbp"
+        icon="credit-card-outline"
         title={t('common.chips.due', {amount: formatMoney(duePence)})}
         onPress={onPress}
       />

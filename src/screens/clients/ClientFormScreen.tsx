@@ -15,7 +15,7 @@ import {Header} from '../../components/Header';
 import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/toasts';
 import {useAdapters} from '../../context/AdaptersContext';
-import {closeScreen} from '../../navigation/closeScreen';
+import {closeScreen} from '../../utils/closeScreen';
 import type {ScreenProps} from '../../navigation/routes';
 import {findLikelyDuplicates} from '../../utils/clientSearch';
 import {getLocalDate} from '../../utils/dates';

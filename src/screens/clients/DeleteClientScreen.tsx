@@ -19,7 +19,7 @@ import {Row, Stack} from '../../components/Stack';
 import {Text} from '../../components/Text';
 import {showToast} from '../../components/toasts';
 import {useAdapters} from '../../context/AdaptersContext';
-import {closeScreen} from '../../navigation/closeScreen';
+import {closeScreen} from '../../utils/closeScreen';
 import type {ScreenProps} from '../../navigation/routes';
 import {formatDate, getLocalDate} from '../../utils/dates';
 import {RecordGate} from './RecordGate';

@@ -13,7 +13,7 @@ import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
 import {Skeleton} from '../../components/Skeleton';
 import {showToast} from '../../components/toasts';
-import {closeScreen} from '../../navigation/closeScreen';
+import {closeScreen} from '../../utils/closeScreen';
 import type {ScreenProps} from '../../navigation/routes';
 import {shareServerFile} from '../../store/downloads';
 import {useAppDispatch} from '../../store/hooks';

@@ -17,7 +17,7 @@ import {RadioRow, SwitchRow} from '../../components/ListRow';
 import {PendingScreen} from '../../components/PendingScreen';
 import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/toasts';
-import {closeScreen} from '../../navigation/closeScreen';
+import {closeScreen} from '../../utils/closeScreen';
 import type {ScreenProps} from '../../navigation/routes';
 import {ChoicesCard} from './ChoicesCard';
 import {

@@ -5,7 +5,7 @@ import {Header} from '../../components/Header';
 import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/toasts';
-import {closeScreen} from '../../navigation/closeScreen';
+import {closeScreen} from '../../utils/closeScreen';
 import type {ScreenProps} from '../../navigation/routes';
 import {useClientRecord} from '../../store/queries';
 import {getFirstName} from '../../utils/names';

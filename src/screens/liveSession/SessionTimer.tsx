@@ -1,6 +1,7 @@
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {AppointmentResponse} from '../../api/generated';
 import {ProgressRing} from '../../components/ProgressRing';
+import {StatusChip} from '../../components/StatusChip';
 import {Text} from '../../components/Text';
 import {useIsShortScreen} from '../../context/useIsShortScreen';
 import {useSessionClock} from './useSessionClock';
@@ -13,7 +14,8 @@ export function SessionTimer({
 }: {
   appointment: AppointmentResponse;
 }) {
-  const {progress, elapsedText, statusText} = useSessionClock(appointment);
+  const {progress, isOverTime, elapsedText, statusText} =
+    useSessionClock(appointment);
   const size = useIsShortScreen() ? 200 : 236;
   return (
     <ProgressRing
@@ -22,7 +24,7 @@ export function SessionTimer({
       strokeWidth={10}
       color="onHeader"
       trackColor="headerTrack">
-      <View accessible role="timer">
+      <View accessible role="timer" style={styles.timer}>
         <Text
           variant={
             elapsedText.length > MAX_DISPLAY_LENGTH ? 'headline' : 'display'
@@ -34,14 +36,24 @@ export function SessionTimer({
           numberOfLines={1}>
           {elapsedText}
         </Text>
-        <Text
-          variant="label"
-          color="onHeader"
-          align="center"
-          maxFontSizeMultiplier={1.5}>
-          {statusText}
-        </Text>
+        {isOverTime ? (
+          <StatusChip
+            tone="warning"
+            icon="timer-alert-outline"
+            label={statusText}
+          />
+        ) : (
+          <Text
+            variant="label"
+            color="onHeader"
+            align="center"
+            maxFontSizeMultiplier={1.5}>
+            {statusText}
+          </Text>
+        )}
       </View>
     </ProgressRing>
   );
 }
+
+const styles = StyleSheet.create({timer: {alignItems: 'center'}});

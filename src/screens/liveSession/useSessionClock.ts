@@ -33,6 +33,7 @@ export function useSessionClock(appointment: AppointmentResponse) {
 
   return {
     progress: elapsedSeconds / (appointment.durationMin * 60),
+    isOverTime: !isPaused && minutesLeft <= 0,
     elapsedText: formatElapsedTime(elapsedSeconds),
     statusText: isPaused ? t('liveSession.paused') : describeRemainingTime(),
   };

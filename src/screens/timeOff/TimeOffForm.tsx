@@ -22,7 +22,7 @@ import {Header} from '../../components/Header';
 import {SwitchRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {showToast} from '../../components/toasts';
-import {closeScreen} from '../../navigation/closeScreen';
+import {closeScreen} from '../../utils/closeScreen';
 import {addDays, countDaysBetween} from '../../utils/dates';
 import {
   buildBlockBody,

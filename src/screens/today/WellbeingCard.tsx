@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import type {AppointmentResponse} from '../../api/generated';
 import {Button} from '../../components/Button';
 import {Card, Divider} from '../../components/Card';
@@ -57,6 +57,7 @@ export function WellbeingCard({
             label={t('today.shareLink')}
             onPress={copyBookingLink}
           />
+          {!showsIcons && <View style={styles.separator} />}
           <Button
             variant="text"
             icon={showsIcons ? 'plus' : undefined}
@@ -105,8 +106,9 @@ function Gauge({appointments}: {appointments: AppointmentResponse[]}) {
   );
 }
 
-const createStyles = ({spacing}: Theme) =>
+const createStyles = ({colors, spacing}: Theme) =>
   StyleSheet.create({
     cardWithGauge: {paddingBottom: spacing.xs},
+    separator: {width: 1, height: 20, backgroundColor: colors.border},
     actions: {justifyContent: 'space-around', marginHorizontal: -spacing.sm},
   });
