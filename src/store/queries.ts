@@ -1,13 +1,10 @@
 /** Hooks that read the phone's copy of the practice. Each returns a `Query` for `QueryState`. */
 import {useEffect, useMemo} from 'react';
 import {shallowEqual} from 'react-redux';
-import type {
-  AppointmentResponse,
-  ClientRecord,
-  DirectoryEntry,
-} from '../api/generated';
+import type {AppointmentResponse, ClientRecord} from '../api/generated';
+import type {IndexedClient} from '../utils/clientSearch';
 import {useAppDispatch, useAppSelector} from './hooks';
-import {selectAppointments, selectDirectoryEntries} from './selectors';
+import {selectAppointments, selectClientIndex} from './selectors';
 import {recordClosed} from './slices/records';
 import {loadDirectory} from './sync/changesFeed';
 import {downloadRecord, openRecord} from './sync/clientRecords';
@@ -22,9 +19,9 @@ export interface Query<Data> {
   refetch(): unknown;
 }
 
-export function useDirectory(): Query<DirectoryEntry[]> {
+export function useDirectory(): Query<IndexedClient[]> {
   const dispatch = useAppDispatch();
-  const data = useAppSelector(selectDirectoryEntries);
+  const data = useAppSelector(selectClientIndex);
   const error = useAppSelector(({status}) =>
     data ? undefined : (status.syncError ?? status.downloadError),
   );

@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {compareByStart} from '../utils/appointments';
+import {buildClientIndex} from '../utils/clientSearch';
 import {applyPendingActions} from './slices/queue';
 import type {RootState} from './types';
 
@@ -23,8 +24,8 @@ export const selectAppointments = createSelector(
 export const selectSessionAppointment = (state: RootState) =>
   selectAppointments(state).find(({status}) => status === 'in_session');
 
-/** Every client, unordered; undefined until the directory has been read or downloaded. */
-export const selectDirectoryEntries = createSelector(
+/** Every client, in alphabetical order; undefined until the directory has been read or downloaded. */
+export const selectClientIndex = createSelector(
   [(state: RootState) => state.directory.pages],
-  pages => pages?.flat(),
+  pages => (pages ? buildClientIndex(pages.flat()) : undefined),
 );

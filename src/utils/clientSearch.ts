@@ -58,6 +58,13 @@ function compareNames(first: IndexedClient, second: IndexedClient): number {
   return first.normalizedName < second.normalizedName ? -1 : 1;
 }
 
+export function findEntry(
+  index: IndexedClient[],
+  clientId: string,
+): DirectoryEntry | undefined {
+  return index.find(({entry}) => entry.id === clientId)?.entry;
+}
+
 /** Returns the matches: first those with a name that starts with the query's first word. */
 export function searchClients(
   index: IndexedClient[],

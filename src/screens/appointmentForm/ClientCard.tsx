@@ -8,13 +8,14 @@ import {Avatar} from '../../components/IconCircle';
 import {IconButton} from '../../components/IconButton';
 import {ListRow} from '../../components/ListRow';
 import {useDirectory} from '../../store/queries';
+import {findEntry} from '../../utils/clientSearch';
 import {changeValues, type AppointmentFormControls} from './appointmentValues';
 import {ClientSearch, formatContact} from './ClientSearch';
 
 export function ClientCard({form}: {form: AppointmentFormControls}) {
   const {t} = useTranslation();
   const {control} = form;
-  const {data: entries} = useDirectory();
+  const {data: index = []} = useDirectory();
   const [clientId, isNewClient] = useWatch({
     control,
     name: ['clientId', 'isNewClient'],
@@ -71,9 +72,9 @@ export function ClientCard({form}: {form: AppointmentFormControls}) {
     );
   }
   if (!clientId) {
-    return <ClientSearch form={form} entries={entries} />;
+    return <ClientSearch form={form} index={index} />;
   }
-  const entry = entries?.find(({id}) => id === clientId);
+  const entry = findEntry(index, clientId);
   const name = entry?.name ?? form.getValues('name');
   return (
     <ListCard>

@@ -4,6 +4,7 @@ import type {AppointmentResponse} from '../../api/generated';
 import {Banner} from '../../components/Banner';
 import {useNow} from '../../context/useNow';
 import {useDirectory} from '../../store/queries';
+import {findEntry} from '../../utils/clientSearch';
 import {getFirstName} from '../../utils/names';
 import type {AppointmentFormControls} from './appointmentValues';
 
@@ -23,7 +24,7 @@ export function ClientMailNote({
   const {t} = useTranslation();
   const now = useNow();
   const clientId = useWatch({control: form.control, name: 'clientId'});
-  const client = useDirectory().data?.find(({id}) => id === clientId);
+  const client = findEntry(useDirectory().data ?? [], clientId);
 
   if (Date.parse(start) < now) {
     return <Banner tone="neutral" message={t('appointmentForm.mail.passed')} />;

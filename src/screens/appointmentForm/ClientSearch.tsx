@@ -1,4 +1,4 @@
-import {useMemo, useState} from 'react';
+import {useState} from 'react';
 import {View} from 'react-native';
 import {useFormState} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -8,7 +8,7 @@ import {Card} from '../../components/Card';
 import {TextField} from '../../components/forms/TextField';
 import {Avatar} from '../../components/IconCircle';
 import {ListRow} from '../../components/ListRow';
-import {buildClientIndex, searchClients} from '../../utils/clientSearch';
+import {searchClients, type IndexedClient} from '../../utils/clientSearch';
 import {formatPhone} from '../../utils/phones';
 import {changeValues, type AppointmentFormControls} from './appointmentValues';
 
@@ -18,15 +18,14 @@ const NAME_QUERY = /^[^\d@]+$/;
 
 export function ClientSearch({
   form,
-  entries,
+  index,
 }: {
   form: AppointmentFormControls;
-  entries: DirectoryEntry[] | undefined;
+  index: IndexedClient[];
 }) {
   const {t} = useTranslation();
   const {errors} = useFormState({control: form.control, name: 'clientId'});
   const [text, setText] = useState('');
-  const index = useMemo(() => buildClientIndex(entries ?? []), [entries]);
   const query = text.trim();
   const matches = query
     ? searchClients(index, query).slice(0, MAX_MATCH_COUNT)

@@ -17,6 +17,7 @@ import {showToast} from '../../components/toasts';
 import {useAdapters} from '../../context/AdaptersContext';
 import {closeScreen} from '../../utils/closeScreen';
 import type {ScreenProps} from '../../navigation/routes';
+import {useDirectory} from '../../store/queries';
 import {findLikelyDuplicates} from '../../utils/clientSearch';
 import {getLocalDate} from '../../utils/dates';
 import {ClientFields} from './form/ClientFields';
@@ -27,7 +28,6 @@ import {
 } from './form/clientFormValues';
 import {DuplicateWarning} from './form/DuplicateWarning';
 import {RecordGate} from './RecordGate';
-import {useClientIndex} from './useClientIndex';
 
 export function ClientFormScreen({route}: ScreenProps<'ClientForm'>) {
   const {t} = useTranslation();
@@ -46,7 +46,7 @@ function ClientForm({client}: {client?: ClientResponse}) {
   const navigation = useNavigation();
   const {clock} = useAdapters();
   const confirm = useConfirm();
-  const {data: index = []} = useClientIndex();
+  const {data: index = []} = useDirectory();
   const [createClient] = useCreateClientMutation();
   const [updateClient] = useUpdateClientMutation();
   const form = useForm({

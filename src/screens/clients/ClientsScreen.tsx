@@ -9,6 +9,7 @@ import {SkeletonCards} from '../../components/Skeleton';
 import {MAX_PINNED_TEXT_SCALE, Text} from '../../components/Text';
 import {useTodayDate} from '../../context/useNow';
 import type {ScreenProps} from '../../navigation/routes';
+import {useDirectory} from '../../store/queries';
 import {ClientList} from './list/ClientList';
 import {NoClients, NoClientsInFilter, NoMatches} from './list/EmptyStates';
 import {FilterBar} from './list/FilterBar';
@@ -16,11 +17,10 @@ import {selectClients, type ClientFilter} from './list/filters';
 import {ListHeader} from './list/ListHeader';
 import {SearchField} from './list/SearchField';
 import {groupByInitial} from './list/sections';
-import {useClientIndex} from './useClientIndex';
 
 export function ClientsScreen({navigation}: ScreenProps<'Clients'>) {
   const {t} = useTranslation();
-  const directory = useClientIndex();
+  const directory = useDirectory();
   const todayDate = useTodayDate();
   const [filter, setFilter] = useState<ClientFilter>('all');
   const [searchText, setSearchText] = useState('');

@@ -8,6 +8,7 @@ import {QueryState} from '../../components/QueryState';
 import {Screen} from '../../components/Screen';
 import {useTodayDate} from '../../context/useNow';
 import type {ScreenProps} from '../../navigation/routes';
+import {useDirectory} from '../../store/queries';
 import {findLikelyDuplicates, searchClients} from '../../utils/clientSearch';
 import {ClientList} from './list/ClientList';
 import {NoMatches} from './list/EmptyStates';
@@ -15,7 +16,6 @@ import {ListHeader} from './list/ListHeader';
 import {SearchField} from './list/SearchField';
 import {MergeReview} from './MergeReview';
 import {RecordGate} from './RecordGate';
-import {useClientIndex} from './useClientIndex';
 
 export function MergeClientsScreen({route}: ScreenProps<'MergeClients'>) {
   const {t} = useTranslation();
@@ -30,7 +30,7 @@ export function MergeClientsScreen({route}: ScreenProps<'MergeClients'>) {
 
 function DuplicatePicker({record}: {record: ClientRecord}) {
   const {t} = useTranslation();
-  const directory = useClientIndex();
+  const directory = useDirectory();
   const todayDate = useTodayDate();
   const [searchText, setSearchText] = useState('');
   const [otherClientId, setOtherClientId] = useState<string>();
