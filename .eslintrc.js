@@ -17,9 +17,18 @@ module.exports = {
     'src/api/generated.ts',
     'test-results',
   ],
-  rules: {'react/react-in-jsx-scope': 'off',
- // Prettier writes {' '} for a space left between two tags, and only the preview tolerates it.
-'no-restricted-syntax': ['error', {selector: ":matches(JSXElement[openingElement.name.name!='Text'], JSXFragment) > JSXExpressionContainer > Literal[value=' ']", message: 'A phone refuses text outside <Text>.'}]},
+  rules: {
+    'react/react-in-jsx-scope': 'off',
+    // Prettier writes {' '} for a space left between two tags, and only the preview tolerates it.
+    'no-restricted-syntax': [
+      'error',
+      {
+        selector:
+          ":matches(JSXElement[openingElement.name.name!='Text'], JSXFragment) > JSXExpressionContainer > Literal[value=' ']",
+        message: 'A phone refuses text outside <Text>.',
+      },
+    ],
+  },
   overrides: [
     {
       files: ['*.ts', '*.tsx'],
