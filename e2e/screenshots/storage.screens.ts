@@ -1,4 +1,9 @@
-import {getVisibleText, pressButton, signIn} from '../support/app';
+import {
+  getVisibleText,
+  pressButton,
+  signIn,
+  submitSignIn,
+} from '../support/app';
 import {test} from '../support/fixtures';
 import {captureScreen} from '../support/screenshots';
 
@@ -24,4 +29,19 @@ test('storage failures', async ({page, practice}) => {
 
   await page.getByRole('button', {name: 'Erase', exact: true}).click();
   await page.getByLabel('Password', {exact: true}).waitFor();
+});
+
+test('a screen that fails to render', async ({browser, practice}) => {
+  // Not the fixture's page, which fails the test on the error that this causes.
+  const page = await browser.newPage();
+  await page.route('**/api/practice', async route => {
+    const json = await (await route.fetch()).json();
+    json.account.displayName = null;
+    await route.fulfill({json});
+  });
+  await page.goto('/');
+  await submitSignIn(page, practice);
+  await getVisibleText(page, 'Your records and notes are safe.').waitFor();
+  await captureScreen(page, 'crash');
+  await page.close();
 });
