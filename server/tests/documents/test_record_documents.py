@@ -127,6 +127,7 @@ def test_name_prints_as_typed(practice, name):
         ("שרה", {"NotoSansHebrew-Regular"}),
         ("प्रिया", {"NotoSansDevanagari-Regular"}),
         ("முருகன்", {"NotoSansTamil-Regular"}),
+        ("Sam 👍🏽", {"NotoEmoji-Regular"}),
     ],
 )
 def test_only_the_needed_fallback_font_is_embedded(practice, name, expected_fonts):
